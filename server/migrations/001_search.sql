@@ -1,0 +1,27 @@
+-- +goose Up
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+
+-- normalize_text removes case, accents and apostrophes. Stored search columns and queries both use it.
+CREATE FUNCTION normalize_text(value text) RETURNS text
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN translate(lower(public.unaccent('public.unaccent'::regdictionary, normalize(value, NFC))), '''`´ʼ', '');
+
+CREATE FUNCTION extract_digits(value text) RETURNS text
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN regexp_replace(value, '\D', '', 'g');
+
+-- build_search_patterns returns one LIKE pattern per word of query, longest first. A word made of
+-- digits and phone punctuation is reduced to its digits, so search columns store numbers as digits.
+-- Usage: search_text LIKE (build_search_patterns(q))[1] AND search_text LIKE ALL (build_search_patterns(q)).
+-- The first condition is the one that a trigram index can serve.
+CREATE FUNCTION build_search_patterns(query text) RETURNS text[]
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN (
+    SELECT coalesce(array_agg('%' || regexp_replace(term, '([\\%_])', '\\\1', 'g') || '%' ORDER BY length(term) DESC), '{%}')
+    FROM regexp_split_to_table(normalize_text(query), '\s+') AS word,
+        LATERAL (SELECT CASE WHEN word ~ '^[0-9+()./-]+$' THEN extract_digits(word) ELSE word END) AS terms (term)
+    WHERE term <> ''
+);

@@ -1,0 +1,43 @@
+-- +goose Up
+CREATE TABLE leave_requests (
+    institution_id uuid NOT NULL REFERENCES institutions ON DELETE CASCADE,
+    id uuid NOT NULL,
+    staff_id uuid NOT NULL,
+    type text NOT NULL CHECK (type IN ('casual', 'sick', 'unpaid')),
+    from_date date NOT NULL,
+    to_date date NOT NULL,
+    half_day boolean NOT NULL DEFAULT false,
+    days numeric(4, 1) NOT NULL CHECK (days > 0),
+    reason text NOT NULL,
+    status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'approved', 'rejected', 'cancelled')),
+    reviewer_id uuid,
+    comment text NOT NULL DEFAULT '',
+    decided_at timestamptz,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (institution_id, id),
+    FOREIGN KEY (institution_id, staff_id) REFERENCES staff DEFERRABLE,
+    FOREIGN KEY (institution_id, reviewer_id) REFERENCES staff DEFERRABLE,
+    CHECK (from_date <= to_date AND (NOT half_day OR from_date = to_date)),
+    CONSTRAINT leave_overlap EXCLUDE USING gist (staff_id WITH =, institution_id WITH =, daterange(from_date, to_date, '[]') WITH &&)
+        WHERE (status IN ('pending', 'approved'))
+);
+CREATE INDEX ON leave_requests (institution_id, status, from_date);
+
+-- The days that an approved paid request deducts from each calendar year's allowance.
+CREATE TABLE leave_charges (
+    institution_id uuid NOT NULL,
+    staff_id uuid NOT NULL,
+    year integer NOT NULL,
+    leave_request_id uuid NOT NULL,
+    days numeric(3, 1) NOT NULL CHECK (days > 0),
+    PRIMARY KEY (institution_id, staff_id, year, leave_request_id),
+    FOREIGN KEY (institution_id, leave_request_id) REFERENCES leave_requests ON DELETE CASCADE
+);
+
+-- get_leave_balance returns what is left of the 12-day allowance of a calendar year.
+CREATE FUNCTION get_leave_balance(institution uuid, member uuid, calendar_year integer) RETURNS numeric
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN 12 - (
+    SELECT coalesce(sum(days), 0) FROM leave_charges
+    WHERE institution_id = institution AND staff_id = member AND year = calendar_year
+);
