@@ -1,0 +1,689 @@
+# Code generated from base.yaml and modules/ by go generate. DO NOT EDIT.
+components:
+  parameters:
+    DepartmentFilter:
+      in: query
+      name: departmentId
+      schema:
+        $ref: '#/components/schemas/Id'
+    PageCursor:
+      in: query
+      name: cursor
+      schema:
+        maxLength: 2000
+        type: string
+    PageLimit:
+      in: query
+      name: limit
+      schema:
+        default: 50
+        maximum: 2000
+        minimum: 1
+        type: integer
+    PathId:
+      in: path
+      name: id
+      required: true
+      schema:
+        $ref: '#/components/schemas/Id'
+    RangeFrom:
+      in: query
+      name: from
+      required: true
+      schema:
+        $ref: '#/components/schemas/CalendarDate'
+    RangeTo:
+      in: query
+      name: to
+      required: true
+      schema:
+        $ref: '#/components/schemas/CalendarDate'
+    SearchQuery:
+      in: query
+      name: q
+      schema:
+        maxLength: 100
+        type: string
+    SectionFilter:
+      in: query
+      name: sectionId
+      schema:
+        $ref: '#/components/schemas/Id'
+  responses:
+    Problem:
+      content:
+        application/problem+json:
+          schema:
+            $ref: '#/components/schemas/Problem'
+      description: The request was refused or failed.
+  schemas:
+    CalendarDate:
+      description: A date from 1900 to 2199.
+      example: "2026-10-15"
+      format: date
+      type: string
+    ChangeEvent:
+      description: Names a changed record. With no topic, events may have been missed and every read is outdated.
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        topic:
+          $ref: '#/components/schemas/Topic'
+      type: object
+    Credentials:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+        password:
+          example: correct horse battery
+          maxLength: 1000
+          type: string
+      required:
+        - email
+        - password
+      type: object
+    Department:
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        institutionId:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: Physics
+          type: string
+        sectionCount:
+          example: 3
+          type: integer
+        staffCount:
+          example: 6
+          type: integer
+      required:
+        - id
+        - institutionId
+        - name
+        - sectionCount
+        - staffCount
+      type: object
+    DepartmentEdit:
+      additionalProperties: false
+      properties:
+        name:
+          $ref: '#/components/schemas/Name'
+      required:
+        - name
+      type: object
+    DepartmentList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Department'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    Email:
+      example: asha@example.com
+      maxLength: 254
+      pattern: ^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+\s*$
+      type: string
+    Health:
+      properties:
+        status:
+          example: ok
+          type: string
+      required:
+        - status
+      type: object
+    Id:
+      example: 6f1c2b7e-3a54-4d0e-9b1a-2c8d5e7f9a10
+      format: uuid
+      type: string
+    Instant:
+      example: "2026-10-15T04:54:00Z"
+      format: date-time
+      type: string
+    Institution:
+      properties:
+        academicYear:
+          example: 2026-27
+          type: string
+        academicYearEnd:
+          example: "2027-05-31"
+          format: date
+          type: string
+        academicYearStart:
+          example: "2026-06-01"
+          format: date
+          type: string
+        attendanceTarget:
+          example: 75
+          type: integer
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        currency:
+          example: INR
+          type: string
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: Lakeside College
+          type: string
+        numberLocale:
+          description: The BCP 47 locale that formats numbers.
+          example: en-IN
+          type: string
+        timeZone:
+          example: Asia/Kolkata
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - name
+        - academicYear
+        - academicYearStart
+        - academicYearEnd
+        - timeZone
+        - currency
+        - numberLocale
+        - attendanceTarget
+        - version
+        - createdAt
+      type: object
+    Me:
+      properties:
+        institution:
+          $ref: '#/components/schemas/Institution'
+        now:
+          $ref: '#/components/schemas/Instant'
+        staff:
+          $ref: '#/components/schemas/Staff'
+        today:
+          $ref: '#/components/schemas/CalendarDate'
+        utcOffsetMinutes:
+          example: 330
+          type: integer
+      required:
+        - staff
+        - institution
+        - today
+        - now
+        - utcOffsetMinutes
+      type: object
+    Money:
+      description: An amount with at most two decimals.
+      example: 12000
+      format: decimal
+      type: number
+    Name:
+      example: Asha Rao
+      maxLength: 120
+      pattern: \S
+      type: string
+    NewDepartment:
+      additionalProperties: false
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+      required:
+        - name
+      type: object
+    NextCursor:
+      description: The cursor of the next page; null on the last page.
+      example: null
+      nullable: true
+      type: string
+    Note:
+      example: Asked about the hostel.
+      maxLength: 2000
+      type: string
+    OptionalEmail:
+      example: asha@example.com
+      maxLength: 254
+      pattern: ^\s*([^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+)?\s*$
+      type: string
+    OptionalPhone:
+      description: Empty or 7 to 15 digits.
+      example: "9000000101"
+      maxLength: 32
+      pattern: ^([ +(]*([0-9][ ()./-]*){7,15})?$
+      type: string
+    Percentage:
+      description: Rounded half up to one decimal; null with no entries.
+      example: 91.4
+      format: double
+      nullable: true
+      type: number
+    Phone:
+      description: 7 to 15 digits.
+      example: "9000000101"
+      maxLength: 32
+      pattern: ^[ +(]*([0-9][ ()./-]*){7,15}$
+      type: string
+    Problem:
+      additionalProperties: true
+      description: RFC 9457 problem details. A code can add members of its own.
+      properties:
+        code:
+          description: Stable identifier of the cause.
+          type: string
+        detail:
+          type: string
+        fields:
+          additionalProperties:
+            type: string
+          description: The cause for each invalid field, keyed by its dotted path.
+          type: object
+        requestId:
+          type: string
+        status:
+          type: integer
+        title:
+          type: string
+      required:
+        - title
+        - status
+        - code
+        - detail
+        - requestId
+      type: object
+    Role:
+      enum:
+        - admin
+        - faculty
+        - hr
+        - management
+      example: faculty
+      type: string
+    Section:
+      properties:
+        course:
+          example: B.Sc Physics
+          type: string
+        departmentId:
+          $ref: '#/components/schemas/Id'
+        departmentName:
+          example: Physics
+          type: string
+        facultyIds:
+          items:
+            $ref: '#/components/schemas/Id'
+          type: array
+        id:
+          $ref: '#/components/schemas/Id'
+        label:
+          example: B.Sc Physics 2 A
+          type: string
+        name:
+          example: A
+          type: string
+        studentCount:
+          description: Active students.
+          example: 48
+          type: integer
+        version:
+          $ref: '#/components/schemas/Version'
+        year:
+          example: 2
+          type: integer
+      required:
+        - id
+        - departmentId
+        - departmentName
+        - course
+        - year
+        - name
+        - label
+        - facultyIds
+        - studentCount
+        - version
+      type: object
+    SectionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Section'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    SignInResult:
+      description: '`staff` is absent until the account has set up its institution.'
+      properties:
+        accountId:
+          $ref: '#/components/schemas/Id'
+        staff:
+          $ref: '#/components/schemas/Staff'
+        token:
+          example: header.payload.signature
+          type: string
+      required:
+        - token
+        - accountId
+      type: object
+    Staff:
+      properties:
+        active:
+          example: true
+          type: boolean
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        departmentId:
+          format: uuid
+          nullable: true
+          type: string
+        departmentName:
+          example: Physics
+          nullable: true
+          type: string
+        email:
+          $ref: '#/components/schemas/Email'
+        id:
+          $ref: '#/components/schemas/Id'
+        institutionId:
+          $ref: '#/components/schemas/Id'
+        invitationPending:
+          example: false
+          type: boolean
+        leaveBalance:
+          description: Days left this calendar year. Sent to the member and to HR and Management.
+          example: 12
+          format: double
+          type: number
+        name:
+          $ref: '#/components/schemas/Name'
+        phone:
+          $ref: '#/components/schemas/OptionalPhone'
+        role:
+          $ref: '#/components/schemas/Role'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - institutionId
+        - name
+        - email
+        - phone
+        - role
+        - departmentId
+        - departmentName
+        - active
+        - invitationPending
+        - version
+        - createdAt
+      type: object
+    Topic:
+      description: A group of records. Operation tags, change events and audit entries all name topics.
+      enum:
+        - institution
+        - sections
+        - staff
+        - timetable
+        - students
+        - attendance
+        - enquiries
+        - fees
+        - marks
+        - tasks
+        - worksheets
+        - leave
+        - notifications
+      example: students
+      type: string
+    Version:
+      example: 1
+      maximum: 2147483647
+      minimum: 1
+      type: integer
+  securitySchemes:
+    bearerToken:
+      bearerFormat: JWT
+      scheme: bearer
+      type: http
+info:
+  description: |
+    `x-roles` lists who may call an operation: a staff role, `account` (signed in, no institution
+    yet) or `public`. An operation's tags are the topics that it reads or changes.
+    A create accepts a client-made `id`; repeating it returns the same resource with 200.
+    An edit that carries an outdated `version` is refused with 409.
+    An id of another institution is treated as unknown: 404 on a read, 403 on a write.
+  title: Rostra API
+  version: 1.0.0
+openapi: 3.0.3
+paths:
+  /auth/sign-in:
+    post:
+      description: Refused with `invalid_credentials` (401) or `account_disabled` (403).
+      operationId: signIn
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Credentials'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: Signed in.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Exchange an email and password for a session token
+      x-roles:
+        - public
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      responses:
+        "204":
+          description: Signed out.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: End the caller's session
+      x-roles:
+        - account
+        - admin
+        - faculty
+        - hr
+        - management
+  /departments:
+    get:
+      operationId: listDepartments
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DepartmentList'
+          description: The departments.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List all departments by name
+      tags:
+        - institution
+        - sections
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    post:
+      operationId: createDepartment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewDepartment'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Department'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Department'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add a department
+      tags:
+        - institution
+      x-roles:
+        - admin
+        - management
+  /departments/{id}:
+    delete:
+      description: Refused with `department_in_use`, which adds `sectionCount` and `staffCount`.
+      operationId: deleteDepartment
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a department that has no sections or staff
+      tags:
+        - institution
+      x-roles:
+        - admin
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      operationId: updateDepartment
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartmentEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Department'
+          description: Renamed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Rename a department
+      tags:
+        - institution
+      x-roles:
+        - admin
+        - management
+  /events:
+    get:
+      description: Each server-sent event's data is a ChangeEvent. A comment line is the heartbeat.
+      operationId: streamEvents
+      responses:
+        "200":
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/ChangeEvent'
+          description: An open stream.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Stream the changes that the caller may read
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /healthz:
+    get:
+      operationId: getLiveness
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: The process is running.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Report that the process is running
+      x-roles:
+        - public
+  /me:
+    get:
+      description: An account with no institution is refused with `setup_required`.
+      operationId: getMe
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: The caller.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the caller, their institution and its current date
+      tags:
+        - institution
+        - staff
+        - leave
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /readyz:
+    get:
+      operationId: getReadiness
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: The server can take requests.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Report that the database answers
+      x-roles:
+        - public
+  /sections:
+    get:
+      operationId: listSections
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionList'
+          description: The sections.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List all sections by course, year and name
+      tags:
+        - sections
+        - institution
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+security:
+  - bearerToken: []

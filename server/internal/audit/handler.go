@@ -1,0 +1,10 @@
+package audit
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+// Handler serves this package's operations.
+type Handler struct {
+	DB *pgxpool.Pool
+}

@@ -1,0 +1,20 @@
+// Package auth signs accounts up, in and out, and manages their passwords.
+package auth
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+	"time"
+
+	"rostra/internal/session"
+)
+
+// Handler serves this package's operations.
+type Handler struct {
+	DB       *pgxpool.Pool
+	Sessions *session.Manager
+	Now      func() time.Time
+	// PublicURL is the base of the links in mail.
+	PublicURL  string
+	SignUpOpen bool
+	BcryptCost int
+}

@@ -1,0 +1,75 @@
+package events_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"rostra/api"
+	"rostra/internal/apitest"
+	"rostra/internal/events"
+)
+
+func publishEvent(t *testing.T, college *apitest.College, topic api.Topic, ownerIDs ...uuid.UUID) uuid.UUID {
+	t.Helper()
+	event := events.Event{InstitutionID: college.ID, Topic: topic, ID: uuid.New(), OwnerIDs: ownerIDs}
+	require.NoError(t, pgx.BeginFunc(t.Context(), college.DB, func(tx pgx.Tx) error { return events.Publish(t.Context(), tx, event) }))
+	return event.ID
+}
+
+func TestStreamReportsAColleaguesWrite(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	stream := college.Faculty.OpenStream("/events")
+
+	department := apitest.Decode[api.Department](college.Admin.Post("/departments", apitest.Object{"name": "Commerce"}))
+
+	assert.Equal(t, api.ChangeEvent{Topic: new(api.TopicInstitution), ID: &department.ID}, stream.ReadEvent())
+}
+
+func TestStreamOmitsTopicsThatTheRoleCannotRead(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	stream := college.Faculty.OpenStream("/events")
+
+	publishEvent(t, college, api.TopicLeave)
+	ownID := publishEvent(t, college, api.TopicLeave, college.Faculty.ID)
+
+	assert.Equal(t, ownID, *stream.ReadEvent().ID)
+}
+
+func TestStreamOmitsOtherInstitutions(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	stream := college.Admin.OpenStream("/events")
+
+	publishEvent(t, college.AddCollege(), api.TopicStudents)
+	ownID := publishEvent(t, college, api.TopicStudents)
+
+	assert.Equal(t, ownID, *stream.ReadEvent().ID)
+}
+
+func TestStreamEndsOnSignOut(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	stream := college.Faculty.OpenStream("/events")
+
+	college.Faculty.Post("/auth/sign-out", nil).ExpectStatus(http.StatusNoContent)
+
+	stream.ExpectEnd()
+}
+
+func TestStreamRequestsARefetchAfterTheListenerReconnects(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	stream := college.Admin.OpenStream("/events")
+
+	college.Exec(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND application_name = $1`,
+		events.ListenerApplicationName)
+
+	assert.Equal(t, api.ChangeEvent{}, stream.ReadEvent())
+}

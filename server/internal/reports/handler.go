@@ -1,0 +1,11 @@
+// Package reports aggregates enquiries, admissions and collections.
+package reports
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+// Handler serves this package's operations.
+type Handler struct {
+	DB *pgxpool.Pool
+}

@@ -1,0 +1,11 @@
+// Package sections manages class sections and their faculty.
+package sections
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+// Handler serves this package's operations.
+type Handler struct {
+	DB *pgxpool.Pool
+}

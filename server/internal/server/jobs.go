@@ -1,0 +1,15 @@
+package server
+
+import (
+	"slices"
+
+	"rostra/internal/attendance"
+	"rostra/internal/auth"
+	"rostra/internal/jobs"
+	"rostra/internal/notifications"
+)
+
+// listJobs returns the scheduled work of all domains.
+func listJobs() []jobs.Job {
+	return slices.Concat(auth.ListJobs(), attendance.ListJobs(), notifications.ListJobs())
+}

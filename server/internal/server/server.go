@@ -1,0 +1,98 @@
+// Package server wires the domains into one HTTP server with its background workers.
+package server
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"net"
+	"net/http"
+	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/errgroup"
+
+	"rostra/internal/config"
+	"rostra/internal/events"
+	"rostra/internal/httpapi"
+	"rostra/internal/jobs"
+	"rostra/internal/mail"
+	"rostra/internal/session"
+)
+
+// ProductionBcryptCost is the work factor of stored password hashes.
+const ProductionBcryptCost = 12
+
+const shutdownTimeout = 10 * time.Second
+
+// Options are the server's settings and injected dependencies.
+type Options struct {
+	Config     config.Config
+	DB         *pgxpool.Pool
+	Logger     *slog.Logger
+	Now        func() time.Time
+	BcryptCost int
+}
+
+// Server is the API and its workers.
+type Server struct {
+	// Handler serves the API. It can be wrapped before Serve is called.
+	Handler  http.Handler
+	Sessions *session.Manager
+	Broker   *events.Broker
+	options  Options
+}
+
+// New builds a server on a migrated database.
+func New(options Options) (*Server, error) {
+	sessions := &session.Manager{DB: options.DB, Secret: []byte(options.Config.JWTSecret), Now: options.Now}
+	broker := events.NewBroker(options.DB, sessions, options.Logger)
+	router, err := httpapi.NewRouter(httpapi.Options{
+		Handlers:       newHandlers(options, sessions, broker),
+		Sessions:       sessions,
+		Logger:         options.Logger,
+		TrustedProxies: options.Config.TrustedProxies,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return &Server{Handler: router, Sessions: sessions, Broker: broker, options: options}, nil
+}
+
+// Serve runs the API on listener, with the workers, until ctx is cancelled. It then ends the
+// streams and lets requests in progress finish.
+func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return serveHTTP(ctx, listener, s.Handler) })
+	group.Go(func() error {
+		s.Broker.Run(ctx)
+		return nil
+	})
+	group.Go(func() error {
+		mail.Dispatcher{DB: s.options.DB, Sender: s.options.Config.SMTP, Logger: s.options.Logger}.Run(ctx)
+		return nil
+	})
+	group.Go(func() error { return jobs.RunSchedule(ctx, s.options.DB, listJobs(), s.options.Now, s.options.Logger) })
+	return group.Wait()
+}
+
+func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
+	httpServer := &http.Server{
+		Handler:           handler,
+		ReadHeaderTimeout: 10 * time.Second,
+		ReadTimeout:       2 * time.Minute,
+		WriteTimeout:      3 * time.Minute,
+		IdleTimeout:       2 * time.Minute,
+		MaxHeaderBytes:    32 << 10,
+	}
+	shutdownResult := make(chan error, 1)
+	context.AfterFunc(ctx, func() {
+		shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+		defer cancel()
+		shutdownResult <- httpServer.Shutdown(shutdownCtx)
+	})
+	if err := httpServer.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
+		return err
+	}
+	return <-shutdownResult
+}
