@@ -1,0 +1,11 @@
+package demo
+
+import (
+	"context"
+
+	"github.com/jackc/pgx/v5"
+)
+
+func seedMarks(context.Context, pgx.Tx, *College) error {
+	return nil
+}
