@@ -130,6 +130,230 @@ components:
       maxLength: 254
       pattern: ^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+\s*$
       type: string
+    Enquiry:
+      properties:
+        admissionNo:
+          description: The admission number of the linked student.
+          example: null
+          nullable: true
+          type: string
+        convertedOn:
+          example: null
+          format: date
+          nullable: true
+          type: string
+        course:
+          example: B.Com
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        createdBy:
+          $ref: '#/components/schemas/Id'
+        createdByName:
+          example: Leela Pillai
+          type: string
+        createdOn:
+          $ref: '#/components/schemas/CalendarDate'
+        email:
+          example: rohan@example.com
+          type: string
+        id:
+          $ref: '#/components/schemas/Id'
+        institutionId:
+          $ref: '#/components/schemas/Id'
+        lostOn:
+          example: null
+          format: date
+          nullable: true
+          type: string
+        lostReason:
+          example: ""
+          type: string
+        name:
+          example: Rohan Gupta
+          type: string
+        nextFollowUp:
+          example: "2026-10-15"
+          format: date
+          nullable: true
+          type: string
+        notes:
+          example: Asked about the hostel.
+          type: string
+        phone:
+          example: "9000000101"
+          type: string
+        source:
+          $ref: '#/components/schemas/EnquirySource'
+        status:
+          $ref: '#/components/schemas/EnquiryStatus'
+        studentId:
+          example: null
+          format: uuid
+          nullable: true
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - institutionId
+        - name
+        - phone
+        - email
+        - course
+        - source
+        - status
+        - nextFollowUp
+        - notes
+        - lostReason
+        - lostOn
+        - studentId
+        - admissionNo
+        - convertedOn
+        - createdBy
+        - createdByName
+        - createdOn
+        - createdAt
+        - version
+      type: object
+    EnquiryCounts:
+      properties:
+        contacted:
+          example: 11
+          type: integer
+        converted:
+          example: 20
+          type: integer
+        due:
+          description: Open enquiries whose follow-up is today or overdue.
+          example: 4
+          type: integer
+        interested:
+          example: 8
+          type: integer
+        lost:
+          example: 15
+          type: integer
+        new:
+          example: 6
+          type: integer
+        total:
+          example: 60
+          type: integer
+      required:
+        - total
+        - due
+        - new
+        - contacted
+        - interested
+        - converted
+        - lost
+      type: object
+    EnquiryEdit:
+      additionalProperties: false
+      properties:
+        course:
+          $ref: '#/components/schemas/Name'
+        email:
+          $ref: '#/components/schemas/OptionalEmail'
+        lostReason:
+          description: Required with status lost and refused without it.
+          example: Chose another college
+          maxLength: 120
+          pattern: \S
+          type: string
+        name:
+          $ref: '#/components/schemas/Name'
+        notes:
+          $ref: '#/components/schemas/Note'
+        phone:
+          $ref: '#/components/schemas/Phone'
+        source:
+          $ref: '#/components/schemas/EnquirySource'
+        status:
+          enum:
+            - interested
+            - lost
+          example: lost
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
+    EnquiryList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Enquiry'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    EnquirySource:
+      enum:
+        - walk_in
+        - phone
+        - web
+        - referral
+        - other
+      example: walk_in
+      type: string
+    EnquiryStatus:
+      enum:
+        - new
+        - contacted
+        - interested
+        - converted
+        - lost
+      example: interested
+      type: string
+    FollowUp:
+      properties:
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        enquiryId:
+          $ref: '#/components/schemas/Id'
+        id:
+          $ref: '#/components/schemas/Id'
+        nextDate:
+          example: "2026-10-19"
+          format: date
+          nullable: true
+          type: string
+        outcome:
+          example: Sent the prospectus and fee details.
+          type: string
+        staffId:
+          $ref: '#/components/schemas/Id'
+        staffName:
+          example: Leela Pillai
+          type: string
+      required:
+        - id
+        - enquiryId
+        - date
+        - outcome
+        - nextDate
+        - staffId
+        - staffName
+        - createdAt
+      type: object
+    FollowUpList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FollowUp'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     Health:
       properties:
         status:
@@ -233,6 +457,56 @@ components:
           $ref: '#/components/schemas/Name'
       required:
         - name
+      type: object
+    NewEnquiry:
+      additionalProperties: false
+      properties:
+        course:
+          $ref: '#/components/schemas/Name'
+        email:
+          $ref: '#/components/schemas/OptionalEmail'
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        nextFollowUp:
+          $ref: '#/components/schemas/CalendarDate'
+        notes:
+          $ref: '#/components/schemas/Note'
+        phone:
+          $ref: '#/components/schemas/Phone'
+        source:
+          $ref: '#/components/schemas/EnquirySource'
+      required:
+        - name
+        - phone
+        - course
+        - source
+      type: object
+    NewFollowUp:
+      additionalProperties: false
+      properties:
+        date:
+          description: Today or earlier.
+          example: "2026-06-10"
+          format: date
+          type: string
+        id:
+          $ref: '#/components/schemas/Id'
+        nextDate:
+          description: On or after `date`.
+          example: "2026-10-19"
+          format: date
+          nullable: true
+          type: string
+        outcome:
+          example: Sent the prospectus and fee details.
+          maxLength: 2000
+          pattern: \S
+          type: string
+      required:
+        - date
+        - outcome
       type: object
     NextCursor:
       description: The cursor of the next page; null on the last page.
@@ -586,6 +860,204 @@ paths:
       summary: Rename a department
       tags:
         - institution
+      x-roles:
+        - admin
+        - management
+  /enquiries:
+    get:
+      operationId: listEnquiries
+      parameters:
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/EnquiryStatus'
+        - description: Only open enquiries whose follow-up is today or overdue.
+          in: query
+          name: due
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EnquiryList'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List enquiries, due follow-ups first and then newest first
+      tags:
+        - enquiries
+      x-roles:
+        - admin
+        - management
+    post:
+      operationId: createEnquiry
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewEnquiry'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record an enquiry
+      tags:
+        - enquiries
+      x-roles:
+        - admin
+        - management
+  /enquiries/{id}:
+    get:
+      operationId: getEnquiry
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: The enquiry.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read an enquiry
+      tags:
+        - enquiries
+        - students
+      x-roles:
+        - admin
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: The status of a converted or lost enquiry is final; a change is refused with `enquiry_closed`.
+      operationId: updateEnquiry
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EnquiryEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Enquiry'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Edit an enquiry, or mark it interested or lost
+      tags:
+        - enquiries
+      x-roles:
+        - admin
+        - management
+  /enquiries/{id}/follow-ups:
+    get:
+      operationId: listFollowUps
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUpList'
+          description: The follow-ups.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List all follow-ups of an enquiry, latest first
+      tags:
+        - enquiries
+      x-roles:
+        - admin
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: A new enquiry becomes contacted, and `nextDate` replaces the enquiry's `nextFollowUp`.
+      operationId: createFollowUp
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewFollowUp'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUp'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FollowUp'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add a follow-up to an open enquiry
+      tags:
+        - enquiries
+      x-roles:
+        - admin
+        - management
+  /enquiry-counts:
+    get:
+      operationId: getEnquiryCounts
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EnquiryCounts'
+          description: The counts.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Count the enquiries under each filter of the list
+      tags:
+        - enquiries
+      x-roles:
+        - admin
+        - management
+  /enquiry-duplicates:
+    get:
+      description: Punctuation, leading zeros and a country code on only one of the numbers are ignored.
+      operationId: listEnquiryDuplicates
+      parameters:
+        - in: query
+          name: phone
+          required: true
+          schema:
+            $ref: '#/components/schemas/Phone'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EnquiryList'
+          description: The matches.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List up to five open enquiries that have a phone number
+      tags:
+        - enquiries
       x-roles:
         - admin
         - management

@@ -11,6 +11,7 @@ CREATE TABLE enquiries (
     next_follow_up date,
     notes text NOT NULL DEFAULT '',
     lost_reason text NOT NULL DEFAULT '',
+    lost_on date,
     student_id uuid,
     converted_on date,
     created_by uuid NOT NULL,
@@ -19,11 +20,17 @@ CREATE TABLE enquiries (
     created_at timestamptz NOT NULL,
     version integer NOT NULL DEFAULT 1,
     search_text text GENERATED ALWAYS AS (normalize_text(name) || ' ' || extract_digits(phone)) STORED,
+    is_open boolean GENERATED ALWAYS AS (status IN ('new', 'contacted', 'interested')) STORED,
     PRIMARY KEY (institution_id, id),
     FOREIGN KEY (institution_id, created_by) REFERENCES staff DEFERRABLE,
     CHECK ((status = 'converted') = (student_id IS NOT NULL))
 );
 CREATE INDEX ON enquiries (institution_id, created_on);
+CREATE INDEX ON enquiries (institution_id, created_at, id);
+CREATE INDEX ON enquiries (institution_id, status);
+CREATE INDEX ON enquiries (institution_id, next_follow_up, id) WHERE is_open;
+CREATE INDEX ON enquiries (institution_id, right(extract_digits(phone), 7)) WHERE is_open;
+CREATE INDEX ON enquiries USING gin (institution_id, search_text gin_trgm_ops);
 
 CREATE TABLE follow_ups (
     institution_id uuid NOT NULL,

@@ -19,6 +19,7 @@ CREATE TABLE concessions (
     FOREIGN KEY (institution_id, academic_year) REFERENCES academic_years ON UPDATE CASCADE ON DELETE CASCADE,
     FOREIGN KEY (institution_id, student_id) REFERENCES students ON DELETE CASCADE
 );
+CREATE INDEX ON concessions (institution_id, student_id);
 
 CREATE TABLE fee_collections (
     institution_id uuid NOT NULL REFERENCES institutions ON DELETE CASCADE,
@@ -42,5 +43,36 @@ CREATE TABLE fee_collections (
     FOREIGN KEY (institution_id, academic_year) REFERENCES academic_years ON UPDATE CASCADE DEFERRABLE,
     FOREIGN KEY (institution_id, collected_by) REFERENCES staff DEFERRABLE
 );
-CREATE INDEX ON fee_collections (institution_id, date);
-CREATE INDEX ON fee_collections (institution_id, student_id);
+CREATE INDEX ON fee_collections (institution_id, date) INCLUDE (amount, mode, voided_at);
+CREATE INDEX ON fee_collections (institution_id, student_id, academic_year) INCLUDE (amount, voided_at);
+
+-- One row per student and academic year in which they belonged to a section. The fee is that of
+-- their last section in the year, so a later transfer or rollover leaves earlier years unchanged.
+-- For a few students, filter on student_id = value or use a LATERAL subquery: a plain join cannot
+-- push its keys into the sum of payments.
+CREATE VIEW student_balances AS
+SELECT years.institution_id, years.name AS academic_year, memberships.student_id, memberships.section_id,
+    coalesce(section_fees.amount, 0) AS fee,
+    coalesce(concessions.amount, 0) AS concession,
+    coalesce(payments.amount, 0) AS paid,
+    coalesce(section_fees.amount, 0) - coalesce(concessions.amount, 0) - coalesce(payments.amount, 0) AS balance
+FROM academic_years AS years
+JOIN section_memberships AS memberships ON memberships.institution_id = years.institution_id
+    AND memberships.from_date <= years.end_date
+    AND (memberships.until_date IS NULL OR memberships.until_date > years.start_date)
+LEFT JOIN section_fees ON section_fees.institution_id = years.institution_id
+    AND section_fees.academic_year = years.name AND section_fees.section_id = memberships.section_id
+LEFT JOIN concessions ON concessions.institution_id = years.institution_id
+    AND concessions.academic_year = years.name AND concessions.student_id = memberships.student_id
+LEFT JOIN (
+    SELECT institution_id, student_id, academic_year, sum(amount) AS amount
+    FROM fee_collections WHERE voided_at IS NULL
+    GROUP BY institution_id, student_id, academic_year
+) AS payments ON payments.institution_id = years.institution_id
+    AND payments.academic_year = years.name AND payments.student_id = memberships.student_id
+-- A membership that lasts to the end of the year is the last one without a lookup.
+WHERE memberships.until_date IS NULL OR memberships.until_date > years.end_date OR NOT EXISTS (
+    SELECT FROM section_memberships AS later
+    WHERE later.institution_id = memberships.institution_id AND later.student_id = memberships.student_id
+        AND later.from_date > memberships.from_date AND later.from_date <= years.end_date
+);
