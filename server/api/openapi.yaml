@@ -49,6 +49,18 @@ components:
       name: sectionId
       schema:
         $ref: '#/components/schemas/Id'
+    StudentStatusFilter:
+      in: query
+      name: status
+      schema:
+        $ref: '#/components/schemas/StudentStatus'
+    StudyYearFilter:
+      in: query
+      name: year
+      schema:
+        maximum: 5
+        minimum: 1
+        type: integer
   responses:
     Problem:
       content:
@@ -354,6 +366,10 @@ components:
         - items
         - nextCursor
       type: object
+    GuardianName:
+      example: Suresh Menon
+      maxLength: 120
+      type: string
     Health:
       properties:
         status:
@@ -508,6 +524,40 @@ components:
         - date
         - outcome
       type: object
+    NewStudent:
+      additionalProperties: false
+      properties:
+        address:
+          $ref: '#/components/schemas/StudentAddress'
+        admissionDate:
+          $ref: '#/components/schemas/CalendarDate'
+        dob:
+          example: "2007-03-14"
+          format: date
+          type: string
+        email:
+          $ref: '#/components/schemas/OptionalEmail'
+        enquiryId:
+          $ref: '#/components/schemas/Id'
+        gender:
+          $ref: '#/components/schemas/StudentGender'
+        guardianName:
+          $ref: '#/components/schemas/GuardianName'
+        guardianPhone:
+          $ref: '#/components/schemas/OptionalPhone'
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        phone:
+          $ref: '#/components/schemas/OptionalPhone'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - name
+        - sectionId
+        - admissionDate
+      type: object
     NextCursor:
       description: The cursor of the next page; null on the last page.
       example: null
@@ -630,6 +680,39 @@ components:
         - items
         - nextCursor
       type: object
+    SectionMembership:
+      properties:
+        fromDate:
+          $ref: '#/components/schemas/CalendarDate'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        untilDate:
+          description: The first date outside the section.
+          example: null
+          format: date
+          nullable: true
+          type: string
+      required:
+        - sectionId
+        - sectionLabel
+        - fromDate
+        - untilDate
+      type: object
+    SectionMembershipList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/SectionMembership'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     SignInResult:
       description: '`staff` is absent until the account has set up its institution.'
       properties:
@@ -694,6 +777,223 @@ components:
         - invitationPending
         - version
         - createdAt
+      type: object
+    Student:
+      properties:
+        address:
+          $ref: '#/components/schemas/StudentAddress'
+        admissionDate:
+          $ref: '#/components/schemas/CalendarDate'
+        admissionNo:
+          example: 2025-0142
+          type: string
+        course:
+          example: B.Sc Physics
+          type: string
+        departmentId:
+          $ref: '#/components/schemas/Id'
+        departmentName:
+          example: Physics
+          type: string
+        dob:
+          example: "2007-03-14"
+          format: date
+          nullable: true
+          type: string
+        email:
+          $ref: '#/components/schemas/OptionalEmail'
+        enquiryId:
+          example: null
+          format: uuid
+          nullable: true
+          type: string
+        erasedAt:
+          example: null
+          format: date-time
+          nullable: true
+          type: string
+        gender:
+          $ref: '#/components/schemas/StudentGender'
+        guardianName:
+          $ref: '#/components/schemas/GuardianName'
+        guardianPhone:
+          $ref: '#/components/schemas/OptionalPhone'
+        id:
+          $ref: '#/components/schemas/Id'
+        institutionId:
+          $ref: '#/components/schemas/Id'
+        leftOn:
+          description: A former student's first date on no roster.
+          example: null
+          format: date
+          nullable: true
+          type: string
+        name:
+          example: Diya Menon
+          type: string
+        phone:
+          $ref: '#/components/schemas/OptionalPhone'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        sectionName:
+          example: A
+          type: string
+        status:
+          $ref: '#/components/schemas/StudentStatus'
+        version:
+          $ref: '#/components/schemas/Version'
+        year:
+          example: 2
+          type: integer
+      required:
+        - id
+        - institutionId
+        - admissionNo
+        - name
+        - dob
+        - gender
+        - phone
+        - email
+        - address
+        - guardianName
+        - guardianPhone
+        - sectionId
+        - sectionLabel
+        - sectionName
+        - course
+        - year
+        - departmentId
+        - departmentName
+        - admissionDate
+        - status
+        - leftOn
+        - enquiryId
+        - erasedAt
+        - version
+      type: object
+    StudentAddress:
+      example: 12 Lake View Road, Pune
+      maxLength: 500
+      type: string
+    StudentEdit:
+      additionalProperties: false
+      properties:
+        address:
+          $ref: '#/components/schemas/StudentAddress'
+        admissionDate:
+          $ref: '#/components/schemas/CalendarDate'
+        dob:
+          example: "2007-03-14"
+          format: date
+          type: string
+        email:
+          $ref: '#/components/schemas/OptionalEmail'
+        gender:
+          $ref: '#/components/schemas/StudentGender'
+        guardianName:
+          $ref: '#/components/schemas/GuardianName'
+        guardianPhone:
+          $ref: '#/components/schemas/OptionalPhone'
+        name:
+          $ref: '#/components/schemas/Name'
+        phone:
+          $ref: '#/components/schemas/OptionalPhone'
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
+    StudentGender:
+      description: female, male, other, the student's own term, or empty.
+      example: female
+      maxLength: 40
+      type: string
+    StudentList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/StudentSummary'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    StudentRecordList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Student'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    StudentStatus:
+      enum:
+        - active
+        - withdrawn
+        - graduated
+      example: active
+      type: string
+    StudentStatusChange:
+      additionalProperties: false
+      description: '`date` is the first date with the new status. A readmission without `sectionId` returns to the last section.'
+      properties:
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        reason:
+          $ref: '#/components/schemas/Note'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        status:
+          $ref: '#/components/schemas/StudentStatus'
+      required:
+        - status
+        - date
+      type: object
+    StudentSummary:
+      properties:
+        admissionNo:
+          example: 2025-0142
+          type: string
+        attendancePercentage:
+          $ref: '#/components/schemas/Percentage'
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: Diya Menon
+          type: string
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        status:
+          $ref: '#/components/schemas/StudentStatus'
+      required:
+        - id
+        - admissionNo
+        - name
+        - sectionId
+        - sectionLabel
+        - status
+        - attendancePercentage
+      type: object
+    StudentTransfer:
+      additionalProperties: false
+      properties:
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - sectionId
+        - date
       type: object
     Topic:
       description: A group of records. Operation tags, change events and audit entries all name topics.
@@ -1156,6 +1456,247 @@ paths:
         - admin
         - faculty
         - hr
+        - management
+  /students:
+    get:
+      operationId: listStudents
+      parameters:
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+        - $ref: '#/components/parameters/StudyYearFilter'
+        - $ref: '#/components/parameters/StudentStatusFilter'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentList'
+          description: One page of students.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Search students by name, admission number or phone, sorted by name
+      tags:
+        - students
+        - sections
+        - institution
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+    post:
+      description: With `enquiryId` it converts that enquiry; a converted or lost one is refused with `enquiry_closed`.
+      operationId: admitStudent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewStudent'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: Already admitted with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: Admitted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Admit a student and assign the next admission number
+      tags:
+        - students
+        - enquiries
+      x-roles:
+        - admin
+        - management
+  /students/{id}:
+    get:
+      operationId: getStudent
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: The student.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get a student's record
+      tags:
+        - students
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: The admission number never changes. An erased student is refused with `student_erased`.
+      operationId: updateStudent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Edit a student's details
+      tags:
+        - students
+      x-roles:
+        - admin
+        - management
+  /students/{id}/memberships:
+    get:
+      operationId: listSectionMemberships
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionMembershipList'
+          description: The memberships.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the sections that a student has been in, latest first
+      tags:
+        - students
+        - sections
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+  /students/{id}/status-changes:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: changeStudentStatus
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentStatusChange'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Withdraw or graduate an active student, or readmit a former one
+      tags:
+        - students
+      x-roles:
+        - admin
+        - management
+  /students/{id}/transfers:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: transferStudent
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StudentTransfer'
+        required: true
+      responses:
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Student'
+          description: Transferred.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Move an active student to another section from a date
+      tags:
+        - students
+      x-roles:
+        - admin
+        - management
+  /students/duplicates:
+    get:
+      operationId: listLikelyDuplicates
+      parameters:
+        - in: query
+          name: name
+          required: true
+          schema:
+            $ref: '#/components/schemas/Name'
+        - in: query
+          name: dob
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+        - in: query
+          name: phone
+          schema:
+            $ref: '#/components/schemas/OptionalPhone'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentRecordList'
+          description: The likely duplicates.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List up to five students who have this phone, or this name and no other date of birth
+      tags:
+        - students
+      x-roles:
+        - admin
+        - management
+  /students/export:
+    get:
+      operationId: exportStudents
+      parameters:
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+        - $ref: '#/components/parameters/StudyYearFilter'
+        - $ref: '#/components/parameters/StudentStatusFilter'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentRecordList'
+          description: One page of records.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the full records that match the filters of listStudents, without erased students
+      tags:
+        - students
+        - sections
+      x-roles:
+        - admin
         - management
 security:
   - bearerToken: []

@@ -31,6 +31,8 @@ CREATE TABLE students (
 CREATE INDEX ON students (institution_id, sort_name, id);
 CREATE INDEX ON students (institution_id, section_id);
 CREATE INDEX ON students (institution_id, admission_date);
+-- The last ten digits identify a phone with or without its country code or trunk prefix.
+CREATE INDEX ON students (institution_id, right(extract_digits(phone), 10));
 CREATE INDEX ON students USING gin (institution_id, search_text gin_trgm_ops);
 CREATE UNIQUE INDEX enquiry_closed ON students (institution_id, enquiry_id) WHERE enquiry_id IS NOT NULL;
 
