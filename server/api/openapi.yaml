@@ -88,13 +88,21 @@ components:
         email:
           $ref: '#/components/schemas/Email'
         password:
-          example: correct horse battery
-          maxLength: 1000
-          type: string
+          $ref: '#/components/schemas/CurrentPassword'
       required:
         - email
         - password
       type: object
+    CurrencyCode:
+      description: An ISO 4217 code.
+      example: INR
+      maxLength: 3
+      pattern: ^[A-Z]{3}$
+      type: string
+    CurrentPassword:
+      example: correct horse battery
+      maxLength: 1000
+      type: string
     Department:
       properties:
         id:
@@ -434,6 +442,61 @@ components:
         - version
         - createdAt
       type: object
+    InstitutionEdit:
+      additionalProperties: false
+      properties:
+        academicYear:
+          example: 2026-27
+          maxLength: 40
+          pattern: \S
+          type: string
+        academicYearEnd:
+          example: "2027-05-31"
+          format: date
+          type: string
+        academicYearStart:
+          example: "2026-06-01"
+          format: date
+          type: string
+        attendanceTarget:
+          example: 75
+          maximum: 100
+          minimum: 1
+          type: integer
+        currency:
+          $ref: '#/components/schemas/CurrencyCode'
+        name:
+          $ref: '#/components/schemas/Name'
+        numberLocale:
+          $ref: '#/components/schemas/NumberLocale'
+        timeZone:
+          $ref: '#/components/schemas/TimeZoneName'
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
+    LinkPassword:
+      additionalProperties: false
+      properties:
+        password:
+          $ref: '#/components/schemas/NewPassword'
+        token:
+          $ref: '#/components/schemas/LinkToken'
+      required:
+        - token
+        - password
+      type: object
+    LinkToken:
+      example: 7QJ4M2XKD5TBW3ZRN6HYCFLPVA
+      maxLength: 200
+      type: string
+    MailRequest:
+      additionalProperties: false
+      properties:
+        email:
+          $ref: '#/components/schemas/Email'
+      required:
+        - email
+      type: object
     Me:
       properties:
         institution:
@@ -524,6 +587,48 @@ components:
         - date
         - outcome
       type: object
+    NewInstitution:
+      additionalProperties: false
+      properties:
+        academicYear:
+          example: 2026-27
+          maxLength: 40
+          pattern: \S
+          type: string
+        academicYearEnd:
+          example: "2027-05-31"
+          format: date
+          type: string
+        academicYearStart:
+          example: "2026-06-01"
+          format: date
+          type: string
+        currency:
+          $ref: '#/components/schemas/CurrencyCode'
+        departments:
+          items:
+            $ref: '#/components/schemas/Name'
+          maxItems: 100
+          type: array
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        numberLocale:
+          $ref: '#/components/schemas/NumberLocale'
+        timeZone:
+          $ref: '#/components/schemas/TimeZoneName'
+      required:
+        - name
+        - academicYear
+        - departments
+      type: object
+    NewPassword:
+      description: Refused with `password_too_long` above 72 bytes, or with `password_too_common`.
+      example: correct horse battery
+      maxLength: 1000
+      minLength: 10
+      type: string
     NewStudent:
       additionalProperties: false
       properties:
@@ -567,6 +672,12 @@ components:
       example: Asked about the hostel.
       maxLength: 2000
       type: string
+    NumberLocale:
+      description: A BCP 47 tag.
+      example: en-IN
+      maxLength: 16
+      pattern: ^[a-z]{2,3}(-[A-Z][a-z]{3})?(-([A-Z]{2}|[0-9]{3}))?$
+      type: string
     OptionalEmail:
       example: asha@example.com
       maxLength: 254
@@ -578,6 +689,17 @@ components:
       maxLength: 32
       pattern: ^([ +(]*([0-9][ ()./-]*){7,15})?$
       type: string
+    PasswordChange:
+      additionalProperties: false
+      properties:
+        currentPassword:
+          $ref: '#/components/schemas/CurrentPassword'
+        newPassword:
+          $ref: '#/components/schemas/NewPassword'
+      required:
+        - currentPassword
+        - newPassword
+      type: object
     Percentage:
       description: Rounded half up to one decimal; null with no entries.
       example: 91.4
@@ -726,6 +848,26 @@ components:
       required:
         - token
         - accountId
+      type: object
+    SignUpConfirmation:
+      additionalProperties: false
+      properties:
+        code:
+          example: "482913"
+          maxLength: 6
+          pattern: ^[0-9]{6}$
+          type: string
+        email:
+          $ref: '#/components/schemas/Email'
+        name:
+          $ref: '#/components/schemas/Name'
+        password:
+          $ref: '#/components/schemas/NewPassword'
+      required:
+        - email
+        - code
+        - name
+        - password
       type: object
     Staff:
       properties:
@@ -995,6 +1137,12 @@ components:
         - sectionId
         - date
       type: object
+    TimeZoneName:
+      description: An IANA time zone.
+      example: Asia/Kolkata
+      maxLength: 64
+      pattern: ^[A-Za-z0-9_+-]+(/[A-Za-z0-9_+-]+)*$
+      type: string
     Topic:
       description: A group of records. Operation tags, change events and audit entries all name topics.
       enum:
@@ -1034,9 +1182,68 @@ info:
   version: 1.0.0
 openapi: 3.0.3
 paths:
+  /auth/change-password:
+    post:
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      operationId: changePassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChange'
+        required: true
+      responses:
+        "204":
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the caller's password and end their other sessions
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /auth/forgot:
+    post:
+      description: Answers alike whether or not the email has an account. Refused with `too_many_attempts` (429).
+      operationId: forgotPassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailRequest'
+        required: true
+      responses:
+        "202":
+          description: A link is on its way, if the email has an account.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Mail a password reset link
+      x-roles:
+        - public
+  /auth/set-password:
+    post:
+      description: A reset ends the account's sessions. Refused with `link_expired` (400) or `email_in_use` (409).
+      operationId: setPassword
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LinkPassword'
+        required: true
+      responses:
+        "204":
+          description: The password is set.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Set a password with the token of an invitation or reset link
+      x-roles:
+        - public
   /auth/sign-in:
     post:
-      description: Refused with `invalid_credentials` (401) or `account_disabled` (403).
+      description: Refused with `invalid_credentials` (401), `account_disabled` (403) or `too_many_attempts` (429), which adds `retryAfterSeconds`.
       operationId: signIn
       requestBody:
         content:
@@ -1072,6 +1279,62 @@ paths:
         - faculty
         - hr
         - management
+  /auth/sign-out-others:
+    post:
+      operationId: signOutOtherDevices
+      responses:
+        "204":
+          description: Signed out.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: End each of the caller's sessions except this one
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /auth/sign-up:
+    post:
+      description: Answers alike whether or not the email has an account. Refused with `sign_up_closed` (403) or `too_many_attempts` (429).
+      operationId: signUp
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MailRequest'
+        required: true
+      responses:
+        "202":
+          description: A message is on its way.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Mail a sign-up code
+      x-roles:
+        - public
+  /auth/sign-up/confirm:
+    post:
+      description: A code lasts 15 minutes and 5 attempts. Refused with `wrong_code` or `code_expired`.
+      operationId: confirmSignUp
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpConfirmation'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignInResult'
+          description: Signed in.
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Create an account with a mailed code
+      x-roles:
+        - public
   /departments:
     get:
       operationId: listDepartments
@@ -1396,6 +1659,65 @@ paths:
       summary: Report that the process is running
       x-roles:
         - public
+  /institution:
+    patch:
+      description: The academic year's name and dates are those of the current year.
+      operationId: updateInstitution
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InstitutionEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Institution'
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the settings of the caller's institution
+      tags:
+        - institution
+      x-roles:
+        - management
+  /institutions:
+    post:
+      description: |
+        The academic year must contain today. By default it lasts a year from the latest 1 June, or from
+        1 January when its name is the calendar year. Other defaults are UTC, USD and en-US.
+        A member of an institution is refused with `already_set_up` (409).
+      operationId: createInstitution
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInstitution'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Institution'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Institution'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Set up an institution, with the caller as its Management
+      tags:
+        - institution
+        - staff
+      x-roles:
+        - account
+        - management
   /me:
     get:
       description: An account with no institution is refused with `setup_required`.
@@ -1457,6 +1779,38 @@ paths:
         - faculty
         - hr
         - management
+  /set-password:
+    get:
+      operationId: getSetPasswordPage
+      parameters:
+        - in: query
+          name: token
+          required: true
+          schema:
+            $ref: '#/components/schemas/LinkToken'
+      responses:
+        "200":
+          content:
+            text/html:
+              schema:
+                example: <!doctype html>
+                type: string
+          description: The password form, or a notice that the link has expired.
+          headers:
+            Content-Security-Policy:
+              required: true
+              schema:
+                type: string
+            Referrer-Policy:
+              required: true
+              schema:
+                type: string
+        default:
+          $ref: '#/components/responses/Problem'
+      security: []
+      summary: Get the web page that mailed links open
+      x-roles:
+        - public
   /students:
     get:
       operationId: listStudents

@@ -3,7 +3,7 @@ paths:
     post:
       operationId: signIn
       summary: Exchange an email and password for a session token
-      description: Refused with `invalid_credentials` (401) or `account_disabled` (403).
+      description: Refused with `invalid_credentials` (401), `account_disabled` (403) or `too_many_attempts` (429), which adds `retryAfterSeconds`.
       x-roles: [public]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Credentials' } } } }
       responses:
@@ -15,15 +15,117 @@ paths:
       x-roles: [account, admin, faculty, hr, management]
       responses:
         '204': { description: Signed out. }
+  /auth/sign-out-others:
+    post:
+      operationId: signOutOtherDevices
+      summary: End each of the caller's sessions except this one
+      x-roles: [admin, faculty, hr, management]
+      responses:
+        '204': { description: Signed out. }
+  /auth/sign-up:
+    post:
+      operationId: signUp
+      summary: Mail a sign-up code
+      description: Answers alike whether or not the email has an account. Refused with `sign_up_closed` (403) or `too_many_attempts` (429).
+      x-roles: [public]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/MailRequest' } } } }
+      responses:
+        '202': { description: A message is on its way. }
+  /auth/sign-up/confirm:
+    post:
+      operationId: confirmSignUp
+      summary: Create an account with a mailed code
+      description: A code lasts 15 minutes and 5 attempts. Refused with `wrong_code` or `code_expired`.
+      x-roles: [public]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SignUpConfirmation' } } } }
+      responses:
+        '200': { description: Signed in., content: { application/json: { schema: { $ref: '#/components/schemas/SignInResult' } } } }
+  /auth/forgot:
+    post:
+      operationId: forgotPassword
+      summary: Mail a password reset link
+      description: Answers alike whether or not the email has an account. Refused with `too_many_attempts` (429).
+      x-roles: [public]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/MailRequest' } } } }
+      responses:
+        '202': { description: 'A link is on its way, if the email has an account.' }
+  /auth/set-password:
+    post:
+      operationId: setPassword
+      summary: Set a password with the token of an invitation or reset link
+      description: A reset ends the account's sessions. Refused with `link_expired` (400) or `email_in_use` (409).
+      x-roles: [public]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/LinkPassword' } } } }
+      responses:
+        '204': { description: The password is set. }
+  /auth/change-password:
+    post:
+      operationId: changePassword
+      summary: Change the caller's password and end their other sessions
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      x-roles: [admin, faculty, hr, management]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordChange' } } } }
+      responses:
+        '204': { description: Changed. }
+  /set-password:
+    get:
+      operationId: getSetPasswordPage
+      summary: Get the web page that mailed links open
+      x-roles: [public]
+      parameters: [{ name: token, in: query, required: true, schema: { $ref: '#/components/schemas/LinkToken' } }]
+      responses:
+        '200':
+          description: The password form, or a notice that the link has expired.
+          headers:
+            Content-Security-Policy: { required: true, schema: { type: string } }
+            Referrer-Policy: { required: true, schema: { type: string } }
+          content: { text/html: { schema: { type: string, example: <!doctype html> } } }
 components:
   schemas:
+    CurrentPassword: { type: string, maxLength: 1000, example: correct horse battery }
+    NewPassword:
+      type: string
+      description: Refused with `password_too_long` above 72 bytes, or with `password_too_common`.
+      minLength: 10
+      maxLength: 1000
+      example: correct horse battery
+    LinkToken: { type: string, maxLength: 200, example: 7QJ4M2XKD5TBW3ZRN6HYCFLPVA }
+    MailRequest:
+      type: object
+      additionalProperties: false
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+    SignUpConfirmation:
+      type: object
+      additionalProperties: false
+      required: [email, code, name, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        code: { type: string, maxLength: 6, pattern: '^[0-9]{6}$', example: '482913' }
+        name: { $ref: '#/components/schemas/Name' }
+        password: { $ref: '#/components/schemas/NewPassword' }
+    LinkPassword:
+      type: object
+      additionalProperties: false
+      required: [token, password]
+      properties:
+        token: { $ref: '#/components/schemas/LinkToken' }
+        password: { $ref: '#/components/schemas/NewPassword' }
+    PasswordChange:
+      type: object
+      additionalProperties: false
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { $ref: '#/components/schemas/CurrentPassword' }
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
     Credentials:
       type: object
       additionalProperties: false
       required: [email, password]
       properties:
         email: { $ref: '#/components/schemas/Email' }
-        password: { type: string, maxLength: 1000, example: correct horse battery }
+        password: { $ref: '#/components/schemas/CurrentPassword' }
     SignInResult:
       type: object
       description: '`staff` is absent until the account has set up its institution.'

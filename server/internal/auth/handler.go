@@ -2,8 +2,9 @@
 package auth
 
 import (
-	"github.com/jackc/pgx/v5/pgxpool"
 	"time"
+
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rostra/internal/session"
 )

@@ -3,11 +3,8 @@ package auth
 import (
 	"context"
 	"errors"
-	"strings"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"golang.org/x/crypto/bcrypt"
 
 	"rostra/api"
 	"rostra/internal/database"
@@ -15,24 +12,14 @@ import (
 	"rostra/internal/problem"
 	"rostra/internal/session"
 	"rostra/internal/staff"
+	"rostra/internal/throttle"
 )
-
-const maxPasswordBytes = 72
 
 // SignIn creates a session for a correct email and password.
 func (h Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
-	type account struct {
-		ID           uuid.UUID
-		PasswordHash string
-	}
-	stored, err := database.QueryOne[account](ctx, h.DB, `SELECT id, password_hash FROM accounts WHERE email = $1`,
-		strings.ToLower(strings.TrimSpace(request.Body.Email)))
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+	stored, err := h.verifyCredentials(ctx, normalizeEmail(request.Body.Email), request.Body.Password)
+	if err != nil {
 		return nil, err
-	}
-	password := []byte(request.Body.Password)
-	if len(password) > maxPasswordBytes || bcrypt.CompareHashAndPassword([]byte(stored.PasswordHash), password) != nil {
-		return nil, problem.Unauthorized("invalid_credentials", "Email or password incorrect")
 	}
 	token, err := h.Sessions.Create(ctx, h.DB, stored.ID)
 	if err != nil {
@@ -51,6 +38,30 @@ func (h Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (a
 	return result, err
 }
 
+// verifyCredentials does the same work, and returns the same error, for an unknown email and a wrong password.
+func (h Handler) verifyCredentials(ctx context.Context, email, password string) (account, error) {
+	counters, err := h.listSignInCounters(ctx, email)
+	if err != nil {
+		return account{}, err
+	}
+	if err := throttle.Consume(ctx, h.DB, h.Now(), counters...); err != nil {
+		return account{}, err
+	}
+	stored, err := database.QueryOne[account](ctx, h.DB, `SELECT id, password_hash FROM accounts WHERE email = $1`, email)
+	if errors.Is(err, pgx.ErrNoRows) {
+		stored.PasswordHash = formatDecoyHash(h.BcryptCost)
+	} else if err != nil {
+		return account{}, err
+	}
+	if !matchesPassword(stored.PasswordHash, password) {
+		return account{}, problem.Unauthorized("invalid_credentials", "Email or password incorrect")
+	}
+	if err := throttle.Refund(ctx, h.DB, counters...); err != nil {
+		return account{}, err
+	}
+	return stored, h.trustClientNetwork(ctx, email)
+}
+
 // SignOut deletes the caller's session and ends its streams.
 func (h Handler) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.SignOutResponseObject, error) {
 	actor := session.GetActor(ctx)
@@ -59,5 +70,13 @@ func (h Handler) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.S
 			return err
 		}
 		return events.PublishAccessChange(ctx, tx, actor.InstitutionID, actor.ID)
+	})
+}
+
+// SignOutOtherDevices deletes each session of the caller except the current one.
+func (h Handler) SignOutOtherDevices(ctx context.Context, _ api.SignOutOtherDevicesRequestObject) (api.SignOutOtherDevicesResponseObject, error) {
+	actor := session.GetActor(ctx)
+	return api.SignOutOtherDevices204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
+		return endSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID)
 	})
 }
