@@ -1,0 +1,14 @@
+import { execFileSync } from 'node:child_process';
+
+import { ROOT_DIRECTORY } from './environment';
+
+/** Playwright's global setup. The bundle is left unminified, so a page error has a readable stack. */
+export default function exportPreview() {
+  if (process.env.E2E_SKIP_EXPORT) return;
+  console.log('Exporting the preview…');
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform=web', '--no-minify', 'dev'], {
+    cwd: ROOT_DIRECTORY,
+    encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+}
