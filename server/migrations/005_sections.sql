@@ -9,6 +9,7 @@ CREATE TABLE sections (
     name text NOT NULL,
     label text GENERATED ALWAYS AS (course || ' ' || year::text || ' ' || name) STORED,
     version integer NOT NULL DEFAULT 1,
+    timetable_version integer NOT NULL DEFAULT 1,
     PRIMARY KEY (institution_id, id),
     FOREIGN KEY (institution_id, department_id) REFERENCES departments DEFERRABLE
 );

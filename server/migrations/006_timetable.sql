@@ -21,7 +21,8 @@ CREATE TABLE timetable_slots (
     PRIMARY KEY (institution_id, section_id, weekday, period),
     CONSTRAINT faculty_clash UNIQUE (institution_id, faculty_id, weekday, period),
     FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE,
-    FOREIGN KEY (institution_id, faculty_id) REFERENCES staff DEFERRABLE
+    -- Deferred, so that deleting a section can cascade to its faculty and its slots in either order.
+    FOREIGN KEY (institution_id, section_id, faculty_id) REFERENCES section_faculty DEFERRABLE INITIALLY DEFERRED
 );
 
 CREATE TABLE holidays (

@@ -7,6 +7,42 @@ paths:
       x-roles: [admin, faculty, hr, management]
       responses:
         '200': { description: The sections., content: { application/json: { schema: { $ref: '#/components/schemas/SectionList' } } } }
+    post:
+      operationId: createSection
+      summary: Add a section
+      description: Refused with `section_name_taken`, and with `faculty_not_eligible` for a deactivated or HR member.
+      tags: [sections]
+      x-roles: [admin, management]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/NewSection' } } } }
+      responses:
+        '201': { description: Created., content: { application/json: { schema: { $ref: '#/components/schemas/Section' } } } }
+        '200': { description: Already created with this id., content: { application/json: { schema: { $ref: '#/components/schemas/Section' } } } }
+  /sections/{id}:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    get:
+      operationId: getSection
+      summary: Read a section
+      tags: [sections, institution, students]
+      x-roles: [admin, faculty, hr, management]
+      responses:
+        '200': { description: The section., content: { application/json: { schema: { $ref: '#/components/schemas/Section' } } } }
+    patch:
+      operationId: updateSection
+      summary: Edit a section or its faculty
+      description: Removing a member who has timetable slots is refused with `faculty_in_timetable`, which adds `facultyName` and `slotCount`.
+      tags: [sections]
+      x-roles: [admin, management]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/SectionEdit' } } } }
+      responses:
+        '200': { description: Saved., content: { application/json: { schema: { $ref: '#/components/schemas/Section' } } } }
+    delete:
+      operationId: deleteSection
+      summary: Delete a section that never had students, with its timetable and fees
+      description: Refused with `section_in_use`, which adds `studentCount` (current and former) and `sessionCount`.
+      tags: [sections, timetable]
+      x-roles: [admin, management]
+      responses:
+        '204': { description: Deleted. }
 components:
   schemas:
     Section:
@@ -29,3 +65,24 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Section' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    NewSection:
+      type: object
+      additionalProperties: false
+      required: [departmentId, course, year, name]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        departmentId: { $ref: '#/components/schemas/Id' }
+        course: { type: string, maxLength: 120, pattern: '\S', example: B.Sc Physics }
+        year: { type: integer, minimum: 1, maximum: 5, example: 2 }
+        name: { type: string, maxLength: 40, pattern: '\S', example: A }
+        facultyIds: { type: array, maxItems: 100, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
+    SectionEdit:
+      type: object
+      additionalProperties: false
+      properties:
+        departmentId: { $ref: '#/components/schemas/Id' }
+        course: { type: string, maxLength: 120, pattern: '\S', example: B.Sc Physics }
+        year: { type: integer, minimum: 1, maximum: 5, example: 2 }
+        name: { type: string, maxLength: 40, pattern: '\S', example: A }
+        facultyIds: { type: array, maxItems: 100, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
+        version: { $ref: '#/components/schemas/Version' }

@@ -58,7 +58,27 @@ func seedStaff(ctx context.Context, tx pgx.Tx, college *College) error {
 	if err := copyRows(ctx, tx, "accounts", []string{"id", "email", "name", "password_hash", "created_at"}, accountRows); err != nil {
 		return err
 	}
-	return copyRows(ctx, tx, "staff", []string{"institution_id", "id", "name", "email", "phone", "role", "department_id", "created_at"}, staffRows)
+	err = copyRows(ctx, tx, "staff", []string{"institution_id", "id", "name", "email", "phone", "role", "department_id", "created_at"}, staffRows)
+	if err != nil {
+		return err
+	}
+	return seedInvitedAndFormerStaff(ctx, tx, college, string(passwordHash))
+}
+
+// seedInvitedAndFormerStaff leaves its members out of college.Staff, so later steps give them no records.
+func seedInvitedAndFormerStaff(ctx context.Context, tx pgx.Tx, college *College, passwordHash string) error {
+	_, err := tx.Exec(ctx, `
+		WITH members AS (
+			INSERT INTO staff (institution_id, id, name, email, role, department_id, active, invitation_pending, created_at)
+			VALUES ($1, $2, 'Bhavna Sethi', 'bhavna@lakeside.example', 'faculty', $4, true, true, $5),
+				($1, $3, 'Cyrus Wadekar', 'cyrus@lakeside.example', 'faculty', $4, false, false, $6)
+			RETURNING *
+		)
+		INSERT INTO accounts (id, email, name, password_hash, created_at)
+		SELECT id, email, name, $7, created_at FROM members WHERE NOT invitation_pending`,
+		college.ID, college.newID(), college.newID(), college.DepartmentIDs[1],
+		college.Now.AddDate(0, 0, -2), college.getInstant(college.YearStart, 9, 0), passwordHash)
+	return err
 }
 
 func (c *College) listFaculty(departmentID uuid.UUID) []Member {

@@ -3,6 +3,9 @@ package sections
 import (
 	"context"
 
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/session"
@@ -21,4 +24,24 @@ func (h Handler) ListSections(ctx context.Context, _ api.ListSectionsRequestObje
 	items, err := database.QueryAll[api.Section](ctx, h.DB, selectSections+` ORDER BY lower(course), year, lower(sections.name)`,
 		session.GetActor(ctx).InstitutionID)
 	return api.ListSections200JSONResponse{Items: items}, err
+}
+
+// GetSection returns one section.
+func (h Handler) GetSection(ctx context.Context, request api.GetSectionRequestObject) (api.GetSectionResponseObject, error) {
+	section, err := Get(ctx, h.DB, session.GetActor(ctx).InstitutionID, request.ID)
+	return api.GetSection200JSONResponse(section), err
+}
+
+// Get returns a section with its faculty ids and its count of active students.
+func Get(ctx context.Context, db database.Querier, institutionID, id uuid.UUID) (api.Section, error) {
+	return database.QueryOne[api.Section](ctx, db, selectSections+` AND sections.id = $2`, institutionID, id)
+}
+
+// Lock returns a section and blocks other edits of it, its faculty and its timetable until tx ends.
+func Lock(ctx context.Context, tx pgx.Tx, institutionID, id uuid.UUID) (api.Section, error) {
+	// The read is a statement of its own, so that its subqueries see what the previous lock holder committed.
+	if _, err := tx.Exec(ctx, `SELECT FROM sections WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE`, institutionID, id); err != nil {
+		return api.Section{}, err
+	}
+	return Get(ctx, tx, institutionID, id)
 }

@@ -1,0 +1,121 @@
+package staff
+
+import (
+	"context"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+
+	"rostra/api"
+	"rostra/internal/audit"
+	"rostra/internal/database"
+	"rostra/internal/passwordlinks"
+	"rostra/internal/problem"
+	"rostra/internal/session"
+)
+
+// UpdateStaff edits, deactivates or reactivates a member. Their sections and timetable slots stay,
+// so that the office can hand them over and a reactivation loses nothing.
+func (h Handler) UpdateStaff(ctx context.Context, request api.UpdateStaffRequestObject) (api.UpdateStaffResponseObject, error) {
+	actor := session.GetActor(ctx)
+	member, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (api.Staff, error) {
+		isLastManagement, err := LockLastManagement(ctx, tx, actor.InstitutionID, request.ID)
+		if err != nil {
+			return api.Staff{}, err
+		}
+		before, err := lockMember(ctx, tx, actor, request.ID)
+		if err != nil {
+			return before, err
+		}
+		edited := applyEdit(before, *request.Body)
+		if err := checkEdit(actor, before, edited, isLastManagement); err != nil {
+			return before, err
+		}
+		if err := problem.CheckVersion(request.Body.Version, before.Version); err != nil {
+			return before, err
+		}
+		after, err := saveMember(ctx, tx, actor, edited)
+		if err != nil {
+			return after, err
+		}
+		if err := h.syncPasswordLinks(ctx, tx, actor, before, after); err != nil {
+			return after, err
+		}
+		return after, recordChange(ctx, tx, actor, getEditAction(before, after), &before, after)
+	})
+	return api.UpdateStaff200JSONResponse(member), err
+}
+
+func applyEdit(member api.Staff, edit api.StaffEdit) api.Staff {
+	if edit.Name != nil {
+		member.Name = strings.TrimSpace(*edit.Name)
+	}
+	if edit.Email != nil {
+		member.Email = normalizeEmail(*edit.Email)
+	}
+	if edit.Phone != nil {
+		member.Phone = strings.TrimSpace(*edit.Phone)
+	}
+	if edit.Role != nil {
+		member.Role = *edit.Role
+	}
+	if edit.Active != nil {
+		member.Active = *edit.Active
+	}
+	if edit.DepartmentID.IsNull() {
+		member.DepartmentID = nil
+	} else if edit.DepartmentID.IsSpecified() {
+		member.DepartmentID = new(edit.DepartmentID.MustGet())
+	}
+	return member
+}
+
+func saveMember(ctx context.Context, tx pgx.Tx, actor session.Actor, member api.Staff) (api.Staff, error) {
+	_, err := tx.Exec(ctx, `
+		UPDATE staff SET name = $3, email = $4, phone = $5, role = $6, department_id = $7, active = $8, version = version + 1
+		WHERE institution_id = $1 AND id = $2`,
+		actor.InstitutionID, member.ID, member.Name, member.Email, member.Phone, member.Role, member.DepartmentID, member.Active)
+	if err != nil {
+		return member, err
+	}
+	return Get(ctx, tx, actor, member.ID)
+}
+
+// syncPasswordLinks leaves a deactivated member no link, and an invitee one link at their current email.
+func (h Handler) syncPasswordLinks(ctx context.Context, tx pgx.Tx, actor session.Actor, before, after api.Staff) error {
+	if !after.Active {
+		return passwordlinks.Revoke(ctx, tx, after.ID)
+	}
+	if after.InvitationPending && (after.Email != before.Email || !before.Active) {
+		return sendInvitation(ctx, tx, actor, h.PublicURL, after)
+	}
+	return nil
+}
+
+func getEditAction(before, after api.Staff) string {
+	switch {
+	case before.Active == after.Active:
+		return "staff.updated"
+	case after.Active:
+		return "staff.reactivated"
+	default:
+		return "staff.deactivated"
+	}
+}
+
+// recordChange audits the member's profile fields. before is nil for a new member.
+func recordChange(ctx context.Context, tx pgx.Tx, actor session.Actor, action string, before *api.Staff, after api.Staff) error {
+	entry := audit.Entry{Topic: api.TopicStaff, Action: action, RecordID: after.ID, RecordLabel: after.Name, After: selectAuditFields(after)}
+	if before != nil {
+		entry.Before = selectAuditFields(*before)
+	}
+	return audit.Record(ctx, tx, actor, entry)
+}
+
+// selectAuditFields omits the leave balance, which some readers of the staff topic may not see.
+func selectAuditFields(member api.Staff) map[string]any {
+	return map[string]any{
+		"name": member.Name, "email": member.Email, "phone": member.Phone,
+		"role": member.Role, "department": member.DepartmentName, "active": member.Active,
+	}
+}
