@@ -386,6 +386,45 @@ components:
       required:
         - status
       type: object
+    Holiday:
+      properties:
+        fromDate:
+          $ref: '#/components/schemas/CalendarDate'
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: Founders' Day
+          type: string
+        toDate:
+          $ref: '#/components/schemas/CalendarDate'
+      required:
+        - id
+        - name
+        - fromDate
+        - toDate
+      type: object
+    HolidayEdit:
+      additionalProperties: false
+      properties:
+        fromDate:
+          $ref: '#/components/schemas/CalendarDate'
+        name:
+          $ref: '#/components/schemas/Name'
+        toDate:
+          $ref: '#/components/schemas/CalendarDate'
+      type: object
+    HolidayList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Holiday'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     Id:
       example: 6f1c2b7e-3a54-4d0e-9b1a-2c8d5e7f9a10
       format: uuid
@@ -587,6 +626,22 @@ components:
         - date
         - outcome
       type: object
+    NewHoliday:
+      additionalProperties: false
+      properties:
+        fromDate:
+          $ref: '#/components/schemas/CalendarDate'
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        toDate:
+          $ref: '#/components/schemas/CalendarDate'
+      required:
+        - name
+        - fromDate
+        - toDate
+      type: object
     NewInstitution:
       additionalProperties: false
       properties:
@@ -629,6 +684,62 @@ components:
       maxLength: 1000
       minLength: 10
       type: string
+    NewSection:
+      additionalProperties: false
+      properties:
+        course:
+          example: B.Sc Physics
+          maxLength: 120
+          pattern: \S
+          type: string
+        departmentId:
+          $ref: '#/components/schemas/Id'
+        facultyIds:
+          items:
+            $ref: '#/components/schemas/Id'
+          maxItems: 100
+          type: array
+          uniqueItems: true
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: A
+          maxLength: 40
+          pattern: \S
+          type: string
+        year:
+          example: 2
+          maximum: 5
+          minimum: 1
+          type: integer
+      required:
+        - departmentId
+        - course
+        - year
+        - name
+      type: object
+    NewStaff:
+      additionalProperties: false
+      properties:
+        departmentId:
+          format: uuid
+          nullable: true
+          type: string
+        email:
+          $ref: '#/components/schemas/Email'
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          $ref: '#/components/schemas/Name'
+        phone:
+          $ref: '#/components/schemas/OptionalPhone'
+        role:
+          $ref: '#/components/schemas/Role'
+      required:
+        - name
+        - email
+        - role
+      type: object
     NewStudent:
       additionalProperties: false
       properties:
@@ -706,6 +817,38 @@ components:
       format: double
       nullable: true
       type: number
+    PeriodTime:
+      additionalProperties: false
+      properties:
+        endTime:
+          example: "10:50"
+          maxLength: 5
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          type: string
+        period:
+          $ref: '#/components/schemas/TimetablePeriod'
+        startTime:
+          example: "10:00"
+          maxLength: 5
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          type: string
+      required:
+        - period
+        - startTime
+        - endTime
+      type: object
+    PeriodTimeList:
+      additionalProperties: false
+      properties:
+        items:
+          description: In ascending order of period and time.
+          items:
+            $ref: '#/components/schemas/PeriodTime'
+          maxItems: 8
+          type: array
+      required:
+        - items
+      type: object
     Phone:
       description: 7 to 15 digits.
       example: "9000000101"
@@ -790,6 +933,35 @@ components:
         - studentCount
         - version
       type: object
+    SectionEdit:
+      additionalProperties: false
+      properties:
+        course:
+          example: B.Sc Physics
+          maxLength: 120
+          pattern: \S
+          type: string
+        departmentId:
+          $ref: '#/components/schemas/Id'
+        facultyIds:
+          items:
+            $ref: '#/components/schemas/Id'
+          maxItems: 100
+          type: array
+          uniqueItems: true
+        name:
+          example: A
+          maxLength: 40
+          pattern: \S
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        year:
+          example: 2
+          maximum: 5
+          minimum: 1
+          type: integer
+      type: object
     SectionList:
       properties:
         items:
@@ -834,6 +1006,31 @@ components:
       required:
         - items
         - nextCursor
+      type: object
+    SectionTimetable:
+      properties:
+        slots:
+          items:
+            $ref: '#/components/schemas/TimetableSlot'
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - slots
+        - version
+      type: object
+    SectionTimetableEdit:
+      additionalProperties: false
+      properties:
+        slots:
+          items:
+            $ref: '#/components/schemas/TimetableSlotEdit'
+          maxItems: 56
+          type: array
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - slots
       type: object
     SignInResult:
       description: '`staff` is absent until the account has set up its institution.'
@@ -919,6 +1116,51 @@ components:
         - invitationPending
         - version
         - createdAt
+      type: object
+    StaffEdit:
+      additionalProperties: false
+      properties:
+        active:
+          example: true
+          type: boolean
+        departmentId:
+          description: Null removes the member from their department.
+          format: uuid
+          nullable: true
+          type: string
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-skip-optional-pointer: true
+        email:
+          $ref: '#/components/schemas/Email'
+        name:
+          $ref: '#/components/schemas/Name'
+        phone:
+          $ref: '#/components/schemas/OptionalPhone'
+        role:
+          $ref: '#/components/schemas/Role'
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
+    StaffList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Staff'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    StaffTimetable:
+      properties:
+        slots:
+          items:
+            $ref: '#/components/schemas/TimetableSlot'
+          type: array
+      required:
+        - slots
       type: object
     Student:
       properties:
@@ -1143,6 +1385,70 @@ components:
       maxLength: 64
       pattern: ^[A-Za-z0-9_+-]+(/[A-Za-z0-9_+-]+)*$
       type: string
+    TimetablePeriod:
+      example: 2
+      maximum: 8
+      minimum: 1
+      type: integer
+    TimetableSlot:
+      properties:
+        facultyCanTeach:
+          description: False once the member is deactivated or has the HR role.
+          example: true
+          type: boolean
+        facultyId:
+          $ref: '#/components/schemas/Id'
+        facultyName:
+          example: Nikhil Das
+          type: string
+        period:
+          $ref: '#/components/schemas/TimetablePeriod'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        subject:
+          example: Optics
+          type: string
+        weekday:
+          $ref: '#/components/schemas/TimetableWeekday'
+      required:
+        - sectionId
+        - sectionLabel
+        - weekday
+        - period
+        - subject
+        - facultyId
+        - facultyName
+        - facultyCanTeach
+      type: object
+    TimetableSlotEdit:
+      additionalProperties: false
+      properties:
+        facultyId:
+          $ref: '#/components/schemas/Id'
+        period:
+          $ref: '#/components/schemas/TimetablePeriod'
+        subject:
+          example: Optics
+          maxLength: 120
+          pattern: \S
+          type: string
+        weekday:
+          $ref: '#/components/schemas/TimetableWeekday'
+      required:
+        - weekday
+        - period
+        - subject
+        - facultyId
+      type: object
+    TimetableWeekday:
+      description: 1 is Monday.
+      example: 1
+      maximum: 7
+      minimum: 1
+      type: integer
     Topic:
       description: A group of records. Operation tags, change events and audit entries all name topics.
       enum:
@@ -1659,6 +1965,94 @@ paths:
       summary: Report that the process is running
       x-roles:
         - public
+  /holidays:
+    get:
+      operationId: listHolidays
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HolidayList'
+          description: The holidays.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List all holidays by date
+      tags:
+        - timetable
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    post:
+      operationId: createHoliday
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewHoliday'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add a holiday
+      tags:
+        - timetable
+      x-roles:
+        - admin
+        - management
+  /holidays/{id}:
+    delete:
+      operationId: deleteHoliday
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a holiday
+      tags:
+        - timetable
+      x-roles:
+        - admin
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      operationId: updateHoliday
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HolidayEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Holiday'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Edit a holiday
+      tags:
+        - timetable
+      x-roles:
+        - admin
+        - management
   /institution:
     patch:
       description: The academic year's name and dates are those of the current year.
@@ -1741,6 +2135,50 @@ paths:
         - faculty
         - hr
         - management
+  /period-times:
+    get:
+      operationId: listPeriodTimes
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PeriodTimeList'
+          description: The period times.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the institution's period times in order
+      tags:
+        - timetable
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    put:
+      description: Omitting a period that has timetable slots is refused with `period_in_use`, which adds `period`.
+      operationId: replacePeriodTimes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PeriodTimeList'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PeriodTimeList'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace all period times
+      tags:
+        - timetable
+      x-roles:
+        - admin
+        - management
   /readyz:
     get:
       operationId: getReadiness
@@ -1779,6 +2217,150 @@ paths:
         - faculty
         - hr
         - management
+    post:
+      description: Refused with `section_name_taken`, and with `faculty_not_eligible` for a deactivated or HR member.
+      operationId: createSection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewSection'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add a section
+      tags:
+        - sections
+      x-roles:
+        - admin
+        - management
+  /sections/{id}:
+    delete:
+      description: Refused with `section_in_use`, which adds `studentCount` (current and former) and `sessionCount`.
+      operationId: deleteSection
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete a section that never had students, with its timetable and fees
+      tags:
+        - sections
+        - timetable
+      x-roles:
+        - admin
+        - management
+    get:
+      operationId: getSection
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: The section.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a section
+      tags:
+        - sections
+        - institution
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: Removing a member who has timetable slots is refused with `faculty_in_timetable`, which adds `facultyName` and `slotCount`.
+      operationId: updateSection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SectionEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Section'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Edit a section or its faculty
+      tags:
+        - sections
+      x-roles:
+        - admin
+        - management
+  /sections/{id}/timetable:
+    get:
+      operationId: getSectionTimetable
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionTimetable'
+          description: The timetable.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a section's weekly timetable
+      tags:
+        - timetable
+        - sections
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      description: |
+        A member who teaches elsewhere in the same period is refused with `faculty_clash`, which adds
+        `facultyName`, `sectionLabel`, `subject`, `weekday` and `period` of the other class.
+        A new or changed slot expects classes from today; an unchanged slot keeps its start date.
+      operationId: replaceSectionTimetable
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SectionTimetableEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionTimetable'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace a section's weekly timetable
+      tags:
+        - timetable
+      x-roles:
+        - admin
+        - management
   /set-password:
     get:
       operationId: getSetPasswordPage
@@ -1811,6 +2393,180 @@ paths:
       summary: Get the web page that mailed links open
       x-roles:
         - public
+  /staff:
+    get:
+      operationId: listStaff
+      parameters:
+        - $ref: '#/components/parameters/SearchQuery'
+        - in: query
+          name: role
+          schema:
+            $ref: '#/components/schemas/Role'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+        - in: query
+          name: active
+          schema:
+            type: boolean
+        - in: query
+          name: invitationPending
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffList'
+          description: One page of members.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the staff directory by name
+      tags:
+        - staff
+        - institution
+        - sections
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    post:
+      description: Refused with `management_required` when HR grants the Management role, and with `staff_email_taken`.
+      operationId: inviteStaff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewStaff'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: Already invited with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: Invited.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add a member and mail their invitation
+      tags:
+        - staff
+      x-roles:
+        - hr
+        - management
+  /staff/{id}:
+    get:
+      operationId: getStaff
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: The member.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a member
+      tags:
+        - staff
+        - institution
+        - leave
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: Refused with `management_required`, `own_role_locked`, `email_locked` or `last_management`.
+      operationId: updateStaff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StaffEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Edit, deactivate or reactivate a member
+      tags:
+        - staff
+      x-roles:
+        - hr
+        - management
+  /staff/{id}/invitation:
+    delete:
+      description: Refused with `invitation_not_pending`, and with `record_in_use` while the member has timetable slots or tasks.
+      operationId: revokeInvitation
+      responses:
+        "204":
+          description: Revoked.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Revoke an invitation and delete its member
+      tags:
+        - staff
+        - sections
+      x-roles:
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `invitation_not_pending` or `staff_inactive`.
+      operationId: resendInvitation
+      responses:
+        "204":
+          description: Queued for sending.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mail a new invitation link, which replaces the earlier one
+      tags:
+        - staff
+      x-roles:
+        - hr
+        - management
+  /staff/{id}/timetable:
+    get:
+      operationId: getStaffTimetable
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffTimetable'
+          description: The member's slots.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read the classes that a member teaches each week
+      tags:
+        - timetable
+        - sections
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
   /students:
     get:
       operationId: listStudents

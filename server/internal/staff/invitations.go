@@ -48,7 +48,9 @@ func (h Handler) InviteStaff(ctx context.Context, request api.InviteStaffRequest
 	actor := session.GetActor(ctx)
 	member, created, err := database.CreateOnce(ctx, h.DB, request.Body.ID,
 		func(tx pgx.Tx, id uuid.UUID) (api.Staff, error) { return Get(ctx, tx, actor, id) },
-		func(tx pgx.Tx, _ uuid.UUID) (api.Staff, error) { return Invite(ctx, tx, actor, h.PublicURL, *request.Body) })
+		func(tx pgx.Tx, _ uuid.UUID) (api.Staff, error) {
+			return Invite(ctx, tx, actor, h.PublicURL, *request.Body)
+		})
 	if created {
 		return api.InviteStaff201JSONResponse(member), err
 	}
