@@ -783,6 +783,75 @@ components:
       example: Asked about the hostel.
       maxLength: 2000
       type: string
+    Notification:
+      properties:
+        body:
+          example: Exam seating plan · due 19 Oct
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        id:
+          $ref: '#/components/schemas/Id'
+        kind:
+          $ref: '#/components/schemas/NotificationKind'
+        readAt:
+          example: null
+          format: date-time
+          nullable: true
+          type: string
+        route:
+          description: The app route that a tap opens.
+          example: /work
+          type: string
+        title:
+          example: New task from Asha Rao
+          type: string
+      required:
+        - id
+        - kind
+        - title
+        - body
+        - route
+        - readAt
+        - createdAt
+      type: object
+    NotificationKind:
+      enum:
+        - task_assigned
+        - task_done
+        - leave_requested
+        - leave_decided
+        - correction_requested
+        - correction_decided
+        - follow_ups_due
+        - class_not_marked
+        - worksheet_missing
+      example: task_assigned
+      type: string
+    NotificationList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Notification'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        unreadCount:
+          description: Counts all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - unreadCount
+      type: object
+    NotificationRead:
+      additionalProperties: false
+      description: Without an id, every notification is marked.
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+      type: object
     NumberLocale:
       description: A BCP 47 tag.
       example: en-IN
@@ -881,6 +950,17 @@ components:
         - code
         - detail
         - requestId
+      type: object
+    PushTokenRegistration:
+      additionalProperties: false
+      properties:
+        token:
+          example: device-7f3a
+          maxLength: 512
+          pattern: \S
+          type: string
+      required:
+        - token
       type: object
     Role:
       enum:
@@ -2135,6 +2215,73 @@ paths:
         - faculty
         - hr
         - management
+  /notification-reads:
+    post:
+      operationId: markNotificationsRead
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationRead'
+        required: true
+      responses:
+        "204":
+          description: Marked.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Mark one or all of the caller's notifications as read
+      tags:
+        - notifications
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationList'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the caller's notifications, newest first
+      tags:
+        - notifications
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /notifications/{id}:
+    get:
+      operationId: getNotification
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: The notification.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read one of the caller's notifications
+      tags:
+        - notifications
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
   /period-times:
     get:
       operationId: listPeriodTimes
@@ -2178,6 +2325,27 @@ paths:
         - timetable
       x-roles:
         - admin
+        - management
+  /push-tokens:
+    post:
+      description: A session has one token, which is deleted when the session ends.
+      operationId: registerPushToken
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRegistration'
+        required: true
+      responses:
+        "204":
+          description: Stored.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Store the push token of the caller's device
+      x-roles:
+        - admin
+        - faculty
+        - hr
         - management
   /readyz:
     get:

@@ -22,6 +22,7 @@ CREATE TABLE leave_requests (
         WHERE (status IN ('pending', 'approved'))
 );
 CREATE INDEX ON leave_requests (institution_id, status, from_date);
+CREATE INDEX ON leave_requests (institution_id, staff_id, from_date);
 
 -- The days that an approved paid request deducts from each calendar year's allowance.
 CREATE TABLE leave_charges (
@@ -41,3 +42,21 @@ RETURN 12 - (
     SELECT coalesce(sum(days), 0) FROM leave_charges
     WHERE institution_id = institution AND staff_id = member AND year = calendar_year
 );
+
+-- get_worksheet_status returns submitted, on_leave, day_off or missing. A worksheet is expected from
+-- Monday to Friday and on the weekend days that the member teaches, except on holidays and full days of leave.
+CREATE FUNCTION get_worksheet_status(institution uuid, member uuid, day date) RETURNS text
+LANGUAGE sql STABLE PARALLEL SAFE
+RETURN CASE
+    WHEN EXISTS (SELECT FROM worksheets WHERE institution_id = institution AND staff_id = member AND date = day) THEN 'submitted'
+    WHEN EXISTS (SELECT FROM holidays WHERE institution_id = institution AND day BETWEEN from_date AND to_date) THEN 'day_off'
+    WHEN extract(isodow FROM day) > 5 AND NOT EXISTS (
+        SELECT FROM timetable_slots
+        WHERE institution_id = institution AND faculty_id = member AND weekday = extract(isodow FROM day)::integer AND valid_from <= day
+    ) THEN 'day_off'
+    WHEN EXISTS (
+        SELECT FROM leave_requests
+        WHERE institution_id = institution AND staff_id = member AND status = 'approved' AND NOT half_day AND day BETWEEN from_date AND to_date
+    ) THEN 'on_leave'
+    ELSE 'missing'
+END;

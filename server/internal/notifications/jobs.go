@@ -1,8 +1,101 @@
 package notifications
 
-import "rostra/internal/jobs"
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"rostra/api"
+	"rostra/internal/calendar"
+	"rostra/internal/database"
+	"rostra/internal/jobs"
+)
+
+const (
+	// Every UTC offset in use is a multiple of 15 minutes, so a reminder is sent on its local hour.
+	reminderSchedule      = "*/15 * * * *"
+	followUpReminderHour  = 9
+	worksheetReminderHour = 18
+	retentionDays         = 90
+)
+
+// reminderBuilder returns the day's reminder for one institution. With no recipients, nothing is sent.
+type reminderBuilder func(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, today calendar.Date) (Notification, error)
 
 // ListJobs returns this package's scheduled work.
 func ListJobs() []jobs.Job {
-	return nil
+	return []jobs.Job{
+		newDailyReminder(api.NotificationKindFollowUpsDue, followUpReminderHour, buildFollowUpReminder),
+		newDailyReminder(api.NotificationKindWorksheetMissing, worksheetReminderHour, buildWorksheetReminder),
+		{Name: "delete_old_notifications", Schedule: "20 2 * * *", Run: deleteOldNotifications},
+	}
+}
+
+// newDailyReminder returns a job that sends a reminder from localHour until midnight, so a server that
+// was down on the hour catches up. The deduplication key limits each recipient to one a day.
+func newDailyReminder(kind api.NotificationKind, localHour int, build reminderBuilder) jobs.Job {
+	sendReminders := func(ctx context.Context, tx pgx.Tx, now time.Time) error {
+		institutions, err := database.QueryAll[api.Institution](ctx, tx, `SELECT id, time_zone FROM institutions`)
+		if err != nil {
+			return err
+		}
+		for _, institution := range institutions {
+			location, err := calendar.LoadLocation(institution.TimeZone)
+			if err != nil {
+				return err
+			}
+			localNow := now.In(location)
+			if localNow.Hour() < localHour {
+				continue
+			}
+			today := calendar.DateOf(localNow)
+			reminder, err := build(ctx, tx, institution.ID, today)
+			if err != nil {
+				return err
+			}
+			reminder.InstitutionID, reminder.Kind, reminder.CreatedAt = institution.ID, kind, now
+			reminder.DeduplicationKey = fmt.Sprintf("%s:%s", kind, today)
+			if err := Send(ctx, tx, reminder); err != nil {
+				return err
+			}
+		}
+		return nil
+	}
+	return jobs.Job{Name: string(kind), Schedule: reminderSchedule, Run: sendReminders}
+}
+
+func buildFollowUpReminder(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, today calendar.Date) (Notification, error) {
+	dueCount, err := database.QueryValue[int](ctx, tx, `
+		SELECT count(*) FROM enquiries WHERE institution_id = $1 AND status IN ('new', 'contacted', 'interested') AND next_follow_up <= $2`,
+		institutionID, today)
+	if err != nil || dueCount == 0 {
+		return Notification{}, err
+	}
+	title := fmt.Sprintf("%d follow-ups are due", dueCount)
+	if dueCount == 1 {
+		title = "1 follow-up is due"
+	}
+	recipientIDs, err := database.QueryValues[uuid.UUID](ctx, tx,
+		`SELECT id FROM staff WHERE institution_id = $1 AND role IN ('admin', 'management') AND NOT invitation_pending`, institutionID)
+	return Notification{RecipientIDs: recipientIDs, Title: title, Body: "See who is waiting to hear from you.", Route: "/enquiries?filter=due"}, err
+}
+
+func buildWorksheetReminder(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, today calendar.Date) (Notification, error) {
+	recipientIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
+		SELECT id FROM staff WHERE institution_id = $1 AND NOT invitation_pending AND get_worksheet_status($1, id, $2) = 'missing'`,
+		institutionID, today)
+	return Notification{
+		RecipientIDs: recipientIDs,
+		Title:        "Your worksheet is not in yet",
+		Body:         fmt.Sprintf("Add what you did on %s and submit it.", today.Format("Mon, 2 Jan")),
+		Route:        "/worksheet?date=" + today.String(),
+	}, err
+}
+
+func deleteOldNotifications(ctx context.Context, tx pgx.Tx, now time.Time) error {
+	_, err := tx.Exec(ctx, `DELETE FROM notifications WHERE created_at < $1`, now.AddDate(0, 0, -retentionDays))
+	return err
 }

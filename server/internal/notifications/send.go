@@ -17,9 +17,8 @@ import (
 type Notification struct {
 	InstitutionID uuid.UUID
 	RecipientIDs  []uuid.UUID
-	// Kind selects the icon, such as task_assigned.
-	Kind        string
-	Title, Body string
+	Kind          api.NotificationKind
+	Title, Body   string
 	// Route is the app route that a tap opens, such as /tasks/<id>.
 	Route string
 	// DeduplicationKey, when set, delivers at most one notification with that key to a recipient.
