@@ -17,9 +17,9 @@ import (
 // Config holds every setting. Each env tag is the name of its variable.
 type Config struct {
 	DatabaseURL string `env:"DATABASE_URL" validate:"required"`
-	HTTPAddr    string `env:"HTTP_ADDR"    envDefault:":8080" validate:"tcp_addr"`
+	HTTPAddr    string `env:"HTTP_ADDR"    envDefault:":8080" validate:"hostname_port|tcp_addr"`
 	// MetricsAddr is empty when metrics are not served.
-	MetricsAddr    string   `env:"METRICS_ADDR"    validate:"omitempty,tcp_addr"`
+	MetricsAddr    string   `env:"METRICS_ADDR"    validate:"omitempty,hostname_port|tcp_addr"`
 	PublicURL      string   `env:"PUBLIC_URL"      validate:"required,http_url"`
 	JWTSecret      string   `env:"JWT_SECRET"      validate:"required,min=32"`
 	TrustedProxies []string `env:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
