@@ -111,7 +111,7 @@ func startTools(settings options, injector *faults.Injector) (mail.SMTPSender, e
 	if err != nil {
 		return mail.SMTPSender{}, err
 	}
-	go catcher.Serve(listener) //nolint:errcheck // Serve returns only when the listener is closed.
+	catcher.ServeInBackground(listener)
 	return mail.SMTPSender{
 		Host: devhttp.LoopbackHost, Port: listener.Addr().(*net.TCPAddr).Port, From: "Rostra <rostra@lakeside.example>", TLS: "none",
 	}, nil

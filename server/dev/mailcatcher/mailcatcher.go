@@ -27,12 +27,12 @@ type Catcher struct {
 	messages []Message
 }
 
-// Serve accepts mail until listener is closed.
-func (c *Catcher) Serve(listener net.Listener) error {
+// ServeInBackground accepts mail until listener is closed.
+func (c *Catcher) ServeInBackground(listener net.Listener) {
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &session{catcher: c}, nil
 	}))
-	return server.Serve(listener)
+	go server.Serve(listener) //nolint:errcheck // Serve returns only when the listener is closed.
 }
 
 // ListMessages returns the messages for recipient, or all when it is empty, newest first.

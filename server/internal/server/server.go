@@ -4,11 +4,13 @@ package server
 import (
 	"context"
 	"errors"
+	"fmt"
 	"log/slog"
 	"net"
 	"net/http"
 	"time"
 
+	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/errgroup"
 
@@ -17,6 +19,7 @@ import (
 	"rostra/internal/httpapi"
 	"rostra/internal/jobs"
 	"rostra/internal/mail"
+	"rostra/internal/metrics"
 	"rostra/internal/session"
 )
 
@@ -40,6 +43,7 @@ type Server struct {
 	Handler  http.Handler
 	Sessions *session.Manager
 	Broker   *events.Broker
+	metrics  *metrics.Registry
 	options  Options
 }
 
@@ -47,16 +51,18 @@ type Server struct {
 func New(options Options) (*Server, error) {
 	sessions := &session.Manager{DB: options.DB, Secret: []byte(options.Config.JWTSecret), Now: options.Now}
 	broker := events.NewBroker(options.DB, sessions, options.Logger)
+	registry := metrics.NewRegistry(options.DB, broker.CountStreams)
 	router, err := httpapi.NewRouter(httpapi.Options{
 		Handlers:       newHandlers(options, sessions, broker),
 		Sessions:       sessions,
 		Logger:         options.Logger,
 		TrustedProxies: options.Config.TrustedProxies,
+		Observers:      []gin.HandlerFunc{registry.ObserveRequest},
 	})
 	if err != nil {
 		return nil, err
 	}
-	return &Server{Handler: router, Sessions: sessions, Broker: broker, options: options}, nil
+	return &Server{Handler: router, Sessions: sessions, Broker: broker, metrics: registry, options: options}, nil
 }
 
 // Serve runs the API on listener, with the workers, until ctx is cancelled. It then ends the
@@ -64,6 +70,7 @@ func New(options Options) (*Server, error) {
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, listener, s.Handler) })
+	group.Go(func() error { return s.serveMetrics(ctx) })
 	group.Go(func() error {
 		s.Broker.Run(ctx)
 		return nil
@@ -74,6 +81,18 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	})
 	group.Go(func() error { return jobs.RunSchedule(ctx, s.options.DB, listJobs(), s.options.Now, s.options.Logger) })
 	return group.Wait()
+}
+
+// serveMetrics has a listener of its own, so a proxy in front of the API never exposes the metrics.
+func (s *Server) serveMetrics(ctx context.Context) error {
+	if s.options.Config.MetricsAddr == "" {
+		return nil
+	}
+	listener, err := net.Listen("tcp", s.options.Config.MetricsAddr)
+	if err != nil {
+		return fmt.Errorf("listen on METRICS_ADDR: %w", err)
+	}
+	return serveHTTP(ctx, listener, s.metrics.NewHandler())
 }
 
 func serveHTTP(ctx context.Context, listener net.Listener, handler http.Handler) error {
