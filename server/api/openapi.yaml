@@ -82,6 +82,27 @@ components:
         topic:
           $ref: '#/components/schemas/Topic'
       type: object
+    ConcessionEdit:
+      additionalProperties: false
+      properties:
+        academicYear:
+          description: One of the student's years; the default is their latest.
+          example: 2026-27
+          maxLength: 120
+          type: string
+        amount:
+          example: 6000
+          format: decimal
+          maximum: 9.9999999999e+08
+          minimum: 0
+          type: number
+        reason:
+          example: Merit scholarship
+          maxLength: 120
+          type: string
+      required:
+        - amount
+      type: object
     Credentials:
       additionalProperties: false
       properties:
@@ -103,6 +124,69 @@ components:
       example: correct horse battery
       maxLength: 1000
       type: string
+    DayBook:
+      properties:
+        collectors:
+          description: Largest total first.
+          items:
+            $ref: '#/components/schemas/DayBookCollector'
+          type: array
+        modes:
+          description: The modes that were used, largest total first.
+          items:
+            $ref: '#/components/schemas/DayBookMode'
+          type: array
+        receiptCount:
+          description: Void receipts excluded.
+          example: 1
+          type: integer
+        total:
+          $ref: '#/components/schemas/Money'
+        voidCount:
+          example: 0
+          type: integer
+      required:
+        - total
+        - receiptCount
+        - voidCount
+        - modes
+        - collectors
+      type: object
+    DayBookCollector:
+      properties:
+        cashTotal:
+          $ref: '#/components/schemas/Money'
+        name:
+          example: Leela Pillai
+          type: string
+        receiptCount:
+          example: 1
+          type: integer
+        staffId:
+          $ref: '#/components/schemas/Id'
+        total:
+          $ref: '#/components/schemas/Money'
+      required:
+        - staffId
+        - name
+        - total
+        - cashTotal
+        - receiptCount
+      type: object
+    DayBookMode:
+      properties:
+        mode:
+          $ref: '#/components/schemas/FeeMode'
+        receiptCount:
+          example: 1
+          type: integer
+        total:
+          $ref: '#/components/schemas/Money'
+      required:
+        - mode
+        - total
+        - receiptCount
+      type: object
     Department:
       properties:
         id:
@@ -328,6 +412,181 @@ components:
         - converted
         - lost
       example: interested
+      type: string
+    FeeAccount:
+      description: One student's fees in one academic year.
+      properties:
+        academicYear:
+          example: 2026-27
+          type: string
+        balance:
+          description: netFee − paid; negative when overpaid.
+          example: 42000
+          format: decimal
+          type: number
+        concession:
+          example: 6000
+          format: decimal
+          type: number
+        concessionReason:
+          example: Merit scholarship
+          type: string
+        fee:
+          example: 60000
+          format: decimal
+          type: number
+        netFee:
+          description: fee − concession.
+          example: 54000
+          format: decimal
+          type: number
+        paid:
+          example: 12000
+          format: decimal
+          type: number
+      required:
+        - academicYear
+        - fee
+        - concession
+        - concessionReason
+        - netFee
+        - paid
+        - balance
+      type: object
+    FeeAmount:
+      description: At most two decimals.
+      example: 12000
+      format: decimal
+      maximum: 9.9999999999e+08
+      minimum: 0.01
+      type: number
+    FeeCollection:
+      properties:
+        academicYear:
+          description: The year whose balance the amount reduces.
+          example: 2026-27
+          type: string
+        admissionNo:
+          example: 2025-0142
+          type: string
+        amount:
+          $ref: '#/components/schemas/Money'
+        collectedBy:
+          $ref: '#/components/schemas/Id'
+        collectedByName:
+          example: Leela Pillai
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        id:
+          $ref: '#/components/schemas/Id'
+        mode:
+          $ref: '#/components/schemas/FeeMode'
+        receiptNo:
+          example: R-2026-0871
+          type: string
+        reference:
+          example: UPI 40211873
+          type: string
+        sectionLabel:
+          description: The student's last section in `academicYear`.
+          example: B.Sc Physics 2 A
+          type: string
+        studentId:
+          $ref: '#/components/schemas/Id'
+        studentName:
+          example: Diya Menon
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+        voidReason:
+          example: ""
+          type: string
+        voidedAt:
+          example: null
+          format: date-time
+          nullable: true
+          type: string
+      required:
+        - id
+        - studentId
+        - studentName
+        - admissionNo
+        - sectionLabel
+        - academicYear
+        - amount
+        - date
+        - mode
+        - reference
+        - receiptNo
+        - collectedBy
+        - collectedByName
+        - voidedAt
+        - voidReason
+        - createdAt
+        - version
+      type: object
+    FeeCollectionEdit:
+      additionalProperties: false
+      properties:
+        academicYear:
+          description: One of the student's years.
+          example: 2026-27
+          maxLength: 120
+          type: string
+        amount:
+          $ref: '#/components/schemas/FeeAmount'
+        date:
+          $ref: '#/components/schemas/FeeDate'
+        mode:
+          $ref: '#/components/schemas/FeeMode'
+        reference:
+          $ref: '#/components/schemas/FeeReference'
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
+    FeeCollectionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FeeCollection'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    FeeCollectionVoid:
+      additionalProperties: false
+      properties:
+        reason:
+          example: Wrong student
+          maxLength: 120
+          pattern: \S
+          type: string
+      required:
+        - reason
+      type: object
+    FeeDate:
+      description: Today or earlier.
+      example: "2026-06-10"
+      format: date
+      type: string
+    FeeMode:
+      enum:
+        - cash
+        - card
+        - bank
+        - online
+      example: cash
+      type: string
+    FeeReference:
+      description: A cheque or transaction number.
+      example: UPI 40211873
+      maxLength: 120
       type: string
     FollowUp:
       properties:
@@ -600,6 +859,29 @@ components:
         - phone
         - course
         - source
+      type: object
+    NewFeeCollection:
+      additionalProperties: false
+      properties:
+        academicYear:
+          description: One of the student's years; the default is their latest.
+          example: 2026-27
+          maxLength: 120
+          type: string
+        amount:
+          $ref: '#/components/schemas/FeeAmount'
+        date:
+          $ref: '#/components/schemas/FeeDate'
+        id:
+          $ref: '#/components/schemas/Id'
+        mode:
+          $ref: '#/components/schemas/FeeMode'
+        reference:
+          $ref: '#/components/schemas/FeeReference'
+      required:
+        - amount
+        - date
+        - mode
       type: object
     NewFollowUp:
       additionalProperties: false
@@ -1042,6 +1324,76 @@ components:
           minimum: 1
           type: integer
       type: object
+    SectionFee:
+      properties:
+        amount:
+          description: Null until a fee is set.
+          example: 60000
+          format: decimal
+          nullable: true
+          type: number
+        course:
+          example: B.Sc Physics
+          type: string
+        label:
+          example: B.Sc Physics 2 A
+          type: string
+        name:
+          example: A
+          type: string
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        year:
+          example: 2
+          type: integer
+      required:
+        - sectionId
+        - course
+        - year
+        - name
+        - label
+        - amount
+      type: object
+    SectionFeeEdit:
+      additionalProperties: false
+      properties:
+        academicYear:
+          description: The default is the current year.
+          example: 2026-27
+          maxLength: 120
+          type: string
+        amount:
+          example: 60000
+          format: decimal
+          maximum: 9.9999999999e+08
+          minimum: 0
+          type: number
+      required:
+        - amount
+      type: object
+    SectionFeeList:
+      properties:
+        academicYear:
+          example: 2026-27
+          type: string
+        academicYears:
+          description: All years of the institution, latest first.
+          items:
+            example: 2026-27
+            type: string
+          type: array
+        items:
+          items:
+            $ref: '#/components/schemas/SectionFee'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - academicYear
+        - academicYears
+        - items
+        - nextCursor
+      type: object
     SectionList:
       properties:
         items:
@@ -1367,6 +1719,36 @@ components:
           $ref: '#/components/schemas/OptionalPhone'
         version:
           $ref: '#/components/schemas/Version'
+      type: object
+    StudentFees:
+      properties:
+        accounts:
+          description: Latest year first.
+          items:
+            $ref: '#/components/schemas/FeeAccount'
+          minItems: 1
+          type: array
+        admissionNo:
+          example: 2025-0142
+          type: string
+        items:
+          items:
+            $ref: '#/components/schemas/FeeCollection'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        studentId:
+          $ref: '#/components/schemas/Id'
+        studentName:
+          example: Diya Menon
+          type: string
+      required:
+        - studentId
+        - studentName
+        - admissionNo
+        - accounts
+        - items
+        - nextCursor
       type: object
     StudentGender:
       description: female, male, other, the student's own term, or empty.
@@ -1721,6 +2103,30 @@ paths:
       summary: Create an account with a mailed code
       x-roles:
         - public
+  /day-book:
+    get:
+      operationId: getDayBook
+      parameters:
+        - in: query
+          name: date
+          required: true
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DayBook'
+          description: The totals.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Total the receipts of one date by mode and by collector
+      tags:
+        - fees
+      x-roles:
+        - admin
+        - management
   /departments:
     get:
       operationId: listDepartments
@@ -2028,6 +2434,106 @@ paths:
         - admin
         - faculty
         - hr
+        - management
+  /fees:
+    get:
+      operationId: listFeeCollections
+      parameters:
+        - in: query
+          name: date
+          required: true
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeCollectionList'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the receipts of one date, void ones included, highest number first
+      tags:
+        - fees
+        - students
+      x-roles:
+        - admin
+        - management
+  /fees/{id}:
+    get:
+      operationId: getFeeCollection
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeCollection'
+          description: The receipt.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a receipt
+      tags:
+        - fees
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: A void receipt is refused with `receipt_void`.
+      operationId: updateFeeCollection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeeCollectionEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeCollection'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Correct a receipt, which keeps its number
+      tags:
+        - fees
+      x-roles:
+        - admin
+        - management
+  /fees/{id}/void:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Repeating the call changes nothing.
+      operationId: voidFeeCollection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FeeCollectionVoid'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeCollection'
+          description: Void.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Void a receipt, which then counts in no total
+      tags:
+        - fees
+      x-roles:
+        - admin
         - management
   /healthz:
     get:
@@ -2363,6 +2869,34 @@ paths:
       summary: Report that the database answers
       x-roles:
         - public
+  /section-fees:
+    get:
+      operationId: listSectionFees
+      parameters:
+        - description: The default is the current year.
+          in: query
+          name: academicYear
+          schema:
+            maxLength: 120
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionFeeList'
+          description: The sections.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List every section with its fee for an academic year
+      tags:
+        - fees
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
   /sections:
     get:
       operationId: listSections
@@ -2475,6 +3009,32 @@ paths:
       summary: Edit a section or its faculty
       tags:
         - sections
+      x-roles:
+        - admin
+        - management
+  /sections/{id}/fee:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      operationId: setSectionFee
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SectionFeeEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SectionFee'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Set a section's fee for an academic year
+      tags:
+        - fees
       x-roles:
         - admin
         - management
@@ -2840,6 +3400,85 @@ paths:
       summary: Edit a student's details
       tags:
         - students
+      x-roles:
+        - admin
+        - management
+  /students/{id}/concession:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    put:
+      description: An amount above the fee is refused with `concession_exceeds_fee`.
+      operationId: setConcession
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConcessionEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeAccount'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Set a student's concession for an academic year; an amount of 0 removes it
+      tags:
+        - fees
+      x-roles:
+        - admin
+        - management
+  /students/{id}/fees:
+    get:
+      operationId: getStudentFees
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentFees'
+          description: The balances and receipts.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a student's balance for each academic year and all their receipts, latest first
+      tags:
+        - fees
+        - students
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      operationId: collectFee
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewFeeCollection'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeCollection'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeeCollection'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Record a payment and assign its receipt number
+      tags:
+        - fees
       x-roles:
         - admin
         - management

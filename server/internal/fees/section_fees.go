@@ -1,0 +1,80 @@
+package fees
+
+import (
+	"cmp"
+	"context"
+	"slices"
+
+	"github.com/jackc/pgx/v5"
+
+	"rostra/api"
+	"rostra/internal/audit"
+	"rostra/internal/database"
+	"rostra/internal/session"
+)
+
+const selectSectionFees = `
+	SELECT id AS section_id, course, year, name, label,
+		(SELECT amount FROM section_fees WHERE institution_id = $1 AND academic_year = $2 AND section_id = sections.id) AS amount
+	FROM sections WHERE institution_id = $1`
+
+// ListSectionFees returns all sections with their fee for one academic year, in one page.
+func (h Handler) ListSectionFees(ctx context.Context, request api.ListSectionFeesRequestObject) (api.ListSectionFeesResponseObject, error) {
+	actor := session.GetActor(ctx)
+	academicYear, academicYears, err := resolveAcademicYear(ctx, h.DB, actor, request.Params.AcademicYear)
+	if err != nil {
+		return nil, err
+	}
+	items, err := database.QueryAll[api.SectionFee](ctx, h.DB,
+		selectSectionFees+` ORDER BY lower(course), year, lower(name)`, actor.InstitutionID, academicYear)
+	return api.ListSectionFees200JSONResponse{AcademicYear: academicYear, AcademicYears: academicYears, Items: items}, err
+}
+
+// SetSectionFee replaces a section's fee for one academic year.
+func (h Handler) SetSectionFee(ctx context.Context, request api.SetSectionFeeRequestObject) (api.SetSectionFeeResponseObject, error) {
+	actor, body := session.GetActor(ctx), request.Body
+	if err := checkAmount(body.Amount); err != nil {
+		return nil, err
+	}
+	academicYear, _, err := resolveAcademicYear(ctx, h.DB, actor, body.AcademicYear)
+	if err != nil {
+		return nil, err
+	}
+	sectionFee, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (api.SectionFee, error) {
+		if err := database.LockID(ctx, tx, request.ID); err != nil {
+			return api.SectionFee{}, err
+		}
+		before, err := database.QueryOne[api.SectionFee](ctx, tx, selectSectionFees+` AND id = $3`, actor.InstitutionID, academicYear, request.ID)
+		if err != nil {
+			return before, err
+		}
+		after := before
+		after.Amount = &body.Amount
+		_, err = tx.Exec(ctx, `
+			INSERT INTO section_fees (institution_id, academic_year, section_id, amount) VALUES ($1, $2, $3, $4)
+			ON CONFLICT (institution_id, academic_year, section_id) DO UPDATE SET amount = excluded.amount`,
+			actor.InstitutionID, academicYear, request.ID, body.Amount)
+		if err != nil {
+			return after, err
+		}
+		return after, audit.Record(ctx, tx, actor, audit.Entry{
+			Topic: api.TopicFees, Action: "section_fee.updated", RecordID: request.ID, RecordLabel: after.Label + ", " + academicYear,
+			Before: before, After: after,
+		})
+	})
+	return api.SetSectionFee200JSONResponse(sectionFee), err
+}
+
+// resolveAcademicYear returns the requested year, or the current one when it is nil, and all years, latest first.
+func resolveAcademicYear(ctx context.Context, db database.Querier, actor session.Actor, requested *string) (string, []string, error) {
+	academicYear := *cmp.Or(requested, &actor.AcademicYear)
+	academicYears, err := database.QueryValues[string](ctx, db,
+		`SELECT name FROM academic_years WHERE institution_id = $1 ORDER BY start_date DESC`, actor.InstitutionID)
+	if err != nil {
+		return "", nil, err
+	}
+	if !slices.Contains(academicYears, academicYear) {
+		return "", nil, errUnknownYear
+	}
+	return academicYear, academicYears, nil
+}
