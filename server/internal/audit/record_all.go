@@ -1,0 +1,41 @@
+package audit
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"rostra/internal/events"
+	"rostra/internal/session"
+)
+
+// StudentChange is the part of a write that concerns one student.
+type StudentChange struct {
+	// StudentID is nil for a write that concerns no single student.
+	StudentID     *uuid.UUID
+	Before, After any
+}
+
+// RecordAll stores one copy of entry per element of studentChanges in a single statement, and
+// publishes one change event that carries eventScope.
+func RecordAll(ctx context.Context, tx pgx.Tx, actor session.Actor, entry Entry, eventScope string, studentChanges ...StudentChange) error {
+	studentIDs := make([]*uuid.UUID, len(studentChanges))
+	changes := make([]map[string]fieldChange, len(studentChanges))
+	for index, change := range studentChanges {
+		fields, err := diffFields(change.Before, change.After)
+		if err != nil {
+			return fmt.Errorf("diff %s: %w", entry.Action, err)
+		}
+		studentIDs[index], changes[index] = change.StudentID, fields
+	}
+	_, err := tx.Exec(ctx, `
+		INSERT INTO audit_entries (institution_id, actor_id, topic, action, record_id, record_label, created_at, student_id, changes)
+		SELECT $1, $2, $3, $4, $5, $6, $7, * FROM unnest($8::uuid[], $9::jsonb[])`,
+		actor.InstitutionID, actor.ID, entry.Topic, entry.Action, entry.RecordID, entry.RecordLabel, actor.Now, studentIDs, changes)
+	if err != nil {
+		return fmt.Errorf("insert audit entries %s: %w", entry.Action, err)
+	}
+	return events.Publish(ctx, tx, events.Event{InstitutionID: actor.InstitutionID, Topic: entry.Topic, ID: entry.RecordID, Scope: eventScope})
+}
