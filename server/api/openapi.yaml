@@ -1,6 +1,12 @@
 # Code generated from base.yaml and modules/ by go generate. DO NOT EDIT.
 components:
   parameters:
+    AttendanceDate:
+      description: Defaults to today.
+      in: query
+      name: date
+      schema:
+        $ref: '#/components/schemas/CalendarDate'
     DepartmentFilter:
       in: query
       name: departmentId
@@ -49,6 +55,12 @@ components:
       name: sectionId
       schema:
         $ref: '#/components/schemas/Id'
+    SessionDate:
+      in: path
+      name: date
+      required: true
+      schema:
+        $ref: '#/components/schemas/CalendarDate'
     StudentStatusFilter:
       in: query
       name: status
@@ -69,6 +81,586 @@ components:
             $ref: '#/components/schemas/Problem'
       description: The request was refused or failed.
   schemas:
+    Absentee:
+      properties:
+        absentPeriods:
+          items:
+            $ref: '#/components/schemas/AttendancePeriod'
+          type: array
+        guardianName:
+          example: Ravi Menon
+          type: string
+        guardianPhone:
+          example: "9000000201"
+          type: string
+        name:
+          example: Diya Menon
+          type: string
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        studentId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - studentId
+        - name
+        - sectionLabel
+        - guardianName
+        - guardianPhone
+        - absentPeriods
+      type: object
+    AbsenteeList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Absentee'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    AttendanceBoard:
+      properties:
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        holidayName:
+          example: null
+          nullable: true
+          type: string
+        sections:
+          items:
+            $ref: '#/components/schemas/BoardSection'
+          type: array
+        summary:
+          $ref: '#/components/schemas/AttendanceDaySummary'
+      required:
+        - date
+        - holidayName
+        - summary
+        - sections
+      type: object
+    AttendanceChange:
+      properties:
+        after:
+          $ref: '#/components/schemas/AttendanceStatus'
+        before:
+          allOf:
+            - $ref: '#/components/schemas/AttendanceStatus'
+          description: Null when the student had no entry.
+          nullable: true
+        studentId:
+          $ref: '#/components/schemas/Id'
+        studentName:
+          example: Diya Menon
+          type: string
+      required:
+        - studentId
+        - studentName
+        - before
+        - after
+      type: object
+    AttendanceClass:
+      description: A class of the caller. The counts are 0 until it is marked.
+      properties:
+        absentCount:
+          example: 0
+          type: integer
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        endTime:
+          example: "10:50"
+          nullable: true
+          type: string
+        lateCount:
+          example: 0
+          type: integer
+        period:
+          description: Null for an unmarked section that has no timetable.
+          example: 2
+          nullable: true
+          type: integer
+        presentCount:
+          example: 0
+          type: integer
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        sessionId:
+          description: Null until the class is marked.
+          example: null
+          format: uuid
+          nullable: true
+          type: string
+        startTime:
+          example: "10:00"
+          nullable: true
+          type: string
+        studentCount:
+          example: 48
+          type: integer
+        subject:
+          description: Empty for a class outside the timetable.
+          example: Quantum Mechanics
+          type: string
+      required:
+        - sectionId
+        - sectionLabel
+        - date
+        - period
+        - subject
+        - startTime
+        - endTime
+        - studentCount
+        - sessionId
+        - presentCount
+        - absentCount
+        - lateCount
+      type: object
+    AttendanceClassList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AttendanceClass'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    AttendanceCorrection:
+      properties:
+        changes:
+          items:
+            $ref: '#/components/schemas/AttendanceChange'
+          type: array
+        comment:
+          example: ""
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        decidedAt:
+          example: null
+          format: date-time
+          nullable: true
+          type: string
+        id:
+          $ref: '#/components/schemas/Id'
+        period:
+          $ref: '#/components/schemas/AttendancePeriod'
+        reason:
+          example: She was at the sports meet.
+          type: string
+        requestedBy:
+          $ref: '#/components/schemas/Id'
+        requestedByName:
+          example: Nikhil Das
+          type: string
+        reviewerName:
+          example: null
+          nullable: true
+          type: string
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        sessionId:
+          $ref: '#/components/schemas/Id'
+        status:
+          $ref: '#/components/schemas/AttendanceCorrectionStatus'
+        subject:
+          example: Quantum Mechanics
+          type: string
+      required:
+        - id
+        - sessionId
+        - sectionId
+        - sectionLabel
+        - date
+        - period
+        - subject
+        - requestedBy
+        - requestedByName
+        - reason
+        - changes
+        - status
+        - reviewerName
+        - comment
+        - createdAt
+        - decidedAt
+      type: object
+    AttendanceCorrectionDecision:
+      additionalProperties: false
+      properties:
+        comment:
+          example: Confirmed with the coach.
+          maxLength: 500
+          type: string
+        status:
+          enum:
+            - applied
+            - declined
+          example: applied
+          type: string
+      required:
+        - status
+      type: object
+    AttendanceCorrectionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AttendanceCorrection'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    AttendanceCorrectionStatus:
+      enum:
+        - pending
+        - applied
+        - declined
+      example: pending
+      type: string
+    AttendanceDaySummary:
+      description: The first three counts are entries, the last three classes.
+      properties:
+        absentCount:
+          example: 154
+          type: integer
+        lateCount:
+          example: 58
+          type: integer
+        markedCount:
+          example: 38
+          type: integer
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        presentCount:
+          example: 1582
+          type: integer
+        upcomingCount:
+          example: 84
+          type: integer
+        waitingCount:
+          description: Classes that have started and are not marked.
+          example: 4
+          type: integer
+      required:
+        - percentage
+        - presentCount
+        - absentCount
+        - lateCount
+        - markedCount
+        - waitingCount
+        - upcomingCount
+      type: object
+    AttendanceEdit:
+      properties:
+        changes:
+          items:
+            $ref: '#/components/schemas/AttendanceChange'
+          type: array
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        editedByName:
+          example: Leela Pillai
+          type: string
+        requestedByName:
+          description: Set when the edit applied a correction request.
+          example: null
+          nullable: true
+          type: string
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - version
+        - editedByName
+        - requestedByName
+        - changes
+        - createdAt
+      type: object
+    AttendanceEditList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AttendanceEdit'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    AttendanceEntry:
+      properties:
+        admissionNo:
+          example: 2025-0118
+          type: string
+        status:
+          $ref: '#/components/schemas/AttendanceStatus'
+        studentId:
+          $ref: '#/components/schemas/Id'
+        studentName:
+          example: Aarav Shah
+          type: string
+      required:
+        - studentId
+        - studentName
+        - admissionNo
+        - status
+      type: object
+    AttendanceLocationStatus:
+      description: '`hidden` when the caller may not see the location, `erased` after 180 days.'
+      enum:
+        - recorded
+        - not_recorded
+        - hidden
+        - erased
+      example: recorded
+      type: string
+    AttendanceMark:
+      additionalProperties: false
+      properties:
+        status:
+          $ref: '#/components/schemas/AttendanceStatus'
+        studentId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - studentId
+        - status
+      type: object
+    AttendanceMarks:
+      items:
+        $ref: '#/components/schemas/AttendanceMark'
+      maxItems: 2000
+      minItems: 1
+      type: array
+    AttendancePeriod:
+      example: 2
+      maximum: 8
+      minimum: 1
+      type: integer
+    AttendancePrefetch:
+      properties:
+        fromDate:
+          description: The earliest date that the rosters and holidays cover.
+          example: "2026-09-15"
+          format: date
+          type: string
+        holidays:
+          items:
+            $ref: '#/components/schemas/PrefetchedHoliday'
+          type: array
+        periodTimes:
+          items:
+            $ref: '#/components/schemas/PrefetchedPeriodTime'
+          type: array
+        sections:
+          items:
+            $ref: '#/components/schemas/PrefetchedSection'
+          type: array
+      required:
+        - fromDate
+        - periodTimes
+        - holidays
+        - sections
+      type: object
+    AttendanceRevision:
+      description: |
+        Counts how often the client changed this submit while it could not know whether an earlier
+        attempt was saved. A repeat with a higher revision is applied as an edit, unless someone
+        else has edited the session since. Defaults to 0.
+      example: 0
+      maximum: 100000
+      minimum: 0
+      type: integer
+    AttendanceSession:
+      properties:
+        absentCount:
+          example: 2
+          type: integer
+        accuracyMetres:
+          example: 12
+          nullable: true
+          type: number
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        editedByName:
+          description: Who made the latest edit.
+          example: null
+          nullable: true
+          type: string
+        entries:
+          items:
+            $ref: '#/components/schemas/AttendanceEntry'
+          type: array
+        id:
+          $ref: '#/components/schemas/Id'
+        lat:
+          example: 18.5204
+          nullable: true
+          type: number
+        lateCount:
+          example: 1
+          type: integer
+        lng:
+          example: 73.8567
+          nullable: true
+          type: number
+        locationStatus:
+          $ref: '#/components/schemas/AttendanceLocationStatus'
+        markedBy:
+          $ref: '#/components/schemas/Id'
+        markedByName:
+          example: Nikhil Das
+          type: string
+        period:
+          $ref: '#/components/schemas/AttendancePeriod'
+        presentCount:
+          example: 45
+          type: integer
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        subject:
+          description: Empty for a period outside the timetable.
+          example: Quantum Mechanics
+          type: string
+        submittedAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - sectionId
+        - sectionLabel
+        - date
+        - period
+        - subject
+        - markedBy
+        - markedByName
+        - editedByName
+        - locationStatus
+        - lat
+        - lng
+        - accuracyMetres
+        - presentCount
+        - absentCount
+        - lateCount
+        - version
+        - submittedAt
+        - entries
+      type: object
+    AttendanceSessionEdit:
+      additionalProperties: false
+      properties:
+        editId:
+          $ref: '#/components/schemas/Id'
+        entries:
+          $ref: '#/components/schemas/AttendanceMarks'
+        revision:
+          $ref: '#/components/schemas/AttendanceRevision'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - entries
+      type: object
+    AttendanceSessionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AttendanceSession'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    AttendanceStatus:
+      enum:
+        - present
+        - absent
+        - late
+      example: present
+      type: string
+    BoardClass:
+      properties:
+        attendedCount:
+          example: 46
+          type: integer
+        entryCount:
+          example: 48
+          type: integer
+        facultyName:
+          description: Who marked the class, or else who is timetabled for it.
+          example: Nikhil Das
+          type: string
+        period:
+          description: Null for an unmarked section that has no timetable.
+          example: 2
+          nullable: true
+          type: integer
+        state:
+          $ref: '#/components/schemas/BoardClassState'
+        subject:
+          example: Quantum Mechanics
+          type: string
+      required:
+        - period
+        - state
+        - subject
+        - facultyName
+        - attendedCount
+        - entryCount
+      type: object
+    BoardClassState:
+      enum:
+        - marked
+        - waiting
+        - upcoming
+      example: marked
+      type: string
+    BoardSection:
+      properties:
+        classes:
+          items:
+            $ref: '#/components/schemas/BoardClass'
+          type: array
+        departmentId:
+          $ref: '#/components/schemas/Id'
+        id:
+          $ref: '#/components/schemas/Id'
+        label:
+          example: B.Sc Physics 2 A
+          type: string
+        lastMarkedAt:
+          example: "2026-10-15T04:54:00Z"
+          format: date-time
+          nullable: true
+          type: string
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - id
+        - label
+        - departmentId
+        - percentage
+        - lastMarkedAt
+        - classes
+      type: object
     CalendarDate:
       description: A date from 1900 to 2199.
       example: "2026-10-15"
@@ -795,6 +1387,46 @@ components:
       required:
         - email
       type: object
+    MarkedSession:
+      properties:
+        durationMinutes:
+          description: Null when the period has no times.
+          example: 50
+          nullable: true
+          type: integer
+        id:
+          $ref: '#/components/schemas/Id'
+        period:
+          $ref: '#/components/schemas/AttendancePeriod'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        subject:
+          description: Empty for a period outside the timetable.
+          example: Quantum Mechanics
+          type: string
+      required:
+        - id
+        - sectionId
+        - sectionLabel
+        - period
+        - subject
+        - durationMinutes
+      type: object
+    MarkedSessionList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/MarkedSession'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     Me:
       properties:
         institution:
@@ -825,6 +1457,61 @@ components:
       maxLength: 120
       pattern: \S
       type: string
+    NewAttendanceCorrection:
+      additionalProperties: false
+      properties:
+        entries:
+          $ref: '#/components/schemas/AttendanceMarks'
+        id:
+          $ref: '#/components/schemas/Id'
+        reason:
+          example: She was at the sports meet.
+          maxLength: 500
+          pattern: \S
+          type: string
+      required:
+        - reason
+        - entries
+      type: object
+    NewAttendanceSession:
+      additionalProperties: false
+      properties:
+        accuracyMetres:
+          example: 12
+          maximum: 40000000
+          minimum: 0
+          nullable: true
+          type: number
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        entries:
+          $ref: '#/components/schemas/AttendanceMarks'
+        id:
+          $ref: '#/components/schemas/Id'
+        lat:
+          example: 18.5204
+          maximum: 90
+          minimum: -90
+          nullable: true
+          type: number
+        lng:
+          example: 73.8567
+          maximum: 180
+          minimum: -180
+          nullable: true
+          type: number
+        period:
+          $ref: '#/components/schemas/AttendancePeriod'
+        revision:
+          $ref: '#/components/schemas/AttendanceRevision'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - sectionId
+        - date
+        - period
+        - entries
+      type: object
     NewDepartment:
       additionalProperties: false
       properties:
@@ -1206,6 +1893,111 @@ components:
       maxLength: 32
       pattern: ^[ +(]*([0-9][ ()./-]*){7,15}$
       type: string
+    PrefetchedHoliday:
+      properties:
+        fromDate:
+          example: "2026-11-07"
+          format: date
+          type: string
+        name:
+          example: Diwali
+          type: string
+        toDate:
+          example: "2026-11-10"
+          format: date
+          type: string
+      required:
+        - name
+        - fromDate
+        - toDate
+      type: object
+    PrefetchedMember:
+      description: The student is on the roster from fromDate up to, but not including, untilDate.
+      properties:
+        admissionNo:
+          example: 2025-0118
+          type: string
+        fromDate:
+          example: "2025-06-02"
+          format: date
+          type: string
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: Aarav Shah
+          type: string
+        untilDate:
+          example: null
+          format: date
+          nullable: true
+          type: string
+      required:
+        - id
+        - name
+        - admissionNo
+        - fromDate
+        - untilDate
+      type: object
+    PrefetchedPeriodTime:
+      properties:
+        endTime:
+          example: "10:50"
+          type: string
+        period:
+          $ref: '#/components/schemas/AttendancePeriod'
+        startTime:
+          example: "10:00"
+          type: string
+      required:
+        - period
+        - startTime
+        - endTime
+      type: object
+    PrefetchedSection:
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        label:
+          example: B.Sc Physics 2 A
+          type: string
+        members:
+          items:
+            $ref: '#/components/schemas/PrefetchedMember'
+          type: array
+        slots:
+          items:
+            $ref: '#/components/schemas/PrefetchedSlot'
+          type: array
+      required:
+        - id
+        - label
+        - slots
+        - members
+      type: object
+    PrefetchedSlot:
+      properties:
+        isOwn:
+          description: Whether the caller is timetabled for the slot.
+          example: true
+          type: boolean
+        period:
+          $ref: '#/components/schemas/AttendancePeriod'
+        subject:
+          example: Quantum Mechanics
+          type: string
+        validFrom:
+          $ref: '#/components/schemas/CalendarDate'
+        weekday:
+          description: 1 is Monday.
+          example: 4
+          type: integer
+      required:
+        - weekday
+        - period
+        - subject
+        - isOwn
+        - validFrom
+      type: object
     Problem:
       additionalProperties: true
       description: RFC 9457 problem details. A code can add members of its own.
@@ -1252,6 +2044,58 @@ components:
         - management
       example: faculty
       type: string
+    Roster:
+      properties:
+        canMark:
+          description: Whether the caller may mark this section.
+          example: true
+          type: boolean
+        items:
+          items:
+            $ref: '#/components/schemas/RosterStudent'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        periods:
+          items:
+            $ref: '#/components/schemas/RosterPeriod'
+          type: array
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+      required:
+        - sectionLabel
+        - canMark
+        - periods
+        - items
+        - nextCursor
+      type: object
+    RosterPeriod:
+      properties:
+        period:
+          $ref: '#/components/schemas/AttendancePeriod'
+        subject:
+          example: Quantum Mechanics
+          type: string
+      required:
+        - period
+        - subject
+      type: object
+    RosterStudent:
+      properties:
+        admissionNo:
+          example: 2025-0118
+          type: string
+        id:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: Aarav Shah
+          type: string
+      required:
+        - id
+        - name
+        - admissionNo
+      type: object
     Section:
       properties:
         course:
@@ -1950,6 +2794,315 @@ info:
   version: 1.0.0
 openapi: 3.0.3
 paths:
+  /attendance-corrections:
+    get:
+      operationId: listAttendanceCorrections
+      parameters:
+        - description: True selects pending requests and false decided ones.
+          in: query
+          name: pending
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrectionList'
+          description: The requests, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List correction requests; Faculty get their own
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /attendance-corrections/{id}/decision:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Repeating a decision changes nothing. The opposite one is refused with `correction_decided`.
+      operationId: decideAttendanceCorrection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttendanceCorrectionDecision'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: Decided.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Apply or decline a correction request
+      tags:
+        - attendance
+      x-roles:
+        - admin
+  /attendance-sessions:
+    get:
+      operationId: listMarkedSessions
+      parameters:
+        - $ref: '#/components/parameters/AttendanceDate'
+        - in: query
+          name: markedBy
+          schema:
+            default: me
+            enum:
+              - me
+            type: string
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkedSessionList'
+          description: The classes by period.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the classes that the caller marked on a date
+      tags:
+        - attendance
+        - timetable
+      x-roles:
+        - admin
+        - faculty
+        - management
+    post:
+      description: |
+        Refused with `future_date`, `section_not_assigned`, `session_exists`, which adds
+        `existingSessionId`, or `student_not_on_roster`, which adds `studentIds`.
+        A student on the roster whom `entries` omits gets no entry.
+      operationId: createAttendanceSession
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAttendanceSession'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceSession'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceSession'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Submit a class's attendance
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /attendance-sessions/{id}:
+    get:
+      operationId: getAttendanceSession
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceSession'
+          description: The session.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get an attendance session with its entries
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: |
+        Repeating an `editId` changes nothing. After the session's date only an Admin may edit;
+        others are refused with `session_locked`.
+      operationId: updateAttendanceSession
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttendanceSessionEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceSession'
+          description: The session after the edit.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the listed entries of an attendance session
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /attendance-sessions/{id}/corrections:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `session_not_locked` or, when no entry differs from the session's, `no_changes`.
+      operationId: createAttendanceCorrection
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewAttendanceCorrection'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceCorrection'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Ask an Admin to change a locked attendance session
+      tags:
+        - attendance
+      x-roles:
+        - faculty
+        - management
+  /attendance-sessions/{id}/edits:
+    get:
+      operationId: listAttendanceEdits
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceEditList'
+          description: The edits, newest first.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the edits of an attendance session
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+  /attendance/absentees:
+    get:
+      operationId: listAbsentees
+      parameters:
+        - $ref: '#/components/parameters/AttendanceDate'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AbsenteeList'
+          description: The absentees, most periods missed first.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the students who missed a class on one date
+      tags:
+        - attendance
+        - students
+      x-roles:
+        - admin
+        - management
+  /attendance/board:
+    get:
+      operationId: getAttendanceBoard
+      parameters:
+        - $ref: '#/components/parameters/AttendanceDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceBoard'
+          description: The board.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the state of every section and period on one date
+      tags:
+        - attendance
+        - timetable
+        - sections
+      x-roles:
+        - admin
+        - management
+  /attendance/classes:
+    get:
+      operationId: listAttendanceClasses
+      parameters:
+        - $ref: '#/components/parameters/AttendanceDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceClassList'
+          description: The classes by period.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the caller's classes of one date, marked or not
+      tags:
+        - attendance
+        - timetable
+        - sections
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /attendance/prefetch:
+    get:
+      operationId: getAttendancePrefetch
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendancePrefetch'
+          description: Period times, holidays, timetables and dated rosters.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get all that the caller needs to mark their sections offline
+      tags:
+        - timetable
+        - sections
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
   /auth/change-password:
     post:
       description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
@@ -3038,6 +4191,76 @@ paths:
       x-roles:
         - admin
         - management
+  /sections/{id}/roster:
+    get:
+      operationId: getRoster
+      parameters:
+        - $ref: '#/components/parameters/AttendanceDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Roster'
+          description: The roster by name.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the students who were in a section on a date
+      tags:
+        - students
+        - sections
+        - timetable
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+  /sections/{id}/sessions/{date}:
+    get:
+      operationId: listSectionSessions
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceSessionList'
+          description: The sessions by period.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List a section's attendance sessions of one date with their entries
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+      - $ref: '#/components/parameters/SessionDate'
+  /sections/{id}/sessions/{date}/stream:
+    get:
+      description: Each server-sent event's data is a ChangeEvent whose id is the session's.
+      operationId: streamSectionSessions
+      responses:
+        "200":
+          content:
+            text/event-stream:
+              schema:
+                $ref: '#/components/schemas/ChangeEvent'
+          description: An open stream.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Stream the changes to a section's attendance sessions of one date
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+      - $ref: '#/components/parameters/SessionDate'
   /sections/{id}/timetable:
     get:
       operationId: getSectionTimetable

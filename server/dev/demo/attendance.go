@@ -2,10 +2,261 @@ package demo
 
 import (
 	"context"
+	"encoding/binary"
+	"fmt"
+	"slices"
+	"time"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+
+	"rostra/internal/calendar"
+	"rostra/internal/database"
 )
 
-func seedAttendance(context.Context, pgx.Tx, *College) error {
+const (
+	// entriesPerBatch bounds the memory of one COPY and of its rollup trigger.
+	entriesPerBatch = 300_000
+	campusLat       = 18.5204
+	campusLng       = 73.8567
+)
+
+type heldClass struct {
+	SectionID, FacultyID uuid.UUID
+	Date                 calendar.Date
+	Period               int
+	Subject              string
+	StartsAt             time.Time
+}
+
+// attendee is a section membership with the student's own habits.
+type attendee struct {
+	StudentID, SectionID uuid.UUID
+	FromDate             calendar.Date
+	UntilDate            *calendar.Date
+
+	dayAbsenceRate, classAbsenceRate, lateRate float64
+	// dayDrawnOn is the date for which missesDay was drawn.
+	dayDrawnOn calendar.Date
+	missesDay  bool
+}
+
+// entryRow holds its ids as [16]byte, which pgx encodes without a text conversion.
+type entryRow struct {
+	sessionID, studentID [16]byte
+	status               string
+}
+
+type attendanceBatch struct {
+	sessions [][]any
+	entries  []entryRow
+}
+
+func seedAttendance(ctx context.Context, tx pgx.Tx, college *College) error {
+	if _, err := tx.Exec(ctx, `ANALYZE sections, section_memberships, timetable_slots, students`); err != nil {
+		return err
+	}
+	classes, err := listHeldClasses(ctx, tx, college)
+	if err != nil {
+		return err
+	}
+	attendeesBySection, err := loadAttendees(ctx, tx, college)
+	if err != nil {
+		return err
+	}
+	err = withoutForeignKeys(ctx, tx, "attendance_entries", func() error {
+		var batch attendanceBatch
+		for _, class := range classes {
+			batch.addSession(college, class, attendeesBySection[class.SectionID])
+			if len(batch.entries) < entriesPerBatch {
+				continue
+			}
+			if err := batch.flush(ctx, tx, college.ID); err != nil {
+				return err
+			}
+		}
+		return batch.flush(ctx, tx, college.ID)
+	})
+	if err != nil {
+		return err
+	}
+	return seedCorrections(ctx, tx, college)
+}
+
+// listHeldClasses returns the classes to mark, oldest first.
+func listHeldClasses(ctx context.Context, tx pgx.Tx, college *College) ([]heldClass, error) {
+	var days [][]heldClass
+	pastDayCount := 0
+	for date := college.Today; pastDayCount < college.Size.AttendanceDayCount && !date.Before(college.YearStart); date = date.AddDays(-1) {
+		classes, err := database.QueryAll[heldClass](ctx, tx, `
+			SELECT section_id, faculty_id, $2::date AS date, period, subject, ($2::date + start_time) AT TIME ZONE $3 AS starts_at
+			FROM list_unmarked_classes($1, $2) JOIN period_times USING (period)
+			WHERE institution_id = $1 AND ($2::date + start_time) AT TIME ZONE $3 <= $4
+			ORDER BY period, section_id`, college.ID, date, timeZone, college.Now)
+		if err != nil {
+			return nil, err
+		}
+		if date != college.Today && len(classes) > 0 {
+			pastDayCount++
+		}
+		days = append(days, college.dropUnmarkedClasses(classes))
+	}
+	slices.Reverse(days)
+	return slices.Concat(days...), nil
+}
+
+// dropUnmarkedClasses leaves out the Faculty login's latest class of today, some of the other classes
+// of today, and a few of the last three weeks.
+func (c *College) dropUnmarkedClasses(classes []heldClass) []heldClass {
+	var loginClass heldClass
+	for _, class := range classes {
+		if class.FacultyID == c.Faculty.ID {
+			loginClass = class
+		}
+	}
+	return slices.DeleteFunc(classes, func(class heldClass) bool {
+		switch age := c.Now.Sub(class.StartsAt); {
+		case class.FacultyID == c.Faculty.ID:
+			return class == loginClass && class.Date == c.Today
+		case age < time.Hour:
+			return c.random.Float64() < 0.2
+		case class.Date == c.Today:
+			return c.random.Float64() < 0.05
+		default:
+			return age < 21*24*time.Hour && c.random.Float64() < 0.01
+		}
+	})
+}
+
+// loadAttendees makes about one student in twelve fall below the attendance target.
+func loadAttendees(ctx context.Context, tx pgx.Tx, college *College) (map[uuid.UUID][]attendee, error) {
+	attendees, err := database.QueryAll[attendee](ctx, tx, `
+		SELECT student_id, section_id, from_date, until_date FROM section_memberships
+		WHERE institution_id = $1 ORDER BY student_id, from_date`, college.ID)
+	attendeesBySection := map[uuid.UUID][]attendee{}
+	for _, student := range attendees {
+		absenceRate := 0.01 + 0.15*college.random.Float64()*college.random.Float64()
+		if college.random.IntN(9) == 0 {
+			absenceRate = 0.2 + 0.25*college.random.Float64()
+		}
+		student.dayAbsenceRate, student.classAbsenceRate = 0.7*absenceRate, 0.4*absenceRate
+		student.lateRate = 0.1 * college.random.Float64() * college.random.Float64()
+		attendeesBySection[student.SectionID] = append(attendeesBySection[student.SectionID], student)
+	}
+	return attendeesBySection, err
+}
+
+func (a *attendee) drawStatus(college *College, date calendar.Date) string {
+	if a.dayDrawnOn != date {
+		a.dayDrawnOn, a.missesDay = date, college.random.Float64() < a.dayAbsenceRate
+	}
+	switch draw := college.random.Float64(); {
+	case a.missesDay || draw < a.classAbsenceRate:
+		return "absent"
+	case draw < a.classAbsenceRate+a.lateRate:
+		return "late"
+	default:
+		return "present"
+	}
+}
+
+func (b *attendanceBatch) addSession(college *College, class heldClass, attendees []attendee) {
+	// An id that starts with the class's time keeps each insert near the end of the entries' index.
+	id := college.newID()
+	binary.BigEndian.PutUint32(id[:4], uint32(class.StartsAt.Unix()))
+	counts := map[string]int{}
+	for index := range attendees {
+		student := &attendees[index]
+		if class.Date.Before(student.FromDate) || (student.UntilDate != nil && !class.Date.Before(*student.UntilDate)) {
+			continue
+		}
+		status := student.drawStatus(college, class.Date)
+		counts[status]++
+		b.entries = append(b.entries, entryRow{id, student.StudentID, status})
+	}
+
+	markingWindow := min(15*time.Minute, college.Now.Sub(class.StartsAt))
+	submittedAt := class.StartsAt.Add(time.Duration(college.random.Float64() * float64(markingWindow)))
+	var lat, lng, accuracy any
+	hasLocation := college.random.IntN(10) > 0
+	isErased := hasLocation && college.Today.DaysSince(class.Date) >= 180
+	if hasLocation && !isErased {
+		lat, lng, accuracy = campusLat+college.random.Float64()/1000, campusLng+college.random.Float64()/1000, float64(5+college.random.IntN(30))
+	}
+	b.sessions = append(b.sessions, []any{
+		college.ID, id, class.SectionID, class.Date, class.Period, class.Subject, class.FacultyID, lat, lng, accuracy, isErased,
+		counts["present"], counts["absent"], counts["late"], submittedAt,
+	})
+}
+
+func (b *attendanceBatch) flush(ctx context.Context, tx pgx.Tx, institutionID [16]byte) error {
+	columns := []string{
+		"institution_id", "id", "section_id", "date", "period", "subject", "marked_by", "lat", "lng", "accuracy_metres", "location_erased",
+		"present_count", "absent_count", "late_count", "submitted_at",
+	}
+	if err := copyRows(ctx, tx, "attendance_sessions", columns, b.sessions); err != nil {
+		return err
+	}
+	// The rollup trigger joins the sessions and is planned from their statistics.
+	if _, err := tx.Exec(ctx, `ANALYZE attendance_sessions (institution_id, id, section_id, date)`); err != nil {
+		return err
+	}
+	_, err := tx.CopyFrom(ctx, pgx.Identifier{"attendance_entries"}, []string{"institution_id", "session_id", "student_id", "status"},
+		pgx.CopyFromSlice(len(b.entries), func(index int) ([]any, error) {
+			entry := b.entries[index]
+			return []any{institutionID, entry.sessionID, entry.studentID, entry.status}, nil
+		}))
+	b.sessions, b.entries = b.sessions[:0], b.entries[:0]
+	return err
+}
+
+// withoutForeignKeys drops table's foreign keys while load runs. Adding them back validates all rows
+// with one join each instead of one query per row, and needs only ownership of the table.
+func withoutForeignKeys(ctx context.Context, tx pgx.Tx, table string, load func() error) error {
+	var dropClauses, addClauses string
+	err := tx.QueryRow(ctx, `
+		SELECT string_agg(format('DROP CONSTRAINT %I', conname), ', '),
+			string_agg(format('ADD CONSTRAINT %I %s', conname, pg_get_constraintdef(oid)), ', ')
+		FROM pg_constraint WHERE conrelid = $1::regclass AND contype = 'f'`, table).Scan(&dropClauses, &addClauses)
+	if err != nil {
+		return err
+	}
+	if _, err := tx.Exec(ctx, fmt.Sprintf("ALTER TABLE %s %s", table, dropClauses)); err != nil {
+		return err
+	}
+	if err := load(); err != nil {
+		return err
+	}
+	_, err = tx.Exec(ctx, fmt.Sprintf("ANALYZE %[1]s; ALTER TABLE %[1]s %[2]s", table, addClauses))
+	return err
+}
+
+// seedCorrections adds two pending requests and a declined one. The first and last are the Faculty login's.
+func seedCorrections(ctx context.Context, tx pgx.Tx, college *College) error {
+	for _, request := range []struct {
+		isLogins                bool
+		daysAgo                 int
+		reason, status, comment string
+	}{
+		{true, 2, "Was representing the college at the inter-college quiz.", "pending", ""},
+		{false, 3, "Came in after I took the roll and stayed for the whole class.", "pending", ""},
+		{true, 6, "Says the bus broke down on the way.", "declined", "The gate register has no entry for that day."},
+	} {
+		_, err := tx.Exec(ctx, `
+			INSERT INTO attendance_corrections (institution_id, id, session_id, requested_by, reason, changes, status, comment, created_at, reviewer_id, decided_at)
+			SELECT $1, $2, sessions.id, marked_by, $6, (
+					SELECT jsonb_build_array(jsonb_build_object('studentId', student_id, 'before', 'absent', 'after', 'present'))
+					FROM attendance_entries WHERE institution_id = $1 AND session_id = sessions.id AND status = 'absent' ORDER BY student_id LIMIT 1
+				), $7, $8, submitted_at + interval '1 day',
+				CASE WHEN $7 <> 'pending' THEN $9::uuid END, CASE WHEN $7 <> 'pending' THEN submitted_at + interval '26 hours' END
+			FROM attendance_sessions AS sessions
+			WHERE institution_id = $1 AND (marked_by = $3) = $4 AND date <= $5 AND absent_count > 0
+			ORDER BY date DESC, id LIMIT 1`,
+			college.ID, college.newID(), college.Faculty.ID, request.isLogins, college.Today.AddDays(-request.daysAgo),
+			request.reason, request.status, request.comment, college.Admin.ID)
+		if err != nil {
+			return err
+		}
+	}
 	return nil
 }

@@ -26,7 +26,7 @@ const withDayClasses = `
 		LEFT JOIN period_times ON period_times.institution_id = $1 AND period_times.period = unmarked.period
 	)`
 
-const sumPercentage = `round(100.0 * sum(present_count + late_count) / nullif(sum(present_count + absent_count + late_count), 0), 1)::float8 AS percentage`
+const sumPercentage = `compute_percentage(sum(present_count + late_count), sum(present_count + absent_count + late_count)) AS percentage`
 
 const selectDaySummary = withDayClasses + `
 	SELECT ` + sumPercentage + `,
