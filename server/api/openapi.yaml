@@ -44,6 +44,13 @@ components:
       required: true
       schema:
         $ref: '#/components/schemas/CalendarDate'
+    ReportMonth:
+      description: Any date of the month.
+      in: query
+      name: month
+      required: true
+      schema:
+        $ref: '#/components/schemas/CalendarDate'
     SearchQuery:
       in: query
       name: q
@@ -120,6 +127,47 @@ components:
       required:
         - items
         - nextCursor
+      type: object
+    AdmissionDay:
+      properties:
+        count:
+          example: 4
+          type: integer
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+      required:
+        - date
+        - count
+      type: object
+    AdmissionReport:
+      properties:
+        byCourse:
+          description: Largest first.
+          items:
+            $ref: '#/components/schemas/CourseAdmissions'
+          type: array
+        days:
+          description: Every date of the range.
+          items:
+            $ref: '#/components/schemas/AdmissionDay'
+          type: array
+        enrolment:
+          description: By department name and year.
+          items:
+            $ref: '#/components/schemas/EnrolmentGroup'
+          type: array
+        previousTotal:
+          example: 17
+          type: integer
+        total:
+          example: 23
+          type: integer
+      required:
+        - total
+        - previousTotal
+        - days
+        - byCourse
+        - enrolment
       type: object
     AttendanceBoard:
       properties:
@@ -331,6 +379,25 @@ components:
         - declined
       example: pending
       type: string
+    AttendanceDay:
+      properties:
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        entryCount:
+          example: 210
+          type: integer
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - date
+        - entryCount
+        - attendedCount
+        - percentage
+      type: object
     AttendanceDaySummary:
       description: The first three counts are entries, the last three classes.
       properties:
@@ -419,6 +486,50 @@ components:
         - admissionNo
         - status
       type: object
+    AttendanceGroup:
+      properties:
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        entryCount:
+          example: 210
+          type: integer
+        key:
+          description: The id of the section or department, or the subject.
+          example: Optics
+          type: string
+        label:
+          example: Optics
+          type: string
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - key
+        - label
+        - entryCount
+        - attendedCount
+        - percentage
+      type: object
+    AttendanceGroupList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AttendanceGroup'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    AttendanceGrouping:
+      enum:
+        - section
+        - subject
+        - department
+      example: section
+      type: string
     AttendanceLocationStatus:
       description: '`hidden` when the caller may not see the location, `erased` after 180 days.'
       enum:
@@ -474,6 +585,51 @@ components:
         - periodTimes
         - holidays
         - sections
+      type: object
+    AttendanceRegister:
+      properties:
+        from:
+          $ref: '#/components/schemas/CalendarDate'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        students:
+          description: The members during the month, by name.
+          items:
+            $ref: '#/components/schemas/RegisterRow'
+          type: array
+        to:
+          $ref: '#/components/schemas/CalendarDate'
+      required:
+        - sectionLabel
+        - from
+        - to
+        - students
+      type: object
+    AttendanceReport:
+      properties:
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        days:
+          description: Every date of the range.
+          items:
+            $ref: '#/components/schemas/AttendanceDay'
+          type: array
+        entryCount:
+          example: 210
+          type: integer
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        previousPercentage:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - entryCount
+        - attendedCount
+        - percentage
+        - previousPercentage
+        - days
       type: object
     AttendanceRevision:
       description: |
@@ -596,6 +752,84 @@ components:
         - late
       example: present
       type: string
+    AttentionCounts:
+      description: The students of all pages, per reason. The first two include the third.
+      properties:
+        attendance:
+          example: 31
+          type: integer
+        balance:
+          example: 120
+          type: integer
+        both:
+          example: 9
+          type: integer
+      required:
+        - attendance
+        - balance
+        - both
+      type: object
+    AttentionPage:
+      properties:
+        counts:
+          $ref: '#/components/schemas/AttentionCounts'
+        items:
+          items:
+            $ref: '#/components/schemas/AttentionRow'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - counts
+      type: object
+    AttentionReason:
+      enum:
+        - attendance
+        - balance
+        - both
+      example: attendance
+      type: string
+    AttentionRow:
+      properties:
+        admissionNo:
+          example: 2025-0142
+          type: string
+        balance:
+          $ref: '#/components/schemas/Money'
+        contactPhone:
+          description: The phone of the guardian, or else of the student; empty with neither.
+          example: "9000000201"
+          type: string
+        isBelowTarget:
+          example: true
+          type: boolean
+        name:
+          example: Diya Menon
+          type: string
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        studentId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - studentId
+        - name
+        - admissionNo
+        - sectionLabel
+        - contactPhone
+        - percentage
+        - isBelowTarget
+        - balance
+      type: object
     BoardClass:
       properties:
         attendedCount:
@@ -674,6 +908,111 @@ components:
         topic:
           $ref: '#/components/schemas/Topic'
       type: object
+    CollectionPeriod:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Money'
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        receiptCount:
+          example: 14
+          type: integer
+      required:
+        - date
+        - amount
+        - receiptCount
+      type: object
+    CollectionReport:
+      properties:
+        byMode:
+          description: Largest first.
+          items:
+            $ref: '#/components/schemas/ModeCollections'
+          type: array
+        days:
+          description: Every date of the range.
+          items:
+            $ref: '#/components/schemas/CollectionPeriod'
+          type: array
+        months:
+          description: Every month of the range, dated by its first day within the range.
+          items:
+            $ref: '#/components/schemas/CollectionPeriod'
+          type: array
+        previousTotal:
+          $ref: '#/components/schemas/Money'
+        receiptCount:
+          example: 14
+          type: integer
+        total:
+          $ref: '#/components/schemas/Money'
+      required:
+        - total
+        - receiptCount
+        - previousTotal
+        - days
+        - months
+        - byMode
+      type: object
+    CollectionReportPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/CollectionReportRow'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        total:
+          $ref: '#/components/schemas/Money'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - total
+      type: object
+    CollectionReportRow:
+      properties:
+        admissionNo:
+          example: 2025-0142
+          type: string
+        amount:
+          $ref: '#/components/schemas/Money'
+        collectedByName:
+          example: Leela Pillai
+          type: string
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        id:
+          $ref: '#/components/schemas/Id'
+        mode:
+          $ref: '#/components/schemas/FeeMode'
+        name:
+          example: Diya Menon
+          type: string
+        receiptNo:
+          example: R-2026-0871
+          type: string
+        reference:
+          example: UPI 4471
+          type: string
+        studentId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - id
+        - receiptNo
+        - date
+        - amount
+        - mode
+        - reference
+        - studentId
+        - name
+        - admissionNo
+        - collectedByName
+      type: object
     ConcessionEdit:
       additionalProperties: false
       properties:
@@ -694,6 +1033,18 @@ components:
           type: string
       required:
         - amount
+      type: object
+    CourseAdmissions:
+      properties:
+        count:
+          example: 23
+          type: integer
+        course:
+          example: B.Sc Physics
+          type: string
+      required:
+        - course
+        - count
       type: object
     Credentials:
       additionalProperties: false
@@ -945,6 +1296,16 @@ components:
         - converted
         - lost
       type: object
+    EnquiryDimension:
+      enum:
+        - status
+        - source
+        - course
+        - staff
+        - lost_reason
+        - time_to_convert
+      example: status
+      type: string
     EnquiryEdit:
       additionalProperties: false
       properties:
@@ -975,6 +1336,34 @@ components:
         version:
           $ref: '#/components/schemas/Version'
       type: object
+    EnquiryGroup:
+      properties:
+        conversionRate:
+          $ref: '#/components/schemas/Percentage'
+        convertedCount:
+          example: 52
+          type: integer
+        count:
+          example: 160
+          type: integer
+        dimension:
+          $ref: '#/components/schemas/EnquiryDimension'
+        key:
+          description: 'For time_to_convert, the least day count of the interval: 0, 1, 8, 15 or 31.'
+          example: walk_in
+          type: string
+        label:
+          description: The course, reason or staff name as written; otherwise the key.
+          example: walk_in
+          type: string
+      required:
+        - dimension
+        - key
+        - label
+        - count
+        - convertedCount
+        - conversionRate
+      type: object
     EnquiryList:
       properties:
         items:
@@ -986,6 +1375,104 @@ components:
       required:
         - items
         - nextCursor
+      type: object
+    EnquiryReport:
+      properties:
+        conversionRate:
+          $ref: '#/components/schemas/Percentage'
+        convertedCount:
+          example: 52
+          type: integer
+        groups:
+          description: The groups of every dimension, largest first.
+          items:
+            $ref: '#/components/schemas/EnquiryGroup'
+          type: array
+        medianDaysToConvert:
+          example: 9.5
+          nullable: true
+          type: number
+        previousConversionRate:
+          $ref: '#/components/schemas/Percentage'
+        previousTotal:
+          example: 140
+          type: integer
+        total:
+          example: 160
+          type: integer
+      required:
+        - total
+        - convertedCount
+        - conversionRate
+        - previousTotal
+        - previousConversionRate
+        - medianDaysToConvert
+        - groups
+      type: object
+    EnquiryReportPage:
+      properties:
+        conversionRate:
+          $ref: '#/components/schemas/Percentage'
+        convertedCount:
+          example: 1
+          type: integer
+        items:
+          items:
+            $ref: '#/components/schemas/EnquiryReportRow'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - convertedCount
+        - conversionRate
+      type: object
+    EnquiryReportRow:
+      properties:
+        course:
+          example: B.Sc Physics
+          type: string
+        createdOn:
+          $ref: '#/components/schemas/CalendarDate'
+        daysToConvert:
+          example: 9
+          nullable: true
+          type: integer
+        id:
+          $ref: '#/components/schemas/Id'
+        lostReason:
+          example: Fees too high
+          type: string
+        name:
+          example: Rohan Gupta
+          type: string
+        phone:
+          example: "9000000101"
+          type: string
+        source:
+          $ref: '#/components/schemas/EnquirySource'
+        staffName:
+          example: Leela Pillai
+          type: string
+        status:
+          $ref: '#/components/schemas/EnquiryStatus'
+      required:
+        - id
+        - name
+        - phone
+        - course
+        - source
+        - status
+        - lostReason
+        - staffName
+        - createdOn
+        - daysToConvert
       type: object
     EnquirySource:
       enum:
@@ -1005,6 +1492,56 @@ components:
         - lost
       example: interested
       type: string
+    EnrolmentGroup:
+      properties:
+        count:
+          example: 48
+          type: integer
+        departmentId:
+          $ref: '#/components/schemas/Id'
+        departmentName:
+          example: Physics
+          type: string
+        year:
+          example: 2
+          type: integer
+      required:
+        - departmentId
+        - departmentName
+        - year
+        - count
+      type: object
+    FacultyUnmarked:
+      properties:
+        facultyId:
+          $ref: '#/components/schemas/Id'
+        name:
+          example: Nikhil Das
+          type: string
+        scheduledCount:
+          example: 40
+          type: integer
+        unmarkedCount:
+          example: 3
+          type: integer
+      required:
+        - facultyId
+        - name
+        - scheduledCount
+        - unmarkedCount
+      type: object
+    FacultyUnmarkedList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/FacultyUnmarked'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     FeeAccount:
       description: One student's fees in one academic year.
       properties:
@@ -1387,6 +1924,76 @@ components:
       required:
         - email
       type: object
+    MarkedClass:
+      properties:
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        entryCount:
+          example: 210
+          type: integer
+        id:
+          $ref: '#/components/schemas/Id'
+        markedByName:
+          example: Nikhil Das
+          type: string
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        period:
+          example: 2
+          type: integer
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        subject:
+          example: Optics
+          type: string
+      required:
+        - id
+        - sectionId
+        - sectionLabel
+        - date
+        - period
+        - subject
+        - markedByName
+        - entryCount
+        - attendedCount
+        - percentage
+      type: object
+    MarkedClassPage:
+      properties:
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        entryCount:
+          example: 210
+          type: integer
+        items:
+          items:
+            $ref: '#/components/schemas/MarkedClass'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - entryCount
+        - attendedCount
+        - percentage
+      type: object
     MarkedSession:
       properties:
         durationMinutes:
@@ -1446,6 +2053,20 @@ components:
         - today
         - now
         - utcOffsetMinutes
+      type: object
+    ModeCollections:
+      properties:
+        amount:
+          $ref: '#/components/schemas/Money'
+        mode:
+          $ref: '#/components/schemas/FeeMode'
+        receiptCount:
+          example: 14
+          type: integer
+      required:
+        - mode
+        - amount
+        - receiptCount
       type: object
     Money:
       description: An amount with at most two decimals.
@@ -1838,6 +2459,53 @@ components:
       maxLength: 32
       pattern: ^([ +(]*([0-9][ ()./-]*){7,15})?$
       type: string
+    OutstandingBalance:
+      properties:
+        admissionNo:
+          example: 2025-0142
+          type: string
+        balance:
+          $ref: '#/components/schemas/Money'
+        contactPhone:
+          description: The phone of the guardian, or else of the student; empty with neither.
+          example: "9000000201"
+          type: string
+        name:
+          example: Diya Menon
+          type: string
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        studentId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - studentId
+        - name
+        - admissionNo
+        - sectionLabel
+        - contactPhone
+        - balance
+      type: object
+    OutstandingBalancePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/OutstandingBalance'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        total:
+          $ref: '#/components/schemas/Money'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
+        - total
+      type: object
     PasswordChange:
       additionalProperties: false
       properties:
@@ -2035,6 +2703,98 @@ components:
           type: string
       required:
         - token
+      type: object
+    RegisterRow:
+      properties:
+        admissionNo:
+          example: 2025-0142
+          type: string
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        attendedCounts:
+          description: One count per day of the month.
+          items:
+            example: 5
+            type: integer
+          type: array
+        entryCount:
+          example: 210
+          type: integer
+        entryCounts:
+          description: One count per day of the month.
+          items:
+            example: 6
+            type: integer
+          type: array
+        name:
+          example: Diya Menon
+          type: string
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        studentId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - studentId
+        - name
+        - admissionNo
+        - entryCount
+        - attendedCount
+        - percentage
+        - entryCounts
+        - attendedCounts
+      type: object
+    ReportStudent:
+      properties:
+        admissionDate:
+          $ref: '#/components/schemas/CalendarDate'
+        admissionNo:
+          example: 2025-0142
+          type: string
+        course:
+          example: B.Sc Physics
+          type: string
+        departmentName:
+          example: Physics
+          type: string
+        name:
+          example: Diya Menon
+          type: string
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        studentId:
+          $ref: '#/components/schemas/Id'
+        year:
+          example: 2
+          type: integer
+      required:
+        - studentId
+        - name
+        - admissionNo
+        - admissionDate
+        - departmentName
+        - course
+        - year
+        - sectionLabel
+      type: object
+    ReportStudentPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ReportStudent'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
       type: object
     Role:
       enum:
@@ -2538,6 +3298,135 @@ components:
       example: 12 Lake View Road, Pune
       maxLength: 500
       type: string
+    StudentAttendanceEntry:
+      properties:
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        period:
+          example: 2
+          type: integer
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        status:
+          $ref: '#/components/schemas/AttendanceStatus'
+        subject:
+          example: Optics
+          type: string
+      required:
+        - sectionId
+        - date
+        - period
+        - subject
+        - status
+      type: object
+    StudentAttendanceEntryList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/StudentAttendanceEntry'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    StudentAttendancePage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/StudentAttendanceRow'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      type: object
+    StudentAttendanceRow:
+      properties:
+        admissionNo:
+          example: 2025-0142
+          type: string
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        classesNeeded:
+          description: Consecutive classes to attend to reach the target. 0 unless below it; null when it cannot be reached.
+          example: 30
+          nullable: true
+          type: integer
+        contactPhone:
+          description: The phone of the guardian, or else of the student; empty with neither.
+          example: "9000000201"
+          type: string
+        entryCount:
+          example: 210
+          type: integer
+        isBelowTarget:
+          example: true
+          type: boolean
+        name:
+          example: Diya Menon
+          type: string
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        sectionLabel:
+          description: The sections in which the entries were marked.
+          example: B.Sc Physics 2 A
+          type: string
+        studentId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - studentId
+        - name
+        - admissionNo
+        - sectionLabel
+        - contactPhone
+        - entryCount
+        - attendedCount
+        - percentage
+        - isBelowTarget
+        - classesNeeded
+      type: object
+    StudentAttendanceSummary:
+      properties:
+        attendedCount:
+          description: Entries that are present or late.
+          example: 150
+          type: integer
+        classesNeeded:
+          description: Consecutive classes to attend to reach the target. 0 unless below it; null when it cannot be reached.
+          example: 30
+          nullable: true
+          type: integer
+        entryCount:
+          example: 210
+          type: integer
+        isBelowTarget:
+          example: true
+          type: boolean
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+        subjects:
+          description: Lowest first.
+          items:
+            $ref: '#/components/schemas/AttendanceGroup'
+          type: array
+      required:
+        - entryCount
+        - attendedCount
+        - percentage
+        - isBelowTarget
+        - classesNeeded
+        - subjects
+      type: object
     StudentEdit:
       additionalProperties: false
       properties:
@@ -2773,6 +3662,49 @@ components:
         - notifications
       example: students
       type: string
+    UnmarkedClass:
+      properties:
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        facultyName:
+          example: Nikhil Das
+          type: string
+        period:
+          example: 2
+          type: integer
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        subject:
+          example: Optics
+          type: string
+      required:
+        - sectionId
+        - sectionLabel
+        - date
+        - period
+        - subject
+        - facultyName
+      type: object
+    UnmarkedClassPage:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/UnmarkedClass'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        totalCount:
+          description: The row count of all pages.
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - totalCount
+      type: object
     Version:
       example: 1
       maximum: 2147483647
@@ -4022,6 +4954,461 @@ paths:
       summary: Report that the database answers
       x-roles:
         - public
+  /reports/admissions:
+    get:
+      description: An admission counts for the first section of the student.
+      operationId: getAdmissionReport
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AdmissionReport'
+          description: The report.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the admissions of a range, and the enrolment on its last date
+      tags:
+        - students
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - management
+  /reports/admissions/rows:
+    get:
+      operationId: listAdmissionReportRows
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - in: query
+          name: course
+          schema:
+            maxLength: 2000
+            type: string
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportStudentPage'
+          description: The students.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the admissions behind a figure, newest first
+      tags:
+        - students
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - management
+  /reports/attendance:
+    get:
+      operationId: getAttendanceReport
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceReport'
+          description: The report.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the attendance totals and the trend by day
+      tags:
+        - attendance
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /reports/attendance/classes:
+    get:
+      operationId: listMarkedClasses
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+        - description: Empty selects the periods outside the timetable.
+          in: query
+          name: subject
+          schema:
+            maxLength: 2000
+            type: string
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkedClassPage'
+          description: The sessions.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the attendance sessions behind a figure, newest first
+      tags:
+        - attendance
+        - sections
+        - institution
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /reports/attendance/groups:
+    get:
+      operationId: listAttendanceGroups
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+        - in: query
+          name: by
+          required: true
+          schema:
+            $ref: '#/components/schemas/AttendanceGrouping'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceGroupList'
+          description: The groups that have entries.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List attendance per section, subject or department, lowest first
+      tags:
+        - attendance
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /reports/attendance/students:
+    get:
+      operationId: listAttendanceByStudent
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+        - in: query
+          name: belowTarget
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentAttendancePage'
+          description: The students who have entries.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List attendance per student, lowest first
+      tags:
+        - attendance
+        - sections
+        - institution
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /reports/attendance/unmarked:
+    get:
+      operationId: listUnmarkedByFaculty
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FacultyUnmarkedList'
+          description: Most unmarked first.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Count the timetabled classes that ended unmarked, per faculty member
+      tags:
+        - attendance
+        - sections
+        - institution
+        - timetable
+        - staff
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /reports/attendance/unmarked/classes:
+    get:
+      operationId: listUnmarkedClasses
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+        - in: query
+          name: facultyId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnmarkedClassPage'
+          description: The classes.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the timetabled classes that ended unmarked, newest first
+      tags:
+        - attendance
+        - sections
+        - institution
+        - timetable
+        - staff
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /reports/attention:
+    get:
+      operationId: listStudentsNeedingAttention
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - in: query
+          name: reason
+          schema:
+            $ref: '#/components/schemas/AttentionReason'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttentionPage'
+          description: Those with both reasons first; then lowest attendance; then largest balance.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the active students below the attendance target in a range, or with a balance due now
+      tags:
+        - fees
+        - students
+        - sections
+        - attendance
+        - institution
+      x-roles:
+        - admin
+        - management
+  /reports/balances:
+    get:
+      description: A balance includes what is still due for earlier academic years.
+      operationId: listOutstandingBalances
+      parameters:
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OutstandingBalancePage'
+          description: The balances.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the students who owe fees now, largest balance first
+      tags:
+        - fees
+        - students
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - management
+  /reports/collections:
+    get:
+      description: A receipt counts for the section that the student was in on its date.
+      operationId: getCollectionReport
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionReport'
+          description: The report.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the collections of a range, without void receipts
+      tags:
+        - fees
+        - students
+        - sections
+      x-roles:
+        - admin
+        - management
+  /reports/collections/rows:
+    get:
+      operationId: listCollectionReportRows
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - in: query
+          name: mode
+          schema:
+            $ref: '#/components/schemas/FeeMode'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CollectionReportPage'
+          description: The receipts.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the receipts behind a figure, newest first
+      tags:
+        - fees
+        - students
+        - sections
+        - staff
+      x-roles:
+        - admin
+        - management
+  /reports/enquiries:
+    get:
+      description: An enquiry belongs to each department with a section that teaches its course.
+      operationId: getEnquiryReport
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EnquiryReport'
+          description: The report.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the conversion of the enquiries created in a range
+      tags:
+        - enquiries
+        - sections
+        - staff
+      x-roles:
+        - admin
+        - management
+  /reports/enquiries/rows:
+    get:
+      operationId: listEnquiryReportRows
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - in: query
+          name: dimension
+          schema:
+            $ref: '#/components/schemas/EnquiryDimension'
+        - description: The key of a group of dimension; empty by default.
+          in: query
+          name: key
+          schema:
+            maxLength: 2000
+            type: string
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EnquiryReportPage'
+          description: The enquiries.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the enquiries behind a figure, newest first
+      tags:
+        - enquiries
+        - sections
+        - staff
+      x-roles:
+        - admin
+        - management
+  /reports/enrolment/rows:
+    get:
+      operationId: listEnrolmentReportRows
+      parameters:
+        - in: query
+          name: date
+          required: true
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - in: query
+          name: year
+          schema:
+            maximum: 5
+            minimum: 1
+            type: integer
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportStudentPage'
+          description: The students.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the students enrolled on a date, by name
+      tags:
+        - students
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - management
   /section-fees:
     get:
       operationId: listSectionFees
@@ -4191,6 +5578,32 @@ paths:
       x-roles:
         - admin
         - management
+  /sections/{id}/register:
+    get:
+      operationId: getAttendanceRegister
+      parameters:
+        - $ref: '#/components/parameters/ReportMonth'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AttendanceRegister'
+          description: The register.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the monthly register of a section
+      tags:
+        - attendance
+        - sections
+        - institution
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
   /sections/{id}/roster:
     get:
       operationId: getRoster
@@ -4626,6 +6039,54 @@ paths:
       x-roles:
         - admin
         - management
+  /students/{id}/attendance:
+    get:
+      operationId: getStudentAttendance
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentAttendanceSummary'
+          description: The summary.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the attendance of a student, in total and per subject
+      tags:
+        - attendance
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+  /students/{id}/attendance/entries:
+    get:
+      operationId: listStudentAttendanceEntries
+      parameters:
+        - $ref: '#/components/parameters/ReportMonth'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentAttendanceEntryList'
+          description: The entries by date and period.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the entries of a student in one month
+      tags:
+        - attendance
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
   /students/{id}/concession:
     parameters:
       - $ref: '#/components/parameters/PathId'

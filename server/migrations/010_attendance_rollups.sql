@@ -45,6 +45,16 @@ CREATE FUNCTION compute_percentage(part bigint, total bigint) RETURNS double pre
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN ((part * 2000 + total) / nullif(total * 2, 0))::double precision / 10;
 
+-- count_classes_needed is the number of consecutive classes to attend to reach target percent. It is 0
+-- when the rounded percentage is not below target, and NULL when a target of 100 has been missed.
+CREATE FUNCTION count_classes_needed(attended_count bigint, entry_count bigint, target integer) RETURNS bigint
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE
+    WHEN compute_percentage(attended_count, entry_count) < target
+    THEN ceil((target * entry_count - 100 * attended_count)::numeric / nullif(100 - target, 0))::bigint
+    ELSE 0
+END;
+
 -- PL/pgSQL keeps the plan between queries; an SQL function with an aggregate is planned in each one.
 -- +goose StatementBegin
 CREATE FUNCTION get_attendance_percentage(institution_id uuid, student_id uuid, from_date date, to_date date)

@@ -1,4 +1,4 @@
-// Package attendancereports aggregates attendance for reports and the live board.
+// Package attendancereports aggregates attendance over date ranges, from the rollups that triggers maintain.
 package attendancereports
 
 import (

@@ -1,4 +1,4 @@
-// Package reports aggregates enquiries, admissions and collections.
+// Package reports aggregates enquiries, admissions, collections and balances, and lists the rows behind each figure.
 package reports
 
 import (

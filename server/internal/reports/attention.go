@@ -1,0 +1,81 @@
+package reports
+
+import (
+	"context"
+
+	"rostra/api"
+	"rostra/internal/attendancereports"
+	"rostra/internal/reportquery"
+)
+
+// attentionRank sorts students with both reasons first, then those below the target, each by rising
+// percentage. Students with only a balance come last, in one rank.
+const attentionRank = `CASE WHEN NOT is_below_target THEN 200 WHEN balance > 0 THEN percentage ELSE 100 + percentage END`
+
+var conditionsByReason = map[api.AttentionReason]string{
+	api.AttentionReasonAttendance: `is_below_target`,
+	api.AttentionReasonBalance:    `balance > 0`,
+	api.AttentionReasonBoth:       `is_below_target AND balance > 0`,
+}
+
+type rankedAttentionRow struct {
+	api.AttentionRow
+	Rank                                                 float64
+	TotalCount, AttendanceCount, BalanceCount, BothCount int
+}
+
+// ListStudentsNeedingAttention returns a page of the active students who have the reason, or any reason.
+func (h Handler) ListStudentsNeedingAttention(ctx context.Context, request api.ListStudentsNeedingAttentionRequestObject) (api.ListStudentsNeedingAttentionResponseObject, error) {
+	params := request.Params
+	scope, err := reportquery.NewScope(ctx, params.From, params.To, params.DepartmentID, nil)
+	if err != nil {
+		return nil, err
+	}
+	condition := `is_below_target OR balance > 0`
+	if params.Reason != nil {
+		condition = conditionsByReason[*params.Reason]
+	}
+	rows, nextCursor, err := reportquery.PageQuery[rankedAttentionRow]{
+		SQL: buildAttentionQuery(scope, condition), Limit: params.Limit, Cursor: params.Cursor,
+		GetSortKey: func(row rankedAttentionRow) reportquery.SortKey {
+			return reportquery.SortKey{Number: row.Rank, Amount: row.Balance, ID: row.StudentID}
+		},
+	}.Run(ctx, h.DB, scope)
+	page := api.ListStudentsNeedingAttention200JSONResponse{Items: make([]api.AttentionRow, len(rows)), NextCursor: nextCursor}
+	for index, row := range rows {
+		page.Items[index], page.TotalCount = row.AttentionRow, row.TotalCount
+		page.Counts = api.AttentionCounts{Attendance: row.AttendanceCount, Balance: row.BalanceCount, Both: row.BothCount}
+	}
+	return page, err
+}
+
+func buildAttentionQuery(scope reportquery.Scope, condition string) string {
+	return `
+		WITH standings AS (
+			SELECT id AS student_id, percentage, coalesce(percentage < ` + attendancereports.SelectTarget + `, false) AS is_below_target,
+				coalesce(balance, 0) AS balance
+			FROM students
+			LEFT JOIN (
+				SELECT student_id, compute_percentage(attended_count, entry_count) AS percentage
+				FROM (` + attendancereports.SelectStudentCounts("") + `) AS counts
+			) AS attendance ON attendance.student_id = id
+			LEFT JOIN (` + selectAmountsDue + `) AS amounts ON amounts.student_id = id
+			WHERE institution_id = @institution_id AND status = 'active'` + scope.FilterSections("section_id") + `
+		), matching AS (
+			SELECT *, ` + attentionRank + ` AS rank FROM standings WHERE ` + condition + `
+		)
+		SELECT page.*, totals.*, ` + selectStudentContact + `
+		FROM (
+			SELECT * FROM matching
+			WHERE @after_id::uuid IS NULL OR (rank, -balance, student_id) > (@after_number::float8, -@after_amount::numeric, @after_id)
+			ORDER BY rank, balance DESC, student_id LIMIT @limit
+		) AS page` + joinStudent + `
+		CROSS JOIN (
+			SELECT count(*) AS total_count,
+				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonAttendance] + `) AS attendance_count,
+				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonBalance] + `) AS balance_count,
+				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonBoth] + `) AS both_count
+			FROM matching
+		) AS totals
+		ORDER BY rank, balance DESC, student_id`
+}
