@@ -830,6 +830,85 @@ components:
         - isBelowTarget
         - balance
       type: object
+    AuditChange:
+      description: One field's values as text. An empty string stands for no value.
+      properties:
+        after:
+          example: "9000000305"
+          type: string
+        before:
+          example: "9000000201"
+          type: string
+        field:
+          example: guardianPhone
+          type: string
+      required:
+        - field
+        - before
+        - after
+      type: object
+    AuditEntry:
+      properties:
+        action:
+          description: noun.past_participle
+          example: student.updated
+          type: string
+        actorId:
+          $ref: '#/components/schemas/Id'
+        actorName:
+          example: Leela Pillai
+          type: string
+        changes:
+          items:
+            $ref: '#/components/schemas/AuditChange'
+          type: array
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        id:
+          example: 1042
+          format: int64
+          type: integer
+        recordId:
+          $ref: '#/components/schemas/Id'
+        recordLabel:
+          example: Diya Menon
+          type: string
+        studentId:
+          example: null
+          format: uuid
+          nullable: true
+          type: string
+        studentName:
+          example: null
+          nullable: true
+          type: string
+        topic:
+          $ref: '#/components/schemas/Topic'
+      required:
+        - id
+        - topic
+        - action
+        - actorId
+        - actorName
+        - recordId
+        - recordLabel
+        - studentId
+        - studentName
+        - changes
+        - createdAt
+      type: object
+    AuditEntryList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/AuditEntry'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     BoardClass:
       properties:
         attendedCount:
@@ -2517,6 +2596,14 @@ components:
         - currentPassword
         - newPassword
       type: object
+    PasswordConfirmation:
+      additionalProperties: false
+      properties:
+        password:
+          $ref: '#/components/schemas/CurrentPassword'
+      required:
+        - password
+      type: object
     Percentage:
       description: Rounded half up to one decimal; null with no entries.
       example: 91.4
@@ -2692,6 +2779,14 @@ components:
         - code
         - detail
         - requestId
+      type: object
+    ProfileEdit:
+      additionalProperties: false
+      properties:
+        phone:
+          $ref: '#/components/schemas/OptionalPhone'
+      required:
+        - phone
       type: object
     PushTokenRegistration:
       additionalProperties: false
@@ -4035,6 +4130,59 @@ paths:
         - admin
         - faculty
         - management
+  /audit-entries:
+    get:
+      description: Lists only the topics that the caller's role may read in full.
+      operationId: listAuditEntries
+      parameters:
+        - in: query
+          name: topic
+          schema:
+            $ref: '#/components/schemas/Topic'
+        - in: query
+          name: actorId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - in: query
+          name: studentId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - in: query
+          name: from
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+        - in: query
+          name: to
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuditEntryList'
+          description: A page of entries.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List changes, newest first
+      tags:
+        - institution
+        - sections
+        - staff
+        - timetable
+        - students
+        - attendance
+        - enquiries
+        - fees
+        - marks
+        - tasks
+        - worksheets
+        - leave
+      x-roles:
+        - admin
+        - management
   /auth/change-password:
     post:
       description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
@@ -4748,6 +4896,47 @@ paths:
         - institution
       x-roles:
         - management
+  /institution/deletion:
+    post:
+      description: Refused with `wrong_password` (400), or with `other_management_exists` (409) unless the caller is the last active Management.
+      operationId: deleteInstitution
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmation'
+        required: true
+      responses:
+        "204":
+          description: Deleted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Delete the institution with all of its records and accounts
+      x-roles:
+        - management
+  /institution/export:
+    post:
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      operationId: exportInstitution
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmation'
+        required: true
+      responses:
+        "200":
+          content:
+            application/zip:
+              schema:
+                format: binary
+                type: string
+          description: One CSV file per table.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Export all of the institution's data as a ZIP of CSV files
+      x-roles:
+        - management
   /institutions:
     post:
       description: |
@@ -4802,6 +4991,53 @@ paths:
         - staff
         - leave
       x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    patch:
+      operationId: updateProfile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProfileEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: Changed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Change the caller's own phone
+      tags:
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /me/closure:
+    post:
+      description: Refused with `wrong_password` (400), or with `last_management` (409) for the last active Management.
+      operationId: closeAccount
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmation'
+        required: true
+      responses:
+        "204":
+          description: Closed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Close the caller's account
+      x-roles:
+        - account
         - admin
         - faculty
         - hr
@@ -6113,6 +6349,27 @@ paths:
         - fees
       x-roles:
         - admin
+        - management
+  /students/{id}/erasure:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Repeating it changes nothing. Refused with `student_active` (409).
+      operationId: eraseStudent
+      responses:
+        "204":
+          description: Erased.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Erase a former student's personal details
+      tags:
+        - students
+        - enquiries
+        - fees
+        - attendance
+        - marks
+        - notifications
+      x-roles:
         - management
   /students/{id}/fees:
     get:

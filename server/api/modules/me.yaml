@@ -8,8 +8,22 @@ paths:
       x-roles: [admin, faculty, hr, management]
       responses:
         '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/Me' } } } }
+    patch:
+      operationId: updateProfile
+      summary: Change the caller's own phone
+      tags: [staff]
+      x-roles: [admin, faculty, hr, management]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/ProfileEdit' } } } }
+      responses:
+        '200': { description: Changed., content: { application/json: { schema: { $ref: '#/components/schemas/Staff' } } } }
 components:
   schemas:
+    ProfileEdit:
+      type: object
+      additionalProperties: false
+      required: [phone]
+      properties:
+        phone: { $ref: '#/components/schemas/OptionalPhone' }
     Me:
       type: object
       required: [staff, institution, today, now, utcOffsetMinutes]

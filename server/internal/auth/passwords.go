@@ -3,8 +3,11 @@ package auth
 import (
 	"context"
 	"fmt"
+	"slices"
+	"strings"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/trustelem/zxcvbn/frequency"
 	"golang.org/x/crypto/bcrypt"
 
 	"rostra/internal/database"
@@ -20,6 +23,9 @@ const maxPasswordBytes = 72
 func checkNewPassword(field, password string) error {
 	if len(password) > maxPasswordBytes {
 		return problem.InvalidField("password_too_long", field, fmt.Sprintf("must be at most %d bytes of UTF-8", maxPasswordBytes))
+	}
+	if slices.Contains(frequency.FrequencyLists["passwords"], strings.ToLower(password)) {
+		return problem.InvalidField("password_too_common", field, "is among the 30,000 most common breached passwords")
 	}
 	return nil
 }

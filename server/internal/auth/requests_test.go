@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
+	"rostra/api"
 	"rostra/internal/apitest"
 	"rostra/internal/passwordlinks"
 	"rostra/internal/session"
@@ -74,4 +75,9 @@ func setPassword(env *apitest.Environment, token string) apitest.Response {
 
 func signIn(env *apitest.Environment, email, password string) apitest.Response {
 	return env.Anonymous.Post("/auth/sign-in", apitest.Object{"email": email, "password": password})
+}
+
+// openSession signs member in on another device.
+func openSession(college *apitest.College, member *apitest.Client) *apitest.Client {
+	return college.NewClient(apitest.Decode[api.SignInResult](signIn(college.Environment, member.Email, apitest.Password)).Token)
 }

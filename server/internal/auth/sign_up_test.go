@@ -105,6 +105,7 @@ func TestPasswordOutsideTheRulesIsRefused(t *testing.T) {
 	expectedCodes := map[string]string{
 		"nine char":             "invalid_request",
 		strings.Repeat("é", 37): "password_too_long",
+		"QwertyUiop":            "password_too_common",
 	}
 
 	for password, expectedCode := range expectedCodes {

@@ -21,3 +21,8 @@ CREATE TABLE throttle_counters (
     attempt_count integer NOT NULL,
     expires_at timestamptz NOT NULL
 );
+
+-- The audit log is read newest first: whole, by topic or by person.
+CREATE INDEX ON audit_entries (institution_id, created_at, id);
+CREATE INDEX ON audit_entries (institution_id, topic, created_at, id);
+CREATE INDEX ON audit_entries (institution_id, actor_id, created_at, id);
