@@ -26,10 +26,8 @@ const withDayClasses = `
 		LEFT JOIN period_times ON period_times.institution_id = $1 AND period_times.period = unmarked.period
 	)`
 
-const sumPercentage = `compute_percentage(sum(present_count + late_count), sum(present_count + absent_count + late_count)) AS percentage`
-
 const selectDaySummary = withDayClasses + `
-	SELECT ` + sumPercentage + `,
+	SELECT compute_percentage(sum(present_count + late_count), sum(present_count + absent_count + late_count)) AS percentage,
 		coalesce(sum(present_count), 0) AS present_count, coalesce(sum(absent_count), 0) AS absent_count, coalesce(sum(late_count), 0) AS late_count,
 		count(*) FILTER (WHERE state = 'marked') AS marked_count, count(*) FILTER (WHERE state = 'waiting') AS waiting_count,
 		count(*) FILTER (WHERE state = 'upcoming') AS upcoming_count
@@ -51,19 +49,44 @@ func (h Handler) GetAttendanceBoard(ctx context.Context, request api.GetAttendan
 		board.Summary, err = pgx.CollectOneRow(rows, pgx.RowToStructByName[api.AttendanceDaySummary])
 		return err
 	})
+	var rows []boardRow
 	batch.Queue(withDayClasses+`
-		SELECT sections.id, label, sections.department_id, `+sumPercentage+`, max(submitted_at) AS last_marked_at,
-			json_agg(json_build_object(
-				'period', period, 'state', state, 'subject', subject, 'facultyName', coalesce(staff.name, ''),
-				'attendedCount', present_count + late_count, 'entryCount', present_count + absent_count + late_count
-			) ORDER BY period) AS classes
+		SELECT section_id, label, sections.department_id, period, state, subject, coalesce(staff.name, '') AS faculty_name,
+			present_count + late_count AS attended_count, present_count + absent_count + late_count AS entry_count,
+			compute_percentage(sum(present_count + late_count) OVER section, sum(present_count + absent_count + late_count) OVER section) AS percentage,
+			max(submitted_at) OVER section AS last_marked_at
 		FROM classes
 		JOIN sections ON sections.institution_id = $1 AND sections.id = section_id
 		LEFT JOIN staff ON staff.institution_id = $1 AND staff.id = faculty_id
-		GROUP BY sections.id, label, sections.department_id ORDER BY label`, actor.InstitutionID, board.Date, formatWallClock(actor.Now),
-	).Query(collectInto(&board.Sections))
+		WINDOW section AS (PARTITION BY section_id)
+		ORDER BY label COLLATE "C", section_id, period`, actor.InstitutionID, board.Date, formatWallClock(actor.Now),
+	).Query(collectInto(&rows))
 	err := h.DB.SendBatch(ctx, batch).Close()
+	board.Sections = groupBySection(rows)
 	return api.GetAttendanceBoard200JSONResponse(board), err
+}
+
+type boardRow struct {
+	api.BoardClass
+	SectionID, DepartmentID [16]byte
+	Label                   string
+	Percentage              *float64
+	LastMarkedAt            *time.Time
+}
+
+// groupBySection expects the rows of a section to be adjacent.
+func groupBySection(rows []boardRow) []api.BoardSection {
+	sections := []api.BoardSection{}
+	for index, row := range rows {
+		if index == 0 || row.SectionID != rows[index-1].SectionID {
+			sections = append(sections, api.BoardSection{
+				ID: row.SectionID, Label: row.Label, DepartmentID: row.DepartmentID, Percentage: row.Percentage, LastMarkedAt: row.LastMarkedAt,
+			})
+		}
+		section := &sections[len(sections)-1]
+		section.Classes = append(section.Classes, row.BoardClass)
+	}
+	return sections
 }
 
 type absenteeKey struct {
@@ -93,7 +116,7 @@ func (h Handler) ListAbsentees(ctx context.Context, request api.ListAbsenteesReq
 			GROUP BY student_id
 		)
 		SELECT student_id, name, section_label, guardian_name, guardian_phone, absent_periods
-		FROM absences JOIN students ON students.institution_id = $1 AND students.id = student_id
+		FROM absences`+joinStudent+`
 		WHERE $5::text IS NULL OR (-absence_count, sort_name, student_id) > (-$4::integer, normalize_text($5) COLLATE "C", $6)
 		ORDER BY absence_count DESC, sort_name, student_id LIMIT $7`,
 		actor.InstitutionID, getDateOrToday(actor, request.Params.Date), request.Params.DepartmentID,

@@ -77,8 +77,7 @@ func (h Handler) GetAttendancePrefetch(ctx context.Context, _ api.GetAttendanceP
 			SELECT coalesce(json_agg(json_build_object(
 				'id', students.id, 'name', students.name, 'admissionNo', admission_no, 'fromDate', from_date, 'untilDate', until_date
 			) ORDER BY sort_name, students.id), '[]')
-			FROM section_memberships AS members
-			JOIN students ON students.institution_id = $1 AND students.id = student_id
+			FROM section_memberships AS members`+joinStudent+`
 			WHERE members.institution_id = $1 AND members.section_id = sections.id AND (until_date IS NULL OR until_date > $3)
 		) AS members
 		FROM section_faculty AS assigned

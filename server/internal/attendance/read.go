@@ -13,6 +13,10 @@ import (
 	"rostra/internal/session"
 )
 
+// joinStudent adds the student of the row's student_id. OFFSET 0 keeps it one index probe per row;
+// the planner would otherwise hash all of the institution's students for a class of 50.
+const joinStudent = ` CROSS JOIN LATERAL (SELECT * FROM students WHERE institution_id = $1 AND id = student_id OFFSET 0) AS students `
+
 const selectSessions = `
 	SELECT sessions.id, section_id, sections.label AS section_label, date, period, subject, marked_by, markers.name AS marked_by_name,
 		lat, lng, accuracy_metres, present_count, absent_count, late_count, sessions.version, submitted_at,
@@ -26,8 +30,7 @@ const selectSessions = `
 			SELECT coalesce(json_agg(
 				json_build_object('studentId', student_id, 'studentName', name, 'admissionNo', admission_no, 'status', entries.status)
 				ORDER BY sort_name, student_id), '[]')
-			FROM attendance_entries AS entries
-			JOIN students ON students.institution_id = $1 AND students.id = student_id
+			FROM attendance_entries AS entries` + joinStudent + `
 			WHERE entries.institution_id = $1 AND session_id = sessions.id
 		) AS entries
 	FROM attendance_sessions AS sessions
@@ -38,8 +41,7 @@ const selectSessions = `
 // namedChanges adds each student's name to the row's changes column.
 const namedChanges = `(
 	SELECT coalesce(jsonb_agg(change || jsonb_build_object('studentName', students.name) ORDER BY sort_name), '[]')
-	FROM jsonb_array_elements(changes) AS change
-	JOIN students ON students.institution_id = $1 AND students.id = (change ->> 'studentId')::uuid
+	FROM (SELECT change, (change ->> 'studentId')::uuid AS student_id FROM jsonb_array_elements(changes) AS change) AS stored` + joinStudent + `
 ) AS changes`
 
 // GetAttendanceSession returns one session.

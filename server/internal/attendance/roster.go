@@ -31,8 +31,7 @@ func (h Handler) GetRoster(ctx context.Context, request api.GetRosterRequestObje
 		actor.InstitutionID, request.ID, date, actor.Role, actor.ID, date.ISOWeekday(),
 	).QueryRow(func(row pgx.Row) error { return row.Scan(&roster.SectionLabel, &roster.CanMark, &roster.Periods) })
 	batch.Queue(`
-		SELECT students.id, name, admission_no FROM list_roster($1, $2, $3) AS members
-		JOIN students ON students.institution_id = $1 AND students.id = members.student_id
+		SELECT students.id, name, admission_no FROM list_roster($1, $2, $3) AS members`+joinStudent+`
 		ORDER BY sort_name, students.id`, actor.InstitutionID, request.ID, date,
 	).Query(collectInto(&roster.Items))
 	err := h.DB.SendBatch(ctx, batch).Close()
