@@ -169,6 +169,32 @@ components:
         - byCourse
         - enrolment
       type: object
+    AffectedSlot:
+      description: A timetable slot and how often it falls on the request's dates, holidays aside.
+      properties:
+        classCount:
+          example: 1
+          type: integer
+        period:
+          example: 2
+          type: integer
+        sectionLabel:
+          example: B.Sc Physics 1 A
+          type: string
+        subject:
+          example: Optics
+          type: string
+        weekday:
+          description: 1 is Monday.
+          example: 4
+          type: integer
+      required:
+        - weekday
+        - period
+        - subject
+        - sectionLabel
+        - classCount
+      type: object
     AttendanceBoard:
       properties:
         date:
@@ -986,6 +1012,30 @@ components:
           $ref: '#/components/schemas/Id'
         topic:
           $ref: '#/components/schemas/Topic'
+      type: object
+    ColleagueLeave:
+      properties:
+        fromDate:
+          $ref: '#/components/schemas/CalendarDate'
+        halfDay:
+          example: false
+          type: boolean
+        id:
+          $ref: '#/components/schemas/Id'
+        staffName:
+          example: Meera Joshi
+          type: string
+        status:
+          $ref: '#/components/schemas/LeaveStatus'
+        toDate:
+          $ref: '#/components/schemas/CalendarDate'
+      required:
+        - id
+        - staffName
+        - status
+        - fromDate
+        - toDate
+        - halfDay
       type: object
     CollectionPeriod:
       properties:
@@ -1980,6 +2030,232 @@ components:
         version:
           $ref: '#/components/schemas/Version'
       type: object
+    LeaveBalance:
+      properties:
+        balance:
+          example: 9
+          format: double
+          type: number
+        pendingDays:
+          description: Paid days that await a decision; not yet deducted.
+          example: 1
+          format: double
+          type: number
+        year:
+          example: 2026
+          type: integer
+      required:
+        - year
+        - balance
+        - pendingDays
+      type: object
+    LeaveBalanceList:
+      properties:
+        allowance:
+          example: 12
+          format: double
+          type: number
+        items:
+          items:
+            $ref: '#/components/schemas/LeaveBalance'
+          type: array
+      required:
+        - allowance
+        - items
+      type: object
+    LeaveCalendar:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/LeaveRequest'
+          type: array
+      required:
+        - items
+      type: object
+    LeaveCharge:
+      description: The days that approval would deduct from one year, and that year's balance before it.
+      properties:
+        balance:
+          example: 12
+          format: double
+          type: number
+        days:
+          example: 1
+          format: double
+          type: number
+        year:
+          example: 2026
+          type: integer
+      required:
+        - year
+        - days
+        - balance
+      type: object
+    LeaveDecision:
+      additionalProperties: false
+      properties:
+        asUnpaid:
+          description: An approval changes the request's type to unpaid.
+          example: false
+          type: boolean
+        comment:
+          example: Enjoy the wedding.
+          maxLength: 500
+          type: string
+        status:
+          enum:
+            - approved
+            - rejected
+          example: approved
+          type: string
+      required:
+        - status
+      type: object
+    LeaveQueue:
+      properties:
+        awayTodayCount:
+          example: 2
+          type: integer
+        items:
+          items:
+            $ref: '#/components/schemas/LeaveReview'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        pendingCount:
+          example: 1
+          type: integer
+      required:
+        - items
+        - nextCursor
+        - pendingCount
+        - awayTodayCount
+      type: object
+    LeaveRequest:
+      properties:
+        comment:
+          example: ""
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        days:
+          example: 1
+          format: double
+          type: number
+        decidedAt:
+          example: null
+          format: date-time
+          nullable: true
+          type: string
+        departmentName:
+          example: Physics
+          nullable: true
+          type: string
+        fromDate:
+          $ref: '#/components/schemas/CalendarDate'
+        halfDay:
+          example: false
+          type: boolean
+        id:
+          $ref: '#/components/schemas/Id'
+        reason:
+          example: Sister's wedding
+          type: string
+        reviewerId:
+          format: uuid
+          nullable: true
+          type: string
+        reviewerName:
+          example: null
+          nullable: true
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        staffId:
+          $ref: '#/components/schemas/Id'
+        staffName:
+          example: Nikhil Das
+          type: string
+        status:
+          $ref: '#/components/schemas/LeaveStatus'
+        toDate:
+          $ref: '#/components/schemas/CalendarDate'
+        type:
+          $ref: '#/components/schemas/LeaveType'
+      required:
+        - id
+        - staffId
+        - staffName
+        - role
+        - departmentName
+        - type
+        - fromDate
+        - toDate
+        - halfDay
+        - days
+        - reason
+        - status
+        - reviewerId
+        - reviewerName
+        - comment
+        - decidedAt
+        - createdAt
+      type: object
+    LeaveRequestList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/LeaveRequest'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    LeaveReview:
+      properties:
+        affectedSlots:
+          items:
+            $ref: '#/components/schemas/AffectedSlot'
+          type: array
+        canDecide:
+          description: False for the caller's own request while another reviewer exists.
+          example: true
+          type: boolean
+        charges:
+          items:
+            $ref: '#/components/schemas/LeaveCharge'
+          type: array
+        colleaguesAway:
+          description: Overlapping leave in the same department.
+          items:
+            $ref: '#/components/schemas/ColleagueLeave'
+          type: array
+        request:
+          $ref: '#/components/schemas/LeaveRequest'
+      required:
+        - request
+        - charges
+        - colleaguesAway
+        - affectedSlots
+        - canDecide
+      type: object
+    LeaveStatus:
+      enum:
+        - pending
+        - approved
+        - rejected
+        - cancelled
+      example: pending
+      type: string
+    LeaveType:
+      enum:
+        - casual
+        - sick
+        - unpaid
+      example: casual
+      type: string
     LinkPassword:
       additionalProperties: false
       properties:
@@ -2132,6 +2408,39 @@ components:
         - today
         - now
         - utcOffsetMinutes
+      type: object
+    MemberWorksheetStatus:
+      properties:
+        departmentName:
+          example: Physics
+          nullable: true
+          type: string
+        role:
+          $ref: '#/components/schemas/Role'
+        staffId:
+          $ref: '#/components/schemas/Id'
+        staffName:
+          example: Nikhil Das
+          type: string
+        status:
+          $ref: '#/components/schemas/WorksheetStatus'
+        totalHours:
+          example: 7.5
+          format: double
+          nullable: true
+          type: number
+        worksheetId:
+          format: uuid
+          nullable: true
+          type: string
+      required:
+        - staffId
+        - staffName
+        - role
+        - departmentName
+        - status
+        - worksheetId
+        - totalHours
       type: object
     ModeCollections:
       properties:
@@ -2347,6 +2656,31 @@ components:
         - academicYear
         - departments
       type: object
+    NewLeaveRequest:
+      additionalProperties: false
+      properties:
+        fromDate:
+          $ref: '#/components/schemas/CalendarDate'
+        halfDay:
+          example: false
+          type: boolean
+        id:
+          $ref: '#/components/schemas/Id'
+        reason:
+          example: Sister's wedding
+          maxLength: 500
+          pattern: \S
+          type: string
+        toDate:
+          $ref: '#/components/schemas/CalendarDate'
+        type:
+          $ref: '#/components/schemas/LeaveType'
+      required:
+        - type
+        - fromDate
+        - toDate
+        - reason
+      type: object
     NewPassword:
       description: Refused with `password_too_long` above 72 bytes, or with `password_too_common`.
       example: correct horse battery
@@ -2442,6 +2776,58 @@ components:
         - name
         - sectionId
         - admissionDate
+      type: object
+    NewTask:
+      additionalProperties: false
+      properties:
+        assigneeId:
+          $ref: '#/components/schemas/Id'
+        description:
+          $ref: '#/components/schemas/Note'
+        dueDate:
+          $ref: '#/components/schemas/CalendarDate'
+        id:
+          $ref: '#/components/schemas/Id'
+        priority:
+          $ref: '#/components/schemas/TaskPriority'
+        title:
+          $ref: '#/components/schemas/TaskTitle'
+      required:
+        - title
+        - assigneeId
+        - dueDate
+      type: object
+    NewWorksheet:
+      additionalProperties: false
+      properties:
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        entries:
+          items:
+            $ref: '#/components/schemas/NewWorksheetEntry'
+          maxItems: 64
+          minItems: 1
+          type: array
+        id:
+          $ref: '#/components/schemas/Id'
+      required:
+        - date
+        - entries
+      type: object
+    NewWorksheetEntry:
+      additionalProperties: false
+      properties:
+        activity:
+          $ref: '#/components/schemas/WorksheetActivity'
+        hours:
+          $ref: '#/components/schemas/WorksheetEntryHours'
+        taskId:
+          format: uuid
+          nullable: true
+          type: string
+      required:
+        - activity
+        - hours
       type: object
     NextCursor:
       description: The cursor of the next page; null on the last page.
@@ -3284,6 +3670,59 @@ components:
         - items
         - nextCursor
       type: object
+    StaffReport:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/StaffReportRow'
+          type: array
+      required:
+        - items
+      type: object
+    StaffReportRow:
+      properties:
+        departmentName:
+          example: Physics
+          nullable: true
+          type: string
+        doneTaskCount:
+          description: Tasks completed in the range.
+          example: 3
+          type: integer
+        hours:
+          example: 146.5
+          format: double
+          type: number
+        leaveDays:
+          description: Approved leave that falls in the range.
+          example: 1.5
+          format: double
+          type: number
+        overdueTaskCount:
+          description: Tasks due in the range that are overdue today.
+          example: 1
+          type: integer
+        role:
+          $ref: '#/components/schemas/Role'
+        staffId:
+          $ref: '#/components/schemas/Id'
+        staffName:
+          example: Nikhil Das
+          type: string
+        worksheetCount:
+          example: 20
+          type: integer
+      required:
+        - staffId
+        - staffName
+        - role
+        - departmentName
+        - worksheetCount
+        - hours
+        - doneTaskCount
+        - overdueTaskCount
+        - leaveDays
+      type: object
     StaffTimetable:
       properties:
         slots:
@@ -3669,6 +4108,213 @@ components:
         - sectionId
         - date
       type: object
+    Task:
+      properties:
+        assigneeActive:
+          example: true
+          type: boolean
+        assigneeId:
+          $ref: '#/components/schemas/Id'
+        assigneeName:
+          example: Nikhil Das
+          type: string
+        assignerId:
+          $ref: '#/components/schemas/Id'
+        assignerName:
+          example: Asha Rao
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        description:
+          $ref: '#/components/schemas/Note'
+        dueDate:
+          $ref: '#/components/schemas/CalendarDate'
+        id:
+          $ref: '#/components/schemas/Id'
+        overdue:
+          description: Unfinished and due before today.
+          example: false
+          type: boolean
+        priority:
+          $ref: '#/components/schemas/TaskPriority'
+        progress:
+          $ref: '#/components/schemas/TaskProgress'
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        title:
+          $ref: '#/components/schemas/TaskTitle'
+        updatedAt:
+          $ref: '#/components/schemas/Instant'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - title
+        - description
+        - assigneeId
+        - assigneeName
+        - assigneeActive
+        - assignerId
+        - assignerName
+        - dueDate
+        - priority
+        - status
+        - progress
+        - overdue
+        - version
+        - createdAt
+        - updatedAt
+      type: object
+    TaskCounts:
+      description: Counts of unfinished tasks. They follow assigneeId and assignerId and ignore the other filters.
+      properties:
+        due:
+          example: 2
+          type: integer
+        inProgress:
+          example: 3
+          type: integer
+        open:
+          example: 1
+          type: integer
+        overdue:
+          example: 1
+          type: integer
+      required:
+        - open
+        - inProgress
+        - due
+        - overdue
+      type: object
+    TaskEdit:
+      additionalProperties: false
+      properties:
+        assigneeId:
+          $ref: '#/components/schemas/Id'
+        description:
+          $ref: '#/components/schemas/Note'
+        dueDate:
+          $ref: '#/components/schemas/CalendarDate'
+        note:
+          $ref: '#/components/schemas/Note'
+        priority:
+          $ref: '#/components/schemas/TaskPriority'
+        progress:
+          $ref: '#/components/schemas/TaskProgress'
+        status:
+          $ref: '#/components/schemas/TaskStatus'
+        title:
+          $ref: '#/components/schemas/TaskTitle'
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
+    TaskEvent:
+      description: A change, with the task's assignee and progress after it.
+      properties:
+        actorName:
+          example: Nikhil Das
+          type: string
+        assigneeName:
+          example: Nikhil Das
+          type: string
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        id:
+          example: 1
+          type: integer
+        kind:
+          $ref: '#/components/schemas/TaskEventKind'
+        note:
+          $ref: '#/components/schemas/Note'
+        progress:
+          $ref: '#/components/schemas/TaskProgress'
+      required:
+        - id
+        - kind
+        - actorName
+        - assigneeName
+        - progress
+        - note
+        - createdAt
+      type: object
+    TaskEventKind:
+      enum:
+        - assigned
+        - edited
+        - reassigned
+        - progressed
+        - cancelled
+        - commented
+      example: progressed
+      type: string
+    TaskEventList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/TaskEvent'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    TaskList:
+      properties:
+        counts:
+          $ref: '#/components/schemas/TaskCounts'
+        items:
+          items:
+            $ref: '#/components/schemas/Task'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+        - counts
+      type: object
+    TaskPriority:
+      enum:
+        - low
+        - normal
+        - high
+      example: normal
+      type: string
+    TaskProgress:
+      example: 60
+      maximum: 100
+      minimum: 0
+      type: integer
+    TaskReassignment:
+      additionalProperties: false
+      properties:
+        assigneeId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - assigneeId
+      type: object
+    TaskReassignmentResult:
+      properties:
+        taskCount:
+          example: 2
+          type: integer
+      required:
+        - taskCount
+      type: object
+    TaskStatus:
+      enum:
+        - open
+        - in_progress
+        - done
+        - cancelled
+      example: in_progress
+      type: string
+    TaskTitle:
+      example: Exam seating plan
+      maxLength: 200
+      pattern: \S
+      type: string
     TimeZoneName:
       description: An IANA time zone.
       example: Asia/Kolkata
@@ -3805,6 +4451,102 @@ components:
       maximum: 2147483647
       minimum: 1
       type: integer
+    Worksheet:
+      properties:
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        entries:
+          items:
+            $ref: '#/components/schemas/WorksheetEntry'
+          type: array
+        id:
+          $ref: '#/components/schemas/Id'
+        staffId:
+          $ref: '#/components/schemas/Id'
+        staffName:
+          example: Nikhil Das
+          type: string
+        submitted:
+          description: Always true; drafts stay on the phone.
+          example: true
+          type: boolean
+        submittedAt:
+          $ref: '#/components/schemas/Instant'
+        totalHours:
+          example: 1.5
+          format: double
+          type: number
+      required:
+        - id
+        - staffId
+        - staffName
+        - date
+        - submitted
+        - totalHours
+        - entries
+        - submittedAt
+      type: object
+    WorksheetActivity:
+      example: Graded the optics assignments
+      maxLength: 500
+      pattern: \S
+      type: string
+    WorksheetEntry:
+      properties:
+        activity:
+          $ref: '#/components/schemas/WorksheetActivity'
+        hours:
+          $ref: '#/components/schemas/WorksheetEntryHours'
+        taskId:
+          format: uuid
+          nullable: true
+          type: string
+        taskTitle:
+          example: Exam seating plan
+          nullable: true
+          type: string
+      required:
+        - activity
+        - hours
+        - taskId
+        - taskTitle
+      type: object
+    WorksheetEntryHours:
+      description: At most two decimals.
+      example: 1.5
+      format: decimal
+      maximum: 12
+      minimum: 0.25
+      type: number
+    WorksheetList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Worksheet'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
+    WorksheetStatus:
+      enum:
+        - submitted
+        - missing
+        - on_leave
+        - day_off
+      example: submitted
+      type: string
+    WorksheetStatusList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/MemberWorksheetStatus'
+          type: array
+      required:
+        - items
+      type: object
   securitySchemes:
     bearerToken:
       bearerFormat: JWT
@@ -4972,6 +5714,211 @@ paths:
       x-roles:
         - account
         - management
+  /leave-calendar:
+    get:
+      operationId: getLeaveCalendar
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveCalendar'
+          description: The requests.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the approved and pending leave of active members that touches a date range
+      tags:
+        - leave
+        - staff
+      x-roles:
+        - hr
+        - management
+  /leave-queue:
+    get:
+      operationId: listLeaveQueue
+      parameters:
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveQueue'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List pending requests with what each would affect, earliest start date first
+      tags:
+        - leave
+        - staff
+        - timetable
+      x-roles:
+        - hr
+        - management
+  /leave-requests:
+    get:
+      description: HR and Management read every request; other roles read their own.
+      operationId: listLeaveRequests
+      parameters:
+        - in: query
+          name: staffId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/LeaveStatus'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequestList'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List leave requests, latest start date first
+      tags:
+        - leave
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    post:
+      description: |
+        Refused with `leave_dates_reversed`, `leave_too_long`, `half_day_range`, `leave_no_weekday`,
+        `leave_overlap` or `leave_balance_insufficient`, which adds `year` and `balance`.
+      operationId: createLeaveRequest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewLeaveRequest'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Apply for leave
+      tags:
+        - leave
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /leave-requests/{id}:
+    get:
+      operationId: getLeaveRequest
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: The request.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a leave request
+      tags:
+        - leave
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+  /leave-requests/{id}/cancellation:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `requester_required` or `leave_not_pending`.
+      operationId: cancelLeaveRequest
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: Cancelled.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Cancel the caller's pending request
+      tags:
+        - leave
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /leave-requests/{id}/decision:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `own_leave`, `leave_not_pending` or `leave_balance_insufficient`.
+      operationId: decideLeaveRequest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LeaveDecision'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveRequest'
+          description: Decided.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Approve or reject a pending request
+      tags:
+        - leave
+      x-roles:
+        - hr
+        - management
+  /leave-requests/{id}/review:
+    get:
+      operationId: getLeaveReview
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveReview'
+          description: The review.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read what a pending request would affect
+      tags:
+        - leave
+        - staff
+        - timetable
+      x-roles:
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
   /me:
     get:
       description: An account with no institution is refused with `setup_required`.
@@ -5645,6 +6592,30 @@ paths:
       x-roles:
         - admin
         - management
+  /reports/staff:
+    get:
+      operationId: getStaffReport
+      parameters:
+        - $ref: '#/components/parameters/RangeFrom'
+        - $ref: '#/components/parameters/RangeTo'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffReport'
+          description: The report.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Report each member's hours, tasks and leave for a date range
+      tags:
+        - worksheets
+        - tasks
+        - leave
+        - staff
+      x-roles:
+        - hr
+        - management
   /section-fees:
     get:
       operationId: listSectionFees
@@ -6143,6 +7114,56 @@ paths:
       x-roles:
         - hr
         - management
+  /staff/{id}/leave-balances:
+    get:
+      description: Members read their own; HR and Management read anyone's. A year that is not listed has the whole allowance.
+      operationId: listLeaveBalances
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaveBalanceList'
+          description: The balances.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List a member's balance for each year in which they have paid leave
+      tags:
+        - leave
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+  /staff/{id}/task-reassignments:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `member_active` or `assignee_inactive`.
+      operationId: reassignTasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskReassignment'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskReassignmentResult'
+          description: Moved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Move a deactivated member's unfinished tasks to another member
+      tags:
+        - tasks
+      x-roles:
+        - hr
+        - management
   /staff/{id}/timetable:
     get:
       operationId: getStaffTimetable
@@ -6556,5 +7577,266 @@ paths:
       x-roles:
         - admin
         - management
+  /tasks:
+    get:
+      description: HR and Management read every task; other roles read those they were assigned or assigned.
+      operationId: listTasks
+      parameters:
+        - in: query
+          name: assigneeId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - in: query
+          name: assignerId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - in: query
+          name: status
+          schema:
+            $ref: '#/components/schemas/TaskStatus'
+        - description: Only unfinished tasks that are due today or overdue.
+          in: query
+          name: due
+          schema:
+            type: boolean
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskList'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List tasks, unfinished ones first by due date
+      tags:
+        - tasks
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    post:
+      description: Refused with `assignee_inactive` or `due_date_past`.
+      operationId: createTask
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewTask'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Assign a task
+      tags:
+        - tasks
+      x-roles:
+        - hr
+        - management
+  /tasks/{id}:
+    get:
+      operationId: getTask
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The task.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a task
+      tags:
+        - tasks
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: |
+        The assigner edits the details and cancels (`assigner_required`). The assignee sets progress or
+        status (`assignee_required`); each follows from the other. A cancelled task is locked
+        (`task_cancelled`), and a done task cannot be cancelled (`task_done`).
+      operationId: updateTask
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Edit, cancel or report progress on a task
+      tags:
+        - tasks
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /tasks/{id}/history:
+    get:
+      operationId: listTaskEvents
+      parameters:
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskEventList'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List a task's history, newest first
+      tags:
+        - tasks
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+  /worksheet-statuses:
+    get:
+      operationId: listWorksheetStatuses
+      parameters:
+        - in: query
+          name: date
+          required: true
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorksheetStatusList'
+          description: All members by name.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List who has submitted a date's worksheet, who has not and who is on leave
+      tags:
+        - worksheets
+        - leave
+        - staff
+        - timetable
+      x-roles:
+        - hr
+        - management
+  /worksheets:
+    get:
+      operationId: listWorksheets
+      parameters:
+        - description: The caller by default. Only HR and Management read others.
+          in: query
+          name: staffId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WorksheetList'
+          description: One page.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List one member's submitted worksheets, newest first
+      tags:
+        - worksheets
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    post:
+      description: |
+        The date is today or one of the two days before (`worksheet_date_future`, `worksheet_date_closed`).
+        Also refused with `worksheet_exists`, `worksheet_hours_exceeded` and `task_not_assigned`.
+      operationId: submitWorksheet
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWorksheet'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Worksheet'
+          description: Already submitted with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Worksheet'
+          description: Submitted.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Submit the caller's worksheet, which locks it
+      tags:
+        - worksheets
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /worksheets/{id}:
+    get:
+      operationId: getWorksheet
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Worksheet'
+          description: The worksheet.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Read a worksheet
+      tags:
+        - worksheets
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
 security:
   - bearerToken: []

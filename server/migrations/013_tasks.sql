@@ -15,9 +15,30 @@ CREATE TABLE tasks (
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
     search_text text GENERATED ALWAYS AS (normalize_text(title)) STORED,
+    -- Ascending order lists unfinished tasks by earliest due date, then finished ones by latest.
+    sort_rank integer GENERATED ALWAYS AS (
+        CASE WHEN status IN ('open', 'in_progress') THEN due_date - DATE '2200-01-01' ELSE DATE '2200-01-01' - due_date END
+    ) STORED,
     PRIMARY KEY (institution_id, id),
     FOREIGN KEY (institution_id, assignee_id) REFERENCES staff DEFERRABLE,
     FOREIGN KEY (institution_id, assigner_id) REFERENCES staff DEFERRABLE
 );
 CREATE INDEX ON tasks (institution_id, assignee_id, due_date);
 CREATE INDEX ON tasks (institution_id, assigner_id, due_date);
+
+-- assignee_id and progress are the task's values after the event.
+CREATE TABLE task_events (
+    institution_id uuid NOT NULL,
+    task_id uuid NOT NULL,
+    id bigint GENERATED ALWAYS AS IDENTITY,
+    kind text NOT NULL CHECK (kind IN ('assigned', 'edited', 'reassigned', 'progressed', 'cancelled', 'commented')),
+    actor_id uuid NOT NULL,
+    assignee_id uuid NOT NULL,
+    progress integer NOT NULL,
+    note text NOT NULL,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (institution_id, task_id, id),
+    FOREIGN KEY (institution_id, task_id) REFERENCES tasks ON DELETE CASCADE,
+    FOREIGN KEY (institution_id, actor_id) REFERENCES staff DEFERRABLE,
+    FOREIGN KEY (institution_id, assignee_id) REFERENCES staff DEFERRABLE
+);

@@ -11,7 +11,7 @@ CREATE TABLE worksheets (
     CONSTRAINT worksheet_exists UNIQUE (institution_id, staff_id, date),
     FOREIGN KEY (institution_id, staff_id) REFERENCES staff DEFERRABLE
 );
-CREATE INDEX ON worksheets (institution_id, date);
+CREATE INDEX ON worksheets (institution_id, date) INCLUDE (staff_id, total_hours);
 
 CREATE TABLE worksheet_entries (
     institution_id uuid NOT NULL,

@@ -35,13 +35,39 @@ CREATE TABLE leave_charges (
     FOREIGN KEY (institution_id, leave_request_id) REFERENCES leave_requests ON DELETE CASCADE
 );
 
--- get_leave_balance returns what is left of the 12-day allowance of a calendar year.
+-- get_leave_allowance returns the paid days that each member has in a calendar year.
+CREATE FUNCTION get_leave_allowance() RETURNS numeric
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN 12;
+
+-- get_leave_balance returns what is left of the allowance of a calendar year.
 CREATE FUNCTION get_leave_balance(institution uuid, member uuid, calendar_year integer) RETURNS numeric
 LANGUAGE sql STABLE PARALLEL SAFE
-RETURN 12 - (
+RETURN get_leave_allowance() - (
     SELECT coalesce(sum(days), 0) FROM leave_charges
     WHERE institution_id = institution AND staff_id = member AND year = calendar_year
 );
+
+-- count_leave_days returns the weekdays from first_date to last_date inclusive, halved for a half day.
+CREATE FUNCTION count_leave_days(first_date date, last_date date, half_day boolean) RETURNS numeric
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (
+    SELECT count(*) * CASE WHEN half_day THEN 0.5 ELSE 1 END
+    FROM generate_series(0, last_date - first_date) AS day_offset
+    WHERE extract(isodow FROM first_date + day_offset) <= 5
+);
+
+-- split_leave_days returns a request's days in each calendar year that has any.
+-- +goose StatementBegin
+CREATE FUNCTION split_leave_days(first_date date, last_date date, half_day boolean) RETURNS TABLE (year integer, days numeric)
+LANGUAGE sql IMMUTABLE PARALLEL SAFE ROWS 2
+BEGIN ATOMIC
+    SELECT calendar_year, day_count
+    FROM generate_series(extract(year FROM first_date)::integer, extract(year FROM last_date)::integer) AS calendar_year,
+        count_leave_days(greatest(first_date, make_date(calendar_year, 1, 1)), least(last_date, make_date(calendar_year, 12, 31)), half_day) AS day_count
+    WHERE day_count > 0;
+END;
+-- +goose StatementEnd
 
 -- get_worksheet_status returns submitted, on_leave, day_off or missing. A worksheet is expected from
 -- Monday to Friday and on the weekend days that the member teaches, except on holidays and full days of leave.

@@ -4,8 +4,80 @@ import (
 	"context"
 
 	"github.com/jackc/pgx/v5"
+
+	"rostra/api"
+	"rostra/internal/calendar"
+	"rostra/internal/database"
 )
 
-func seedWorksheets(context.Context, pgx.Tx, *College) error {
-	return nil
+const maxWorksheetAgeDays = 60
+
+var activitiesByRole = map[api.Role][]string{
+	api.RoleFaculty:    {"Lectures and tutorials", "Prepared lecture notes", "Graded assignments", "Mentoring hour", "Department meeting", "Project guidance"},
+	api.RoleAdmin:      {"Front desk and fee counter", "Enquiry follow-up calls", "Updated student records", "Issued certificates", "Bank deposit"},
+	api.RoleHr:         {"Staff records and payroll inputs", "Reviewed leave requests", "Screening calls", "One-to-one meetings", "Policy drafting"},
+	api.RoleManagement: {"Meetings with department heads", "Reviewed admissions", "Campus round", "Met guardians", "University correspondence"},
+}
+
+// seedWorksheets leaves today's worksheet of each login unsubmitted, so that there is one to fill in.
+func seedWorksheets(ctx context.Context, tx pgx.Tx, college *College) error {
+	workingDates, err := database.QueryValues[calendar.Date](ctx, tx, `
+		SELECT $2::date - age_days FROM generate_series(0, $3::integer) AS age_days
+		WHERE get_worksheet_status($1, $4, $2::date - age_days) = 'missing' ORDER BY age_days`,
+		college.ID, college.Today, min(college.Size.AttendanceDayCount, maxWorksheetAgeDays), college.HR.ID)
+	if err != nil {
+		return err
+	}
+	var worksheetRows, entryRows [][]any
+	for _, member := range college.Staff {
+		for _, date := range workingDates {
+			submittedAt := college.getInstant(date, 15, college.random.IntN(180))
+			isSkipped := college.random.IntN(12) == 0
+			if college.hasLogin(member) {
+				isSkipped = date == college.Today
+			}
+			if isSkipped || submittedAt.After(college.Now) {
+				continue
+			}
+			id, totalHours := college.newID(), 0.0
+			for index, entry := range college.buildWorksheetEntries(member.Role) {
+				totalHours += entry.Hours
+				entryRows = append(entryRows, []any{college.ID, id, index, entry.Activity, entry.Hours})
+			}
+			worksheetRows = append(worksheetRows, []any{college.ID, id, member.ID, date, totalHours, submittedAt})
+		}
+	}
+	if err := copyRows(ctx, tx, "worksheets", []string{"institution_id", "id", "staff_id", "date", "total_hours", "submitted_at"}, worksheetRows); err != nil {
+		return err
+	}
+	if err := copyRows(ctx, tx, "worksheet_entries", []string{"institution_id", "worksheet_id", "entry_index", "activity", "hours"}, entryRows); err != nil {
+		return err
+	}
+	return linkWorksheetTasks(ctx, tx, college)
+}
+
+type worksheetEntry struct {
+	Activity string
+	Hours    float64
+}
+
+// buildWorksheetEntries returns the role's main activity and two others.
+func (c *College) buildWorksheetEntries(role api.Role) []worksheetEntry {
+	activities := activitiesByRole[role]
+	entries := []worksheetEntry{{activities[0], 3 + float64(c.random.IntN(4))/2}}
+	for _, index := range c.random.Perm(len(activities) - 1)[:2] {
+		entries = append(entries, worksheetEntry{activities[index+1], 1 + float64(c.random.IntN(6))/4})
+	}
+	return entries
+}
+
+// linkWorksheetTasks attributes a day's last entry to the task that the member reported progress on.
+func linkWorksheetTasks(ctx context.Context, tx pgx.Tx, college *College) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE worksheet_entries entry SET task_id = event.task_id, activity = 'Assigned work'
+		FROM task_events event
+		JOIN worksheets ON (worksheets.institution_id, staff_id, date) = ($1, event.assignee_id, (event.created_at AT TIME ZONE $2)::date)
+		WHERE event.institution_id = $1 AND kind = 'progressed' AND (entry.institution_id, worksheet_id, entry_index) = ($1, worksheets.id, 2)`,
+		college.ID, timeZone)
+	return err
 }
