@@ -12,6 +12,28 @@ components:
       name: departmentId
       schema:
         $ref: '#/components/schemas/Id'
+    ImportColumns:
+      description: One ImportField per column, separated by commas. It replaces the matching by header.
+      in: query
+      name: columns
+      schema:
+        example: name,ignored,dob
+        maxLength: 4000
+        type: string
+    ImportDryRun:
+      description: Report without saving.
+      in: query
+      name: dryRun
+      schema:
+        default: false
+        type: boolean
+    ImportSheet:
+      description: The worksheet to read; by default the first with the most known headers.
+      in: query
+      name: sheet
+      schema:
+        maxLength: 100
+        type: string
     PageCursor:
       in: query
       name: cursor
@@ -1196,6 +1218,12 @@ components:
       example: correct horse battery
       maxLength: 1000
       type: string
+    DateOrder:
+      enum:
+        - day_first
+        - month_first
+      example: day_first
+      type: string
     DayBook:
       properties:
         collectors:
@@ -1946,6 +1974,216 @@ components:
       example: 6f1c2b7e-3a54-4d0e-9b1a-2c8d5e7f9a10
       format: uuid
       type: string
+    ImportColumn:
+      properties:
+        field:
+          $ref: '#/components/schemas/ImportField'
+        header:
+          example: Student Name
+          type: string
+        sampleValue:
+          description: The column's first value.
+          example: Diya Menon
+          type: string
+      required:
+        - header
+        - field
+        - sampleValue
+      type: object
+    ImportError:
+      properties:
+        code:
+          $ref: '#/components/schemas/ImportErrorCode'
+        column:
+          description: The column's header; empty when the file has no such column.
+          example: D.O.B
+          type: string
+        context:
+          description: The course and year that were searched, or the holder of an admission number.
+          example: ""
+          type: string
+        field:
+          $ref: '#/components/schemas/ImportField'
+        row:
+          description: The row number that a spreadsheet shows.
+          example: 57
+          type: integer
+        value:
+          example: 31/02/2008
+          type: string
+      required:
+        - row
+        - column
+        - field
+        - code
+        - value
+        - context
+      type: object
+    ImportErrorCode:
+      enum:
+        - value_required
+        - value_too_long
+        - extra_cells
+        - invalid_date
+        - date_order_unknown
+        - dob_too_late
+        - admission_date_too_late
+        - left_before_admission
+        - invalid_phone
+        - phone_rounded
+        - invalid_email
+        - invalid_year
+        - invalid_status
+        - invalid_role
+        - role_not_allowed
+        - unknown_department
+        - unknown_course
+        - unknown_year
+        - unknown_section
+        - section_ambiguous
+        - admission_no_taken
+      example: invalid_date
+      type: string
+    ImportField:
+      enum:
+        - ignored
+        - admissionNo
+        - name
+        - firstName
+        - middleName
+        - lastName
+        - dob
+        - gender
+        - phone
+        - email
+        - address
+        - guardianName
+        - guardianPhone
+        - department
+        - course
+        - year
+        - section
+        - admissionDate
+        - status
+        - leftOn
+        - role
+      example: name
+      type: string
+    ImportPerson:
+      properties:
+        description:
+          description: A student's section or a member's email.
+          example: B.Com 1 B
+          type: string
+        name:
+          example: Diya Menon
+          type: string
+        row:
+          example: 4
+          type: integer
+      required:
+        - row
+        - name
+        - description
+      type: object
+    ImportRejectedRow:
+      properties:
+        cells:
+          items:
+            type: string
+          type: array
+        row:
+          example: 57
+          type: integer
+      required:
+        - row
+        - cells
+      type: object
+    ImportReport:
+      properties:
+        ambiguousDate:
+          description: Set when the file cannot settle the order of day and month.
+          example: null
+          nullable: true
+          type: string
+        columns:
+          items:
+            $ref: '#/components/schemas/ImportColumn'
+          type: array
+        dateOrder:
+          description: The DateOrder in use; null when none is needed or known.
+          example: day_first
+          nullable: true
+          type: string
+        duplicateCount:
+          description: Rows whose person is already stored or is on an earlier row.
+          example: 6
+          type: integer
+        duplicateSample:
+          description: The first 20 duplicates.
+          items:
+            $ref: '#/components/schemas/ImportPerson'
+          type: array
+        errors:
+          items:
+            $ref: '#/components/schemas/ImportError'
+          type: array
+        fields:
+          description: The fields that a column can take.
+          items:
+            $ref: '#/components/schemas/ImportField'
+          type: array
+        missingFields:
+          description: Required fields with neither a column nor a parameter. No row is checked until it is empty.
+          example: []
+          items:
+            $ref: '#/components/schemas/ImportField'
+          type: array
+        rejectedRows:
+          items:
+            $ref: '#/components/schemas/ImportRejectedRow'
+          type: array
+        sheet:
+          description: The worksheet that was read; empty for CSV.
+          example: Students
+          type: string
+        sheets:
+          items:
+            type: string
+          type: array
+        validCount:
+          example: 412
+          type: integer
+        validSample:
+          description: The first 20 valid rows.
+          items:
+            $ref: '#/components/schemas/ImportPerson'
+          type: array
+      required:
+        - validCount
+        - duplicateCount
+        - errors
+        - rejectedRows
+        - validSample
+        - duplicateSample
+        - columns
+        - fields
+        - missingFields
+        - dateOrder
+        - ambiguousDate
+        - sheet
+        - sheets
+      type: object
+    ImportUpload:
+      additionalProperties: false
+      properties:
+        file:
+          format: binary
+          maxLength: 10485760
+          type: string
+      required:
+        - file
+      type: object
     Instant:
       example: "2026-10-15T04:54:00Z"
       format: date-time
@@ -7188,6 +7426,41 @@ paths:
         - management
     parameters:
       - $ref: '#/components/parameters/PathId'
+  /staff/import:
+    post:
+      description: Works like importStudents. Each valid row is mailed an invitation, so the file holds at most 1,000 rows.
+      operationId: importStaff
+      parameters:
+        - $ref: '#/components/parameters/ImportDryRun'
+        - $ref: '#/components/parameters/ImportSheet'
+        - $ref: '#/components/parameters/ImportColumns'
+        - description: For rows that have none.
+          in: query
+          name: role
+          schema:
+            $ref: '#/components/schemas/Role'
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUpload'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: What was or would be imported.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Preview or invite staff from a CSV or XLSX file
+      tags:
+        - staff
+      x-body-limit: 10551296
+      x-roles:
+        - hr
+        - management
   /students:
     get:
       operationId: listStudents
@@ -7574,6 +7847,52 @@ paths:
       tags:
         - students
         - sections
+      x-roles:
+        - admin
+        - management
+  /students/import:
+    post:
+      description: |
+        Valid rows are saved in one transaction; duplicates and rejected rows are left out.
+        The file holds at most 10 MB and 20,000 rows.
+      operationId: importStudents
+      parameters:
+        - $ref: '#/components/parameters/ImportDryRun'
+        - $ref: '#/components/parameters/ImportSheet'
+        - $ref: '#/components/parameters/ImportColumns'
+        - in: query
+          name: dateOrder
+          schema:
+            $ref: '#/components/schemas/DateOrder'
+        - description: For rows that name no section.
+          in: query
+          name: sectionId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - description: For rows that have none.
+          in: query
+          name: admissionDate
+          schema:
+            $ref: '#/components/schemas/CalendarDate'
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/ImportUpload'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportReport'
+          description: What was or would be imported.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Preview or import students from a CSV or XLSX file
+      tags:
+        - students
+      x-body-limit: 10551296
       x-roles:
         - admin
         - management

@@ -13,7 +13,7 @@ import (
 	"rostra/internal/numbering"
 )
 
-// Student is a generated active student who has been in their section since AdmissionDate.
+// Student is a generated student who has been in their section since AdmissionDate.
 type Student struct {
 	person
 	ID, SectionID uuid.UUID
@@ -26,12 +26,12 @@ func seedStudents(ctx context.Context, tx pgx.Tx, college *College) error {
 	for index := range college.Sections {
 		section := &college.Sections[index]
 		for range college.Size.StudentsPerSection {
-			student := Student{person: college.newPerson(), ID: college.newID(), SectionID: section.ID, Phone: college.newPhone()}
-			student.Name, student.AdmissionDate = student.getFullName(), college.pickAdmissionDate(section.Year)
-			section.Students = append(section.Students, student)
+			section.Students = append(section.Students, college.newStudent(section.ID, section.Year))
 		}
 		students = append(students, section.Students...)
 	}
+	formerStudents := college.newFormerStudents()
+	students = append(students, formerStudents...)
 	slices.SortStableFunc(students, func(a, b Student) int { return a.AdmissionDate.Compare(b.AdmissionDate) })
 
 	countsByYear := map[int]int{}
@@ -56,6 +56,40 @@ func seedStudents(ctx context.Context, tx pgx.Tx, college *College) error {
 	_, err := tx.Exec(ctx, `
 		INSERT INTO section_memberships (institution_id, student_id, section_id, from_date)
 		SELECT institution_id, id, section_id, admission_date FROM students WHERE institution_id = $1`, college.ID)
+	if err != nil {
+		return err
+	}
+	return seedDepartures(ctx, tx, college, formerStudents)
+}
+
+// newFormerStudents returns one student per section above the first year. They are in no Section.Students.
+func (c *College) newFormerStudents() []Student {
+	var students []Student
+	for _, section := range c.Sections {
+		if section.Year > 1 {
+			students = append(students, c.newStudent(section.ID, section.Year+1))
+		}
+	}
+	return students
+}
+
+func (c *College) newStudent(sectionID uuid.UUID, studyYear int) Student {
+	student := Student{person: c.newPerson(), ID: c.newID(), SectionID: sectionID, Phone: c.newPhone()}
+	student.Name, student.AdmissionDate = student.getFullName(), c.pickAdmissionDate(studyYear)
+	return student
+}
+
+// seedDepartures ends the memberships before this academic year: by graduation from year 3, else by withdrawal.
+func seedDepartures(ctx context.Context, tx pgx.Tx, college *College, formerStudents []Student) error {
+	var ids []uuid.UUID
+	for _, student := range formerStudents {
+		ids = append(ids, student.ID)
+	}
+	_, err := tx.Exec(ctx, `
+		WITH ended AS (UPDATE section_memberships SET until_date = $3 WHERE institution_id = $1 AND student_id = ANY ($2))
+		UPDATE students SET status = CASE WHEN sections.year >= 3 THEN 'graduated' ELSE 'withdrawn' END
+		FROM sections WHERE students.institution_id = $1 AND students.id = ANY ($2) AND sections.id = section_id`,
+		college.ID, ids, college.YearStart.AddDays(-30))
 	return err
 }
 
@@ -72,10 +106,15 @@ func (c *College) pickAdmissionDate(studyYear int) calendar.Date {
 }
 
 func (c *College) buildStudentRow(student Student, admissionNo string) []any {
+	guardianPhone := c.newPhone()
+	// Some records are incomplete, as they are after an import.
+	if c.random.IntN(25) == 0 {
+		guardianPhone = ""
+	}
 	return []any{
 		c.ID, student.ID, admissionNo, student.Name, student.AdmissionDate.AddDays(-17*365 - c.random.IntN(730)), student.Gender,
 		student.Phone, fmt.Sprintf("%s.%s@example.com", strings.ToLower(student.FirstName), admissionNo),
 		fmt.Sprintf("%d %s, Pune", 1+c.random.IntN(120), pickRandom(c, streetNames)),
-		c.newPerson().FirstName + " " + student.FamilyName, c.newPhone(), student.SectionID, student.AdmissionDate,
+		c.newPerson().FirstName + " " + student.FamilyName, guardianPhone, student.SectionID, student.AdmissionDate,
 	}
 }

@@ -15,8 +15,8 @@ import (
 
 // sortKey holds the ORDER BY columns of the list.
 type sortKey struct {
-	SortName string    `json:"name"`
-	SortID   uuid.UUID `json:"id"`
+	SortName string
+	SortID   uuid.UUID
 }
 
 func (k sortKey) getSortKey() sortKey { return k }
@@ -29,7 +29,9 @@ func (h Handler) ListStudents(ctx context.Context, request api.ListStudentsReque
 	}
 	rows, nextCursor, err := queryPage[row](ctx, h.DB, request.Params, `
 		students.id, admission_no, students.name, section_id, status,
-		(SELECT label FROM sections WHERE institution_id = @institutionId AND id = section_id) AS section_label`, ``)
+		(SELECT label FROM sections WHERE institution_id = @institutionId AND id = section_id) AS section_label,
+		get_attendance_percentage(@institutionId, students.id, start_date, end_date) AS attendance_percentage`, `
+		JOIN academic_years ON (academic_years.institution_id, academic_years.name) = (@institutionId, @academicYear)`)
 	items := make([]api.StudentSummary, len(rows))
 	for index := range rows {
 		items[index] = rows[index].StudentSummary

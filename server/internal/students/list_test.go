@@ -117,3 +117,20 @@ func TestLikelyDuplicates(t *testing.T) {
 		assert.Equal(t, expected, listNames(college, "/students/duplicates?"+query), query)
 	}
 }
+
+func TestListShowsAttendanceForTheAcademicYear(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentID := college.AddStudentTo(college.SectionID, "Diya Menon", "2025-06-01")
+	for date, status := range map[string]string{"2026-05-29": "absent", "2026-06-01": "present", "2026-06-02": "late", "2026-06-03": "absent"} {
+		college.Exec(`
+			WITH session AS (
+				INSERT INTO attendance_sessions (institution_id, id, section_id, date, period, marked_by, present_count, absent_count, late_count, submitted_at)
+				VALUES ($1, gen_random_uuid(), $2, $3, 1, $4, 0, 0, 0, now()) RETURNING id
+			)
+			INSERT INTO attendance_entries (institution_id, session_id, student_id, status) SELECT $1, id, $5, $6 FROM session`,
+			college.ID, college.SectionID, date, college.Faculty.ID, studentID, status)
+	}
+
+	assert.Equal(t, new(66.7), apitest.Decode[api.StudentList](college.Admin.Get("/students")).Items[0].AttendancePercentage)
+}
