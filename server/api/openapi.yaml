@@ -150,6 +150,32 @@ components:
         - items
         - nextCursor
       type: object
+    ActiveSignIn:
+      properties:
+        createdAt:
+          $ref: '#/components/schemas/Instant'
+        id:
+          $ref: '#/components/schemas/Id'
+        isCurrent:
+          example: true
+          type: boolean
+      required:
+        - id
+        - createdAt
+        - isCurrent
+      type: object
+    ActiveSignInList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/ActiveSignIn'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
+      type: object
     AdmissionDay:
       properties:
         count:
@@ -5179,6 +5205,8 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Change the caller's password and end their other sessions
+      tags:
+        - staff
       x-roles:
         - admin
         - faculty
@@ -5203,6 +5231,26 @@ paths:
       summary: Mail a password reset link
       x-roles:
         - public
+  /auth/sessions:
+    get:
+      operationId: listSignIns
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActiveSignInList'
+          description: The sessions.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the caller's sessions
+      tags:
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
   /auth/set-password:
     post:
       description: A reset ends the account's sessions. Refused with `link_expired` (400) or `email_in_use` (409).
@@ -5262,13 +5310,22 @@ paths:
         - management
   /auth/sign-out-others:
     post:
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
       operationId: signOutOtherDevices
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmation'
+        required: true
       responses:
         "204":
           description: Signed out.
         default:
           $ref: '#/components/responses/Problem'
       summary: End each of the caller's sessions except this one
+      tags:
+        - staff
       x-roles:
         - admin
         - faculty

@@ -19,9 +19,20 @@ paths:
     post:
       operationId: signOutOtherDevices
       summary: End each of the caller's sessions except this one
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      tags: [staff]
       x-roles: [admin, faculty, hr, management]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordConfirmation' } } } }
       responses:
         '204': { description: Signed out. }
+  /auth/sessions:
+    get:
+      operationId: listSignIns
+      summary: List the caller's sessions
+      tags: [staff]
+      x-roles: [admin, faculty, hr, management]
+      responses:
+        '200': { description: The sessions., content: { application/json: { schema: { $ref: '#/components/schemas/ActiveSignInList' } } } }
   /auth/sign-up:
     post:
       operationId: signUp
@@ -63,6 +74,7 @@ paths:
       operationId: changePassword
       summary: Change the caller's password and end their other sessions
       description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      tags: [staff]
       x-roles: [admin, faculty, hr, management]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordChange' } } } }
       responses:
@@ -90,6 +102,19 @@ components:
       maxLength: 1000
       example: correct horse battery
     LinkToken: { type: string, maxLength: 200, example: 7QJ4M2XKD5TBW3ZRN6HYCFLPVA }
+    ActiveSignIn:
+      type: object
+      required: [id, createdAt, isCurrent]
+      properties:
+        id: { $ref: '#/components/schemas/Id' }
+        createdAt: { $ref: '#/components/schemas/Instant' }
+        isCurrent: { type: boolean, example: true }
+    ActiveSignInList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ActiveSignIn' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
     MailRequest:
       type: object
       additionalProperties: false

@@ -3,6 +3,7 @@ package auth
 import (
 	"context"
 	"fmt"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -19,13 +20,17 @@ import (
 // maxPasswordBytes is the longest input that bcrypt reads in full.
 const maxPasswordBytes = 72
 
+// contextWordsPattern matches a password whose only letters spell words of this service, such as rostra2026.
+var contextWordsPattern = regexp.MustCompile(`^\PL*((rostra|college|campus|university|student|admin|faculty|management)\PL*)+$`)
+
 // checkNewPassword applies the rules that the contract's NewPassword schema cannot express.
 func checkNewPassword(field, password string) error {
 	if len(password) > maxPasswordBytes {
 		return problem.InvalidField("password_too_long", field, fmt.Sprintf("must be at most %d bytes of UTF-8", maxPasswordBytes))
 	}
-	if slices.Contains(frequency.FrequencyLists["passwords"], strings.ToLower(password)) {
-		return problem.InvalidField("password_too_common", field, "is among the 30,000 most common breached passwords")
+	lowercase := strings.ToLower(password)
+	if contextWordsPattern.MatchString(lowercase) || slices.Contains(frequency.FrequencyLists["passwords"], lowercase) {
+		return problem.InvalidField("password_too_common", field, "is a common password or consists of words that describe this service")
 	}
 	return nil
 }

@@ -72,11 +72,3 @@ func (h Handler) SignOut(ctx context.Context, _ api.SignOutRequestObject) (api.S
 		return events.PublishAccessChange(ctx, tx, actor.InstitutionID, actor.ID)
 	})
 }
-
-// SignOutOtherDevices deletes each session of the caller except the current one.
-func (h Handler) SignOutOtherDevices(ctx context.Context, _ api.SignOutOtherDevicesRequestObject) (api.SignOutOtherDevicesResponseObject, error) {
-	actor := session.GetActor(ctx)
-	return api.SignOutOtherDevices204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
-		return endSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID)
-	})
-}

@@ -91,12 +91,22 @@ func TestSignOutInvalidatesTheToken(t *testing.T) {
 	college.Faculty.Get("/me").ExpectStatus(http.StatusUnauthorized)
 }
 
+func TestMemberListsOnlyTheirOwnSessions(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	sessions := apitest.Decode[api.ActiveSignInList](openSession(college, college.Faculty).Get("/auth/sessions")).Items
+
+	require.Len(t, sessions, 2)
+	assert.True(t, sessions[0].IsCurrent)
+}
+
 func TestSigningOutOtherDevicesKeepsThisOne(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
 	otherDevice := openSession(college, college.Faculty)
 
-	college.Faculty.Post("/auth/sign-out-others", nil).ExpectStatus(http.StatusNoContent)
+	college.Faculty.Post("/auth/sign-out-others", apitest.Object{"password": apitest.Password}).ExpectStatus(http.StatusNoContent)
 
 	otherDevice.Get("/me").ExpectStatus(http.StatusUnauthorized)
 	college.Faculty.Get("/me").ExpectStatus(http.StatusOK)

@@ -106,6 +106,7 @@ func TestPasswordOutsideTheRulesIsRefused(t *testing.T) {
 		"nine char":             "invalid_request",
 		strings.Repeat("é", 37): "password_too_long",
 		"QwertyUiop":            "password_too_common",
+		"Rostra-College-2026!":  "password_too_common",
 	}
 
 	for password, expectedCode := range expectedCodes {
