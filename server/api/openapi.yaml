@@ -34,6 +34,12 @@ components:
       schema:
         maxLength: 100
         type: string
+    MarksYear:
+      description: Defaults to the current year.
+      in: query
+      name: academicYear
+      schema:
+        $ref: '#/components/schemas/MarkYear'
     PageCursor:
       in: query
       name: cursor
@@ -1694,6 +1700,49 @@ components:
         - year
         - count
       type: object
+    ExamLabel:
+      properties:
+        exam:
+          $ref: '#/components/schemas/MarkExam'
+        term:
+          $ref: '#/components/schemas/MarkTerm'
+      required:
+        - term
+        - exam
+      type: object
+    ExamTotal:
+      properties:
+        academicYear:
+          $ref: '#/components/schemas/MarkYear'
+        exam:
+          $ref: '#/components/schemas/MarkExam'
+        markIds:
+          items:
+            $ref: '#/components/schemas/Id'
+          type: array
+        marks:
+          example: 231.5
+          format: decimal
+          type: number
+        maxMarks:
+          example: 300
+          format: decimal
+          type: number
+        percentage:
+          example: 77.2
+          format: double
+          type: number
+        term:
+          $ref: '#/components/schemas/MarkTerm'
+      required:
+        - academicYear
+        - term
+        - exam
+        - marks
+        - maxMarks
+        - percentage
+        - markIds
+      type: object
     FacultyUnmarked:
       properties:
         facultyId:
@@ -2543,6 +2592,204 @@ components:
       required:
         - email
       type: object
+    MarkEdit:
+      additionalProperties: false
+      properties:
+        exam:
+          $ref: '#/components/schemas/MarkExam'
+        marks:
+          $ref: '#/components/schemas/MarkValue'
+        maxMarks:
+          $ref: '#/components/schemas/MarkMaximum'
+        subject:
+          $ref: '#/components/schemas/MarkSubject'
+        term:
+          $ref: '#/components/schemas/MarkTerm'
+        version:
+          $ref: '#/components/schemas/Version'
+      type: object
+    MarkExam:
+      example: Midterm
+      maxLength: 60
+      pattern: \S
+      type: string
+    MarkLabels:
+      properties:
+        academicYears:
+          description: Newest first.
+          items:
+            $ref: '#/components/schemas/MarkYear'
+          type: array
+        exams:
+          description: Newest first.
+          items:
+            $ref: '#/components/schemas/ExamLabel'
+          type: array
+        subjects:
+          description: From the timetable and the year's marks.
+          items:
+            $ref: '#/components/schemas/MarkSubject'
+          type: array
+      required:
+        - academicYears
+        - exams
+        - subjects
+      type: object
+    MarkMaximum:
+      description: At most two decimals.
+      example: 50
+      format: decimal
+      maximum: 10000
+      minimum: 0.01
+      type: number
+    MarkRecord:
+      properties:
+        academicYear:
+          $ref: '#/components/schemas/MarkYear'
+        exam:
+          $ref: '#/components/schemas/MarkExam'
+        id:
+          $ref: '#/components/schemas/Id'
+        marks:
+          $ref: '#/components/schemas/MarkValue'
+        maxMarks:
+          $ref: '#/components/schemas/MarkMaximum'
+        percentage:
+          example: 85
+          format: double
+          type: number
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        studentId:
+          $ref: '#/components/schemas/Id'
+        subject:
+          $ref: '#/components/schemas/MarkSubject'
+        term:
+          $ref: '#/components/schemas/MarkTerm'
+        version:
+          $ref: '#/components/schemas/Version'
+      required:
+        - id
+        - studentId
+        - sectionId
+        - academicYear
+        - term
+        - exam
+        - subject
+        - marks
+        - maxMarks
+        - percentage
+        - version
+      type: object
+    MarkSheet:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/MarkSheetRow'
+          type: array
+      required:
+        - items
+      type: object
+    MarkSheetEdit:
+      additionalProperties: false
+      properties:
+        academicYear:
+          $ref: '#/components/schemas/MarkYear'
+        entries:
+          items:
+            $ref: '#/components/schemas/MarkSheetEntry'
+          maxItems: 2000
+          type: array
+        exam:
+          $ref: '#/components/schemas/MarkExam'
+        maxMarks:
+          $ref: '#/components/schemas/MarkMaximum'
+        subject:
+          $ref: '#/components/schemas/MarkSubject'
+        term:
+          $ref: '#/components/schemas/MarkTerm'
+      required:
+        - term
+        - exam
+        - subject
+        - maxMarks
+        - entries
+      type: object
+    MarkSheetEntry:
+      additionalProperties: false
+      properties:
+        marks:
+          description: Null means no mark.
+          example: 42.5
+          format: decimal
+          maximum: 10000
+          minimum: 0
+          nullable: true
+          type: number
+        studentId:
+          $ref: '#/components/schemas/Id'
+        version:
+          example: 0
+          maximum: 2147483647
+          minimum: 0
+          type: integer
+      required:
+        - studentId
+        - marks
+      type: object
+    MarkSheetRow:
+      properties:
+        admissionNo:
+          example: 2026-0042
+          type: string
+        marks:
+          example: 42.5
+          format: decimal
+          nullable: true
+          type: number
+        maxMarks:
+          example: 50
+          format: decimal
+          nullable: true
+          type: number
+        name:
+          $ref: '#/components/schemas/Name'
+        studentId:
+          $ref: '#/components/schemas/Id'
+        version:
+          description: 0 while the student has no mark.
+          example: 1
+          type: integer
+      required:
+        - studentId
+        - name
+        - admissionNo
+        - marks
+        - maxMarks
+        - version
+      type: object
+    MarkSubject:
+      example: Optics
+      maxLength: 120
+      pattern: \S
+      type: string
+    MarkTerm:
+      example: Semester 1
+      maxLength: 60
+      pattern: \S
+      type: string
+    MarkValue:
+      description: At most two decimals.
+      example: 42.5
+      format: decimal
+      maximum: 10000
+      minimum: 0
+      type: number
+    MarkYear:
+      example: 2026-27
+      maxLength: 40
+      pattern: \S
+      type: string
     MarkedClass:
       properties:
         attendedCount:
@@ -2945,12 +3192,77 @@ components:
         - toDate
         - reason
       type: object
+    NewMark:
+      additionalProperties: false
+      properties:
+        academicYear:
+          $ref: '#/components/schemas/MarkYear'
+        exam:
+          $ref: '#/components/schemas/MarkExam'
+        id:
+          $ref: '#/components/schemas/Id'
+        marks:
+          $ref: '#/components/schemas/MarkValue'
+        maxMarks:
+          $ref: '#/components/schemas/MarkMaximum'
+        subject:
+          $ref: '#/components/schemas/MarkSubject'
+        term:
+          $ref: '#/components/schemas/MarkTerm'
+      required:
+        - term
+        - exam
+        - subject
+        - marks
+        - maxMarks
+      type: object
     NewPassword:
       description: Refused with `password_too_long` above 72 bytes, or with `password_too_common`.
       example: correct horse battery
       maxLength: 1000
       minLength: 10
       type: string
+    NewRollover:
+      additionalProperties: false
+      properties:
+        academicYear:
+          example: 2027-28
+          maxLength: 40
+          pattern: \S
+          type: string
+        endDate:
+          example: "2028-05-31"
+          format: date
+          type: string
+        fromAcademicYear:
+          example: 2026-27
+          maxLength: 40
+          pattern: \S
+          type: string
+        heldBackStudentIds:
+          items:
+            $ref: '#/components/schemas/Id'
+          maxItems: 10000
+          type: array
+          uniqueItems: true
+        sections:
+          description: Every section that has active students.
+          items:
+            $ref: '#/components/schemas/RolloverSection'
+          maxItems: 2000
+          type: array
+        startDate:
+          example: "2027-06-01"
+          format: date
+          type: string
+      required:
+        - fromAcademicYear
+        - academicYear
+        - startDate
+        - endDate
+        - sections
+        - heldBackStudentIds
+      type: object
     NewSection:
       additionalProperties: false
       properties:
@@ -3541,6 +3853,51 @@ components:
         - nextCursor
         - totalCount
       type: object
+    ResultSummary:
+      properties:
+        bandCounts:
+          description: Marks below 40%, from 40%, from 60%, from 75% and from 90%.
+          example:
+            - 2
+            - 9
+            - 18
+            - 14
+            - 5
+          items:
+            type: integer
+          type: array
+        highestPercentage:
+          $ref: '#/components/schemas/Percentage'
+        lowestPercentage:
+          $ref: '#/components/schemas/Percentage'
+        markCount:
+          example: 48
+          type: integer
+        percentage:
+          $ref: '#/components/schemas/Percentage'
+      required:
+        - markCount
+        - percentage
+        - highestPercentage
+        - lowestPercentage
+        - bandCounts
+      type: object
+    ResultsReport:
+      properties:
+        academicYear:
+          $ref: '#/components/schemas/MarkYear'
+        items:
+          description: Lowest percentage first.
+          items:
+            $ref: '#/components/schemas/SectionResult'
+          type: array
+        summary:
+          $ref: '#/components/schemas/ResultSummary'
+      required:
+        - academicYear
+        - summary
+        - items
+      type: object
     Role:
       enum:
         - admin
@@ -3549,6 +3906,148 @@ components:
         - management
       example: faculty
       type: string
+    RolloverOutcome:
+      enum:
+        - promote
+        - graduate
+        - stay
+      example: graduate
+      type: string
+    RolloverPlan:
+      properties:
+        academicYear:
+          example: 2027-28
+          type: string
+        endDate:
+          example: "2028-05-31"
+          format: date
+          type: string
+        fromAcademicYear:
+          example: 2026-27
+          type: string
+        fromEndDate:
+          example: "2027-05-31"
+          format: date
+          type: string
+        fromStartDate:
+          example: "2026-06-01"
+          format: date
+          type: string
+        sections:
+          items:
+            $ref: '#/components/schemas/RolloverPlanSection'
+          type: array
+        startDate:
+          description: The earliest date that is accepted.
+          example: "2027-06-01"
+          format: date
+          type: string
+      required:
+        - fromAcademicYear
+        - fromStartDate
+        - fromEndDate
+        - academicYear
+        - startDate
+        - endDate
+        - sections
+      type: object
+    RolloverPlanSection:
+      properties:
+        fee:
+          description: The current year's fee.
+          example: 60000
+          format: decimal
+          nullable: true
+          type: number
+        id:
+          $ref: '#/components/schemas/Id'
+        label:
+          example: B.Sc Physics 2 A
+          type: string
+        nextSectionId:
+          description: Null when the course has no later year.
+          format: uuid
+          nullable: true
+          type: string
+        studentCount:
+          description: Active students.
+          example: 48
+          type: integer
+      required:
+        - id
+        - label
+        - studentCount
+        - nextSectionId
+        - fee
+      type: object
+    RolloverResult:
+      properties:
+        academicYear:
+          example: 2027-28
+          type: string
+        graduatedCount:
+          example: 198
+          type: integer
+        heldBackCount:
+          example: 6
+          type: integer
+        promotedCount:
+          example: 396
+          type: integer
+        sections:
+          description: Active students after the rollover.
+          items:
+            $ref: '#/components/schemas/RolloverSectionCount'
+          type: array
+        unchangedCount:
+          description: Students whose section stays, or who were admitted or placed for the new year.
+          example: 0
+          type: integer
+      required:
+        - academicYear
+        - promotedCount
+        - graduatedCount
+        - heldBackCount
+        - unchangedCount
+        - sections
+      type: object
+    RolloverSection:
+      additionalProperties: false
+      properties:
+        fee:
+          description: The section's fee in the new year.
+          example: 63000
+          format: decimal
+          maximum: 9999999999
+          minimum: 0
+          type: number
+        nextSectionId:
+          description: Required for `promote`.
+          format: uuid
+          type: string
+        outcome:
+          $ref: '#/components/schemas/RolloverOutcome'
+        sectionId:
+          $ref: '#/components/schemas/Id'
+      required:
+        - sectionId
+        - outcome
+      type: object
+    RolloverSectionCount:
+      properties:
+        id:
+          $ref: '#/components/schemas/Id'
+        label:
+          example: B.Sc Physics 2 A
+          type: string
+        studentCount:
+          example: 46
+          type: integer
+      required:
+        - id
+        - label
+        - studentCount
+      type: object
     Roster:
       properties:
         canMark:
@@ -3787,6 +4286,26 @@ components:
       required:
         - items
         - nextCursor
+      type: object
+    SectionResult:
+      properties:
+        sectionId:
+          $ref: '#/components/schemas/Id'
+        sectionLabel:
+          example: B.Sc Physics 2 A
+          type: string
+        subjects:
+          description: Lowest percentage first.
+          items:
+            $ref: '#/components/schemas/SubjectResult'
+          type: array
+        summary:
+          $ref: '#/components/schemas/ResultSummary'
+      required:
+        - sectionId
+        - sectionLabel
+        - summary
+        - subjects
       type: object
     SectionTimetable:
       properties:
@@ -4298,6 +4817,25 @@ components:
         - items
         - nextCursor
       type: object
+    StudentMarks:
+      properties:
+        exams:
+          description: Oldest first, in the order in which the institution first entered them.
+          items:
+            $ref: '#/components/schemas/ExamTotal'
+          type: array
+        items:
+          description: By subject.
+          items:
+            $ref: '#/components/schemas/MarkRecord'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - exams
+        - nextCursor
+      type: object
     StudentRecordList:
       properties:
         items:
@@ -4371,6 +4909,16 @@ components:
       required:
         - sectionId
         - date
+      type: object
+    SubjectResult:
+      properties:
+        subject:
+          $ref: '#/components/schemas/MarkSubject'
+        summary:
+          $ref: '#/components/schemas/ResultSummary'
+      required:
+        - subject
+        - summary
       type: object
     Task:
       properties:
@@ -6214,6 +6762,69 @@ paths:
         - management
     parameters:
       - $ref: '#/components/parameters/PathId'
+  /mark-labels:
+    get:
+      operationId: listMarkLabels
+      parameters:
+        - $ref: '#/components/parameters/MarksYear'
+        - $ref: '#/components/parameters/SectionFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkLabels'
+          description: The labels.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List the years, exams and subjects in use
+      tags:
+        - marks
+        - timetable
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
+  /marks/{id}:
+    delete:
+      operationId: deleteMark
+      responses:
+        "204":
+          description: Removed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Remove a mark
+      tags:
+        - marks
+      x-roles:
+        - admin
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      operationId: updateMark
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkRecord'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Edit a mark
+      tags:
+        - marks
+      x-roles:
+        - admin
+        - management
   /me:
     get:
       description: An account with no institution is refused with `setup_required`.
@@ -6887,6 +7498,38 @@ paths:
       x-roles:
         - admin
         - management
+  /reports/results:
+    get:
+      operationId: getResultsReport
+      parameters:
+        - $ref: '#/components/parameters/MarksYear'
+        - in: query
+          name: term
+          schema:
+            $ref: '#/components/schemas/MarkTerm'
+        - in: query
+          name: exam
+          schema:
+            $ref: '#/components/schemas/MarkExam'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/SectionFilter'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ResultsReport'
+          description: The results.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Report an academic year's results by section and subject
+      tags:
+        - marks
+        - sections
+        - institution
+      x-roles:
+        - admin
+        - management
   /reports/staff:
     get:
       operationId: getStaffReport
@@ -6910,6 +7553,86 @@ paths:
         - staff
       x-roles:
         - hr
+        - management
+  /rollover:
+    get:
+      operationId: getRolloverPlan
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RolloverPlan'
+          description: The suggested plan.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Suggest the next academic year and each section's next section
+      tags:
+        - institution
+        - sections
+        - students
+        - fees
+        - attendance
+      x-roles:
+        - management
+    post:
+      description: |
+        Repeating it with the same two year names changes nothing and returns the first result with 200.
+        Refused with `academic_year_changed`, `academic_year_not_started`, `academic_year_name_taken`,
+        `start_too_early` (adds `earliestStartDate`) or `section_missing`.
+      operationId: rollOverYear
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRollover'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RolloverResult'
+          description: The year had already been started.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RolloverResult'
+          description: The year has started.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Start the next academic year in one transaction
+      tags:
+        - institution
+        - sections
+        - students
+        - fees
+        - marks
+        - attendance
+      x-roles:
+        - management
+  /rollover/preview:
+    post:
+      operationId: previewRollover
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewRollover'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RolloverResult'
+          description: What the rollover would do.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Compute the result of a rollover and save nothing
+      tags: []
+      x-roles:
         - management
   /section-fees:
     get:
@@ -7077,6 +7800,71 @@ paths:
       summary: Set a section's fee for an academic year
       tags:
         - fees
+      x-roles:
+        - admin
+        - management
+  /sections/{id}/marks:
+    get:
+      operationId: getMarkSheet
+      parameters:
+        - $ref: '#/components/parameters/MarksYear'
+        - in: query
+          name: term
+          required: true
+          schema:
+            $ref: '#/components/schemas/MarkTerm'
+        - in: query
+          name: exam
+          required: true
+          schema:
+            $ref: '#/components/schemas/MarkExam'
+        - in: query
+          name: subject
+          required: true
+          schema:
+            $ref: '#/components/schemas/MarkSubject'
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkSheet'
+          description: The sheet.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List a section's students with their marks in one subject of one exam
+      tags:
+        - marks
+        - students
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    patch:
+      description: |
+        Students who are not listed keep their marks. Nothing is saved when an entry would replace a mark
+        that changed since its `version`; the refusal is `marks_changed` and adds `studentIds`.
+      operationId: updateMarkSheet
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkSheetEdit'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkSheet'
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Save the marks of several students of a section
+      tags:
+        - marks
       x-roles:
         - admin
         - management
@@ -7771,6 +8559,58 @@ paths:
       summary: Record a payment and assign its receipt number
       tags:
         - fees
+      x-roles:
+        - admin
+        - management
+  /students/{id}/marks:
+    get:
+      operationId: listStudentMarks
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentMarks'
+          description: The marks.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List a student's marks of all years, with a total per exam
+      tags:
+        - marks
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - management
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `marks_out_of_range`, `mark_exists` or `student_not_in_year`.
+      operationId: createMark
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewMark'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkRecord'
+          description: Already created with this id.
+        "201":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MarkRecord'
+          description: Created.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Add a mark
+      tags:
+        - marks
       x-roles:
         - admin
         - management

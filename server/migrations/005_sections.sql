@@ -24,3 +24,14 @@ CREATE TABLE section_faculty (
     FOREIGN KEY (institution_id, staff_id) REFERENCES staff ON DELETE CASCADE
 );
 CREATE INDEX ON section_faculty (institution_id, staff_id);
+
+-- One row per academic year that a rollover started. A repeated request returns the stored result.
+CREATE TABLE rollovers (
+    institution_id uuid NOT NULL,
+    academic_year text NOT NULL,
+    from_academic_year text NOT NULL,
+    result jsonb NOT NULL,
+    PRIMARY KEY (institution_id, academic_year),
+    FOREIGN KEY (institution_id, academic_year) REFERENCES academic_years ON UPDATE CASCADE ON DELETE CASCADE,
+    FOREIGN KEY (institution_id, from_academic_year) REFERENCES academic_years ON UPDATE CASCADE ON DELETE CASCADE
+);

@@ -38,7 +38,7 @@ func (h Handler) UpdateStaff(ctx context.Context, request api.UpdateStaffRequest
 		if err != nil {
 			return after, err
 		}
-		if err := h.syncPasswordLinks(ctx, tx, actor, before, after); err != nil {
+		if err := h.syncCredentials(ctx, tx, actor, before, after); err != nil {
 			return after, err
 		}
 		return after, recordChange(ctx, tx, actor, getEditAction(before, after), &before, after)
@@ -81,15 +81,20 @@ func saveMember(ctx context.Context, tx pgx.Tx, actor session.Actor, member api.
 	return Get(ctx, tx, actor, member.ID)
 }
 
-// syncPasswordLinks leaves a deactivated member no link, and an invitee one link at their current email.
-func (h Handler) syncPasswordLinks(ctx context.Context, tx pgx.Tx, actor session.Actor, before, after api.Staff) error {
+// syncCredentials leaves a deactivated member no link, and an invitee one link at their current email.
+// Sessions end on reactivation, not before: until then they are how the app learns "Account disabled".
+func (h Handler) syncCredentials(ctx context.Context, tx pgx.Tx, actor session.Actor, before, after api.Staff) error {
 	if !after.Active {
 		return passwordlinks.Revoke(ctx, tx, after.ID)
 	}
 	if after.InvitationPending && (after.Email != before.Email || !before.Active) {
 		return sendInvitation(ctx, tx, actor, h.PublicURL, after)
 	}
-	return nil
+	if before.Active {
+		return nil
+	}
+	_, err := tx.Exec(ctx, `DELETE FROM sessions WHERE account_id = $1`, after.ID)
+	return err
 }
 
 func getEditAction(before, after api.Staff) string {

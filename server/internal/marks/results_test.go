@@ -1,0 +1,104 @@
+package marks_test
+
+import (
+	"fmt"
+	"net/http"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"rostra/api"
+	"rostra/internal/apitest"
+)
+
+func getResults(college *apitest.College, query string) api.ResultsReport {
+	return apitest.Decode[api.ResultsReport](college.Management.Get("/reports/results?" + query))
+}
+
+func TestResultsWithoutMarksHaveNoPercentage(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	assert.Equal(t, api.ResultSummary{BandCounts: []int{0, 0, 0, 0, 0}}, getResults(college, "").Summary)
+}
+
+func TestSummaryCountsEachBandFromItsLowerBound(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	for _, marks := range []float64{19.5, 20, 30, 37.5, 45, 50} {
+		addMark(college, college.AddStudent("Diya Menon"), apitest.Object{"marks": marks})
+	}
+
+	assert.Equal(t, api.ResultSummary{
+		MarkCount: 6, Percentage: new(67.3), HighestPercentage: new(100.0), LowestPercentage: new(39.0), BandCounts: []int{1, 1, 1, 1, 2},
+	}, getResults(college, "").Summary)
+}
+
+func TestSectionsAndSubjectsAreListedLowestFirst(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	addMark(college, college.AddStudent("Aarav Shah"), nil)
+	studentID := college.AddStudentTo(college.AddSection("B.Sc Physics", 2, "A"), "Diya Menon", "2026-06-01")
+	addMark(college, studentID, apitest.Object{"subject": "Mechanics", "marks": 30})
+	addMark(college, studentID, apitest.Object{"marks": 20})
+
+	var rows []string
+	for _, section := range getResults(college, "").Items {
+		for _, subject := range section.Subjects {
+			rows = append(rows, fmt.Sprintf("%s: %s %v", section.SectionLabel, subject.Subject, *subject.Summary.Percentage))
+		}
+	}
+
+	assert.Equal(t, []string{"B.Sc Physics 2 A: Optics 40", "B.Sc Physics 2 A: Mechanics 60", "B.Sc Physics 1 A: Optics 80"}, rows)
+}
+
+func TestResultsFilterByExam(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentID := college.AddStudent("Diya Menon")
+	addMark(college, studentID, nil)
+	addMark(college, studentID, apitest.Object{"exam": "Final", "marks": 10})
+
+	assert.Equal(t, new(20.0), getResults(college, "term=Semester+1&exam=final").Summary.Percentage)
+}
+
+func TestResultsFollowEditsAndRemovals(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	edited, removed := addMark(college, college.AddStudent("Aarav Shah"), nil), addMark(college, college.AddStudent("Diya Menon"), nil)
+
+	college.Admin.Patch("/marks/"+edited.ID.String(), apitest.Object{"marks": 25}).ExpectStatus(http.StatusOK)
+	college.Admin.Delete("/marks/" + removed.ID.String()).ExpectStatus(http.StatusNoContent)
+
+	assert.Equal(t, new(50.0), getResults(college, "").Summary.Percentage)
+}
+
+func TestParallelWritesAreAllInTheResults(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	var requests sync.WaitGroup
+	for range 10 {
+		requests.Go(func() { postMark(college.Admin, college.AddStudent("Diya Menon"), nil) })
+	}
+	requests.Wait()
+
+	assert.Equal(t, 10, getResults(college, "").Summary.MarkCount)
+}
+
+func TestLabelsListTheNewestExamFirst(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentID := college.AddStudent("Diya Menon")
+	addMark(college, studentID, nil)
+	college.Advance(time.Hour)
+	addMark(college, studentID, apitest.Object{"exam": "Final", "subject": "Mechanics"})
+
+	assert.Equal(t, api.MarkLabels{
+		AcademicYears: []string{"2026-27"},
+		Exams:         []api.ExamLabel{{Term: "Semester 1", Exam: "Final"}, {Term: "Semester 1", Exam: "Midterm"}},
+		Subjects:      []string{"Mechanics", "Optics"},
+	}, apitest.Decode[api.MarkLabels](college.Admin.Get("/mark-labels")))
+}
