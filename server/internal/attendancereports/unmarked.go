@@ -16,22 +16,27 @@ import (
 func selectEndedClasses(ctx context.Context, scope reportquery.Scope) string {
 	actor := session.GetActor(ctx)
 	scope.Args["today"], scope.Args["time_of_day"] = actor.Today(), actor.Now.Format(time.TimeOnly)
+	sectionFilter := scope.FilterSections("section_id")
+	// A period is marked when any student of the section has its bit, which spares a join to every session.
 	return `
-		WITH teaching_days AS MATERIALIZED (
-			SELECT date, extract(isodow FROM date)::integer AS weekday FROM ` + reportquery.RangeDates + `
+		WITH teaching_days AS (
+			SELECT date, extract(isodow FROM date)::integer AS weekday, get_year_start(date) AS year_start
+			FROM ` + reportquery.RangeDates + `
 			WHERE date <= @today AND NOT EXISTS (
 				SELECT FROM holidays WHERE institution_id = @institution_id AND date BETWEEN from_date AND to_date
 			)
 		), occupancy AS (
 			SELECT section_id, range_agg(daterange(from_date, until_date)) AS occupied_dates
-			FROM section_memberships WHERE institution_id = @institution_id` + scope.FilterSections("section_id") + ` GROUP BY section_id
+			FROM section_memberships WHERE institution_id = @institution_id` + sectionFilter + ` GROUP BY section_id
+		), marked AS (
+			SELECT section_id, year_start, bit_or(entry_bits) AS marked_bits FROM ` + bitmapsInRange + sectionFilter + ` GROUP BY section_id, year_start
+		), section_days AS MATERIALIZED (
+			SELECT section_id, date, weekday, substring(marked_bits FROM get_attendance_bit_index(date, 1) + 1 FOR 8) AS marked_periods
+			FROM teaching_days JOIN occupancy ON occupied_dates @> date LEFT JOIN marked USING (section_id, year_start)
 		)
-		SELECT section_id, date, period, slots.subject, faculty_id, sessions.id IS NOT NULL AS is_marked
-		FROM teaching_days
-		JOIN occupancy ON occupied_dates @> date
-		JOIN timetable_slots AS slots USING (section_id, weekday)
-		LEFT JOIN (` + selectSessions(scope) + `) AS sessions USING (section_id, date, period)
-		WHERE slots.institution_id = @institution_id AND date >= valid_from AND (
+		SELECT section_id, date, period, subject, faculty_id, coalesce(get_bit(marked_periods, period - 1) = 1, false) AS is_marked
+		FROM section_days JOIN timetable_slots USING (section_id, weekday)
+		WHERE institution_id = @institution_id AND date >= valid_from AND (
 			date < @today OR period IN (SELECT period FROM period_times WHERE institution_id = @institution_id AND end_time <= @time_of_day::time)
 		)`
 }

@@ -19,12 +19,10 @@ const (
 )
 
 // selectAdmissions returns a FROM clause of the students admitted from fromParameter to @to, each with
-// their first section, which no later transfer or promotion changes.
+// the membership that starts on their admission date, which no later transfer or promotion changes.
 func selectAdmissions(scope reportquery.Scope, fromParameter string) string {
-	return `students CROSS JOIN LATERAL (
-			SELECT section_id FROM section_memberships
-			WHERE institution_id = @institution_id AND student_id = students.id ORDER BY from_date LIMIT 1
-		) AS memberships` + joinSection + `
+	return `students JOIN section_memberships AS memberships
+		ON (memberships.institution_id, student_id, from_date) = (@institution_id, students.id, admission_date)` + joinSection + `
 		WHERE students.institution_id = @institution_id AND admission_date BETWEEN ` + fromParameter + ` AND @to` +
 		scope.FilterSections("memberships.section_id")
 }
