@@ -69,20 +69,26 @@ BEGIN ATOMIC
 END;
 -- +goose StatementEnd
 
--- get_worksheet_status returns submitted, on_leave, day_off or missing. A worksheet is expected from
--- Monday to Friday and on the weekend days that the member teaches, except on holidays and full days of leave.
-CREATE FUNCTION get_worksheet_status(institution uuid, member uuid, day date) RETURNS text
+-- list_worksheet_statuses gives each member's status for a day. A worksheet is expected from Monday to
+-- Friday and on the weekend days that the member teaches, except on holidays and full days of leave.
+-- +goose StatementBegin
+CREATE FUNCTION list_worksheet_statuses(institution uuid, day date)
+RETURNS TABLE (staff_id uuid, status text, worksheet_id uuid, total_hours numeric)
 LANGUAGE sql STABLE PARALLEL SAFE
-RETURN CASE
-    WHEN EXISTS (SELECT FROM worksheets WHERE institution_id = institution AND staff_id = member AND date = day) THEN 'submitted'
-    WHEN EXISTS (SELECT FROM holidays WHERE institution_id = institution AND day BETWEEN from_date AND to_date) THEN 'day_off'
-    WHEN extract(isodow FROM day) > 5 AND NOT EXISTS (
-        SELECT FROM timetable_slots
-        WHERE institution_id = institution AND faculty_id = member AND weekday = extract(isodow FROM day)::integer AND valid_from <= day
-    ) THEN 'day_off'
-    WHEN EXISTS (
-        SELECT FROM leave_requests
-        WHERE institution_id = institution AND staff_id = member AND status = 'approved' AND NOT half_day AND day BETWEEN from_date AND to_date
-    ) THEN 'on_leave'
-    ELSE 'missing'
+BEGIN ATOMIC
+    SELECT staff.id, CASE
+        WHEN worksheets.id IS NOT NULL THEN 'submitted'
+        WHEN EXISTS (SELECT FROM holidays WHERE institution_id = institution AND day BETWEEN from_date AND to_date) THEN 'day_off'
+        WHEN extract(isodow FROM day) > 5 AND staff.id NOT IN (
+            SELECT faculty_id FROM timetable_slots WHERE institution_id = institution AND weekday = extract(isodow FROM day) AND valid_from <= day
+        ) THEN 'day_off'
+        WHEN staff.id IN (
+            SELECT staff_id FROM leave_requests
+            WHERE institution_id = institution AND status = 'approved' AND NOT half_day AND day BETWEEN from_date AND to_date
+        ) THEN 'on_leave'
+        ELSE 'missing'
+    END, worksheets.id, worksheets.total_hours
+    FROM staff LEFT JOIN worksheets ON (worksheets.institution_id, worksheets.staff_id, date) = (institution, staff.id, day)
+    WHERE staff.institution_id = institution AND NOT invitation_pending;
 END;
+-- +goose StatementEnd

@@ -22,8 +22,8 @@ var activitiesByRole = map[api.Role][]string{
 // seedWorksheets leaves today's worksheet of each login unsubmitted, so that there is one to fill in.
 func seedWorksheets(ctx context.Context, tx pgx.Tx, college *College) error {
 	workingDates, err := database.QueryValues[calendar.Date](ctx, tx, `
-		SELECT $2::date - age_days FROM generate_series(0, $3::integer) AS age_days
-		WHERE get_worksheet_status($1, $4, $2::date - age_days) = 'missing' ORDER BY age_days`,
+		SELECT $2::date - age_days FROM generate_series(0, $3::integer) AS age_days, list_worksheet_statuses($1, $2::date - age_days)
+		WHERE staff_id = $4 AND status = 'missing' ORDER BY age_days`,
 		college.ID, college.Today, min(college.Size.AttendanceDayCount, maxWorksheetAgeDays), college.HR.ID)
 	if err != nil {
 		return err

@@ -84,9 +84,8 @@ func buildFollowUpReminder(ctx context.Context, tx pgx.Tx, institutionID uuid.UU
 }
 
 func buildWorksheetReminder(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, today calendar.Date) (Notification, error) {
-	recipientIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
-		SELECT id FROM staff WHERE institution_id = $1 AND NOT invitation_pending AND get_worksheet_status($1, id, $2) = 'missing'`,
-		institutionID, today)
+	recipientIDs, err := database.QueryValues[uuid.UUID](ctx, tx,
+		`SELECT staff_id FROM list_worksheet_statuses($1, $2) WHERE status = 'missing'`, institutionID, today)
 	return Notification{
 		RecipientIDs: recipientIDs,
 		Title:        "Your worksheet is not in yet",

@@ -14,13 +14,11 @@ func (h Handler) ListWorksheetStatuses(ctx context.Context, request api.ListWork
 	actor := session.GetActor(ctx)
 	date := request.Params.Date
 	items, err := database.QueryAll[api.MemberWorksheetStatus](ctx, h.DB, `
-		SELECT staff.id AS staff_id, staff.name AS staff_name, role, departments.name AS department_name,
-			worksheets.id AS worksheet_id, total_hours,
-			CASE WHEN worksheets.id IS NULL THEN get_worksheet_status($1, staff.id, $2) ELSE 'submitted' END AS status
-		FROM staff
+		SELECT staff_id, staff.name AS staff_name, role, departments.name AS department_name, status, worksheet_id, total_hours
+		FROM list_worksheet_statuses($1, $2)
+		JOIN staff ON (staff.institution_id, staff.id) = ($1, staff_id)
 		LEFT JOIN departments ON (departments.institution_id, departments.id) = ($1, department_id)
-		LEFT JOIN worksheets ON (worksheets.institution_id, staff_id, date) = ($1, staff.id, $2)
-		WHERE staff.institution_id = $1 AND (worksheets.id IS NOT NULL OR (active AND NOT invitation_pending AND staff.created_at < $3))
+		WHERE worksheet_id IS NOT NULL OR (active AND staff.created_at < $3)
 		ORDER BY lower(staff.name), staff.id`,
 		actor.InstitutionID, date, date.AddDays(1).StartIn(actor.Now.Location()))
 	return api.ListWorksheetStatuses200JSONResponse{Items: items}, err
