@@ -70,6 +70,10 @@ func seedLeave(ctx context.Context, tx pgx.Tx, college *College) error {
 	if err != nil {
 		return err
 	}
+	// The joins here and in seedNotifications need statistics of the rows that this transaction copied.
+	if _, err := tx.Exec(ctx, `ANALYZE staff, tasks, worksheets, worksheet_entries, leave_requests`); err != nil {
+		return err
+	}
 	_, err = tx.Exec(ctx, `
 		WITH approved AS (SELECT * FROM leave_requests WHERE institution_id = $1 AND status = 'approved'),
 		charged AS (

@@ -3,6 +3,7 @@ package demo
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
@@ -28,6 +29,10 @@ func seedWorksheets(ctx context.Context, tx pgx.Tx, college *College) error {
 	if err != nil {
 		return err
 	}
+	progressedTaskIDs, err := mapProgressedTasks(ctx, tx, college)
+	if err != nil {
+		return err
+	}
 	var worksheetRows, entryRows [][]any
 	for _, member := range college.Staff {
 		for _, date := range workingDates {
@@ -40,9 +45,9 @@ func seedWorksheets(ctx context.Context, tx pgx.Tx, college *College) error {
 				continue
 			}
 			id, totalHours := college.newID(), 0.0
-			for index, entry := range college.buildWorksheetEntries(member.Role) {
+			for index, entry := range college.buildWorksheetEntries(member.Role, progressedTaskIDs[memberDate{member.ID, date}]) {
 				totalHours += entry.Hours
-				entryRows = append(entryRows, []any{college.ID, id, index, entry.Activity, entry.Hours})
+				entryRows = append(entryRows, []any{college.ID, id, index, entry.Activity, entry.Hours, entry.TaskID})
 			}
 			worksheetRows = append(worksheetRows, []any{college.ID, id, member.ID, date, totalHours, submittedAt})
 		}
@@ -50,34 +55,44 @@ func seedWorksheets(ctx context.Context, tx pgx.Tx, college *College) error {
 	if err := copyRows(ctx, tx, "worksheets", []string{"institution_id", "id", "staff_id", "date", "total_hours", "submitted_at"}, worksheetRows); err != nil {
 		return err
 	}
-	if err := copyRows(ctx, tx, "worksheet_entries", []string{"institution_id", "worksheet_id", "entry_index", "activity", "hours"}, entryRows); err != nil {
-		return err
-	}
-	return linkWorksheetTasks(ctx, tx, college)
+	return copyRows(ctx, tx, "worksheet_entries", []string{"institution_id", "worksheet_id", "entry_index", "activity", "hours", "task_id"}, entryRows)
 }
 
 type worksheetEntry struct {
 	Activity string
 	Hours    float64
+	TaskID   *uuid.UUID
 }
 
-// buildWorksheetEntries returns the role's main activity and two others.
-func (c *College) buildWorksheetEntries(role api.Role) []worksheetEntry {
+// buildWorksheetEntries returns the role's main activity and two others, the last of them on taskID if that is set.
+func (c *College) buildWorksheetEntries(role api.Role, taskID *uuid.UUID) []worksheetEntry {
 	activities := activitiesByRole[role]
-	entries := []worksheetEntry{{activities[0], 3 + float64(c.random.IntN(4))/2}}
+	entries := []worksheetEntry{{Activity: activities[0], Hours: 3 + float64(c.random.IntN(4))/2}}
 	for _, index := range c.random.Perm(len(activities) - 1)[:2] {
-		entries = append(entries, worksheetEntry{activities[index+1], 1 + float64(c.random.IntN(6))/4})
+		entries = append(entries, worksheetEntry{Activity: activities[index+1], Hours: 1 + float64(c.random.IntN(6))/4})
+	}
+	if taskID != nil {
+		entries[2].Activity, entries[2].TaskID = "Assigned work", taskID
 	}
 	return entries
 }
 
-// linkWorksheetTasks attributes a day's last entry to the task that the member reported progress on.
-func linkWorksheetTasks(ctx context.Context, tx pgx.Tx, college *College) error {
-	_, err := tx.Exec(ctx, `
-		UPDATE worksheet_entries entry SET task_id = event.task_id, activity = 'Assigned work'
-		FROM task_events event
-		JOIN worksheets ON (worksheets.institution_id, staff_id, date) = ($1, event.assignee_id, (event.created_at AT TIME ZONE $2)::date)
-		WHERE event.institution_id = $1 AND kind = 'progressed' AND (entry.institution_id, worksheet_id, entry_index) = ($1, worksheets.id, 2)`,
-		college.ID, timeZone)
-	return err
+type memberDate struct {
+	StaffID uuid.UUID
+	Date    calendar.Date
+}
+
+// mapProgressedTasks returns the task that a member reported progress on, for each such date.
+func mapProgressedTasks(ctx context.Context, tx pgx.Tx, college *College) (map[memberDate]*uuid.UUID, error) {
+	rows, _ := tx.Query(ctx, `
+		SELECT assignee_id, (created_at AT TIME ZONE $2)::date, task_id FROM task_events WHERE institution_id = $1 AND kind = 'progressed' ORDER BY id`,
+		college.ID, timeZone) // ForEachRow returns the query error.
+	taskIDs := map[memberDate]*uuid.UUID{}
+	var key memberDate
+	var taskID uuid.UUID
+	_, err := pgx.ForEachRow(rows, []any{&key.StaffID, &key.Date, &taskID}, func() error {
+		taskIDs[key] = new(taskID)
+		return nil
+	})
+	return taskIDs, err
 }
