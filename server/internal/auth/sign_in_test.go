@@ -112,12 +112,25 @@ func TestSigningOutOtherDevicesKeepsThisOne(t *testing.T) {
 	college.Faculty.Get("/me").ExpectStatus(http.StatusOK)
 }
 
-func TestSessionExpiresAfterThirtyDays(t *testing.T) {
+func TestIdleSessionExpiresAfterFourteenDays(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
 	device := openSession(college, college.Faculty)
 
-	college.Advance(30 * 24 * time.Hour)
+	college.Advance(14 * 24 * time.Hour)
+
+	device.Get("/me").ExpectStatus(http.StatusUnauthorized)
+}
+
+func TestActiveSessionExpiresAfterThirtyDays(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	device := openSession(college, college.Faculty)
+
+	for range 3 {
+		device.Get("/me").ExpectStatus(http.StatusOK)
+		college.Advance(10 * 24 * time.Hour)
+	}
 
 	device.Get("/me").ExpectStatus(http.StatusUnauthorized)
 }

@@ -107,7 +107,7 @@ func TestInvalidSettingIsRefusedWithItsCode(t *testing.T) {
 	college := apitest.NewCollege(t)
 	editsByCode := map[string]apitest.Object{
 		"unknown_time_zone":            {"timeZone": "Asia/Atlantis"},
-		"unknown_currency":             {"currency": "QQQ"},
+		"invalid_request":              {"currency": "rupees"},
 		"unknown_locale":               {"numberLocale": "qq-IN"},
 		"academic_year_dates_reversed": {"academicYearEnd": "2026-05-31"},
 		"academic_year_too_long":       {"academicYearEnd": "2030-05-31"},

@@ -6,7 +6,6 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5"
-	"golang.org/x/text/currency"
 	"golang.org/x/text/language"
 
 	"rostra/api"
@@ -70,9 +69,6 @@ func assignIfPresent[T any](target, value *T) {
 func validateSettings(settings api.Institution) error {
 	if _, err := calendar.LoadLocation(settings.TimeZone); err != nil {
 		return newUnknownTimeZoneError()
-	}
-	if _, err := currency.ParseISO(settings.Currency); err != nil {
-		return problem.InvalidField("unknown_currency", "currency", "must be an ISO 4217 code")
 	}
 	if _, err := language.Parse(settings.NumberLocale); err != nil {
 		return problem.InvalidField("unknown_locale", "numberLocale", "must be a BCP 47 language tag")

@@ -16,8 +16,14 @@ import (
 	"rostra/internal/problem"
 )
 
-// Lifetime is how long a session lasts after sign-in.
-const Lifetime = 30 * 24 * time.Hour
+const (
+	// Lifetime is the longest that a session lasts after sign-in.
+	Lifetime = 30 * 24 * time.Hour
+	// idleTimeout ends a session that makes no request.
+	idleTimeout = 14 * 24 * time.Hour
+	// minExtension limits a session to one write an hour, however many requests it makes.
+	minExtension = time.Hour
+)
 
 // Manager creates sessions and resolves their tokens to actors.
 type Manager struct {
@@ -29,13 +35,12 @@ type Manager struct {
 // Create stores a session for accountID and returns its token.
 func (m *Manager) Create(ctx context.Context, db database.Querier, accountID uuid.UUID) (string, error) {
 	sessionID, now := uuid.New(), m.Now()
-	expiresAt := now.Add(Lifetime)
 	_, err := db.Exec(ctx, `INSERT INTO sessions (id, account_id, created_at, expires_at) VALUES ($1, $2, $3, $4)`,
-		sessionID, accountID, now, expiresAt)
+		sessionID, accountID, now, now.Add(idleTimeout))
 	if err != nil {
 		return "", fmt.Errorf("insert session: %w", err)
 	}
-	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: accountID.String(), ExpiresAt: jwt.NewNumericDate(expiresAt)}
+	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: accountID.String(), ExpiresAt: jwt.NewNumericDate(now.Add(Lifetime))}
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(m.Secret)
 }
 
@@ -57,14 +62,16 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 	var institutionID *uuid.UUID
 	var timeZone string
 	var active bool
+	var createdAt, expiresAt time.Time
 	err := m.DB.QueryRow(ctx, `
 		SELECT sessions.account_id, staff.institution_id, coalesce(staff.role, ''), coalesce(staff.name, ''),
-			coalesce(staff.active, true), coalesce(institutions.academic_year, ''), coalesce(institutions.time_zone, 'UTC')
+			coalesce(staff.active, true), coalesce(institutions.academic_year, ''), coalesce(institutions.time_zone, 'UTC'),
+			sessions.created_at, sessions.expires_at
 		FROM sessions
 		LEFT JOIN staff ON staff.id = sessions.account_id
 		LEFT JOIN institutions ON institutions.id = staff.institution_id
 		WHERE sessions.id = $1 AND sessions.expires_at > $2`, sessionID, actor.Now,
-	).Scan(&actor.ID, &institutionID, &actor.Role, &actor.Name, &active, &actor.AcademicYear, &timeZone)
+	).Scan(&actor.ID, &institutionID, &actor.Role, &actor.Name, &active, &actor.AcademicYear, &timeZone, &createdAt, &expiresAt)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Actor{}, newInvalidTokenError()
 	}
@@ -73,6 +80,9 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 	}
 	if !active {
 		return Actor{}, problem.Forbidden("account_disabled", "Account disabled")
+	}
+	if err := m.extendSession(ctx, sessionID, createdAt, expiresAt); err != nil {
+		return Actor{}, fmt.Errorf("extend session: %w", err)
 	}
 	if institutionID != nil {
 		actor.InstitutionID = *institutionID
@@ -83,6 +93,17 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 	}
 	actor.Now = actor.Now.In(location)
 	return actor, nil
+}
+
+// extendSession restarts the idle timeout, up to the session's Lifetime.
+func (m *Manager) extendSession(ctx context.Context, sessionID uuid.UUID, createdAt, expiresAt time.Time) error {
+	now := m.Now()
+	extended := now.Add(min(idleTimeout, createdAt.Add(Lifetime).Sub(now)))
+	if extended.Sub(expiresAt) < minExtension {
+		return nil
+	}
+	_, err := m.DB.Exec(ctx, `UPDATE sessions SET expires_at = $2 WHERE id = $1`, sessionID, extended)
+	return err
 }
 
 func newInvalidTokenError() error {
