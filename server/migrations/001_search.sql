@@ -17,11 +17,17 @@ RETURN regexp_replace(value, '\D', '', 'g');
 -- digits and phone punctuation is reduced to its digits, so search columns store numbers as digits.
 -- Usage: search_text LIKE (build_search_patterns(q))[1] AND search_text LIKE ALL (build_search_patterns(q)).
 -- The first condition is the one that a trigram index can serve.
+-- A custom plan evaluates the call once and can judge the patterns' selectivity; a generic plan would
+-- evaluate it for every row. The high COST keeps prepared statements on custom plans.
+-- +goose StatementBegin
 CREATE FUNCTION build_search_patterns(query text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN (
-    SELECT coalesce(array_agg('%' || regexp_replace(term, '([\\%_])', '\\\1', 'g') || '%' ORDER BY length(term) DESC), '{%}')
-    FROM regexp_split_to_table(normalize_text(query), '\s+') AS word,
-        LATERAL (SELECT CASE WHEN word ~ '^[0-9+()./-]+$' THEN extract_digits(word) ELSE word END) AS terms (term)
-    WHERE term <> ''
-);
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000000 AS $$
+BEGIN
+    RETURN (
+        SELECT coalesce(array_agg('%' || regexp_replace(term, '([\\%_])', '\\\1', 'g') || '%' ORDER BY length(term) DESC), '{%}')
+        FROM regexp_split_to_table(normalize_text(query), '\s+') AS word,
+            LATERAL (SELECT CASE WHEN word ~ '^[0-9+()./-]+$' THEN extract_digits(word) ELSE word END) AS terms (term)
+        WHERE term <> ''
+    );
+END $$;
+-- +goose StatementEnd

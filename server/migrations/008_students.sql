@@ -29,6 +29,7 @@ CREATE TABLE students (
     FOREIGN KEY (institution_id, enquiry_id) REFERENCES enquiries DEFERRABLE
 );
 CREATE INDEX ON students (institution_id, sort_name, id);
+CREATE INDEX ON students (institution_id, status, sort_name, id);
 CREATE INDEX ON students (institution_id, section_id);
 CREATE INDEX ON students (institution_id, admission_date);
 -- The last ten digits identify a phone with or without its country code or trunk prefix.

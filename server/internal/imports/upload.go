@@ -59,6 +59,7 @@ func readUpload(body *multipart.Reader, options uploadOptions) (*upload, error) 
 		}
 	}
 	file.describeColumns()
+	file.table.Rows = slices.DeleteFunc(file.table.Rows, file.hasNoImportedCell)
 	file.requireField(api.ImportFieldName, file.hasColumn(api.ImportFieldFirstName, api.ImportFieldLastName))
 	return file, nil
 }
@@ -105,6 +106,16 @@ func (u *upload) getDisplayCells(row spreadsheet.Row) []string {
 		}
 	}
 	return cells
+}
+
+// hasNoImportedCell identifies a row that holds only a serial number or a remark.
+func (u *upload) hasNoImportedCell(row spreadsheet.Row) bool {
+	for index, cell := range row.Cells {
+		if cell != "" && index < len(u.columnFields) && u.columnFields[index] != api.ImportFieldIgnored {
+			return false
+		}
+	}
+	return true
 }
 
 func (u *upload) hasColumn(fields ...api.ImportField) bool {

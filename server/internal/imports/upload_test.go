@@ -113,3 +113,11 @@ func TestImportRefusesAnotherInstitutionsSection(t *testing.T) {
 
 	postStudents(t, college, "", "Name\nTara Rao\n").ExpectProblem(http.StatusForbidden, "unknown_record")
 }
+
+func TestRowWithOnlyASerialNumberIsSkipped(t *testing.T) {
+	t.Parallel()
+
+	report := importStudents(t, apitest.NewCollege(t), "dryRun=true", "Sl.No,Name\n1,Tara Rao\n2,\n")
+
+	assert.Empty(t, report.Errors)
+}

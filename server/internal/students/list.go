@@ -85,7 +85,10 @@ func queryPage[Row interface{ getSortKey() sortKey }](
 func buildConditions(filter api.ListStudentsParams) string {
 	conditions := []string{`institution_id = @institutionId`}
 	if getTrimmed(filter.Q, "") != "" {
-		conditions = append(conditions, `search_text LIKE (build_search_patterns(@q))[1]`, `search_text LIKE ALL (build_search_patterns(@q))`)
+		// The trigram index serves the first two words; one alone can be common, as a phone's first digits are.
+		conditions = append(conditions, `search_text LIKE (build_search_patterns(@q))[1]
+			AND ((build_search_patterns(@q))[2] IS NULL OR search_text LIKE (build_search_patterns(@q))[2])
+			AND ((build_search_patterns(@q))[3] IS NULL OR search_text LIKE ALL (build_search_patterns(@q)))`)
 	}
 	if filter.DepartmentID != nil || filter.Year != nil {
 		conditions = append(conditions, `section_id = ANY (ARRAY(
