@@ -54,7 +54,7 @@ func (h Handler) GetStudentFees(ctx context.Context, request api.GetStudentFeesR
 // SetConcession replaces a student's concession for one academic year.
 func (h Handler) SetConcession(ctx context.Context, request api.SetConcessionRequestObject) (api.SetConcessionResponseObject, error) {
 	actor, body := session.GetActor(ctx), request.Body
-	if err := checkAmount(body.Amount); err != nil {
+	if err := problem.CheckTwoDecimals("amount", body.Amount); err != nil {
 		return nil, err
 	}
 	account, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (api.FeeAccount, error) {

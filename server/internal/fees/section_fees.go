@@ -10,6 +10,7 @@ import (
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/problem"
 	"rostra/internal/session"
 )
 
@@ -33,7 +34,7 @@ func (h Handler) ListSectionFees(ctx context.Context, request api.ListSectionFee
 // SetSectionFee replaces a section's fee for one academic year.
 func (h Handler) SetSectionFee(ctx context.Context, request api.SetSectionFeeRequestObject) (api.SetSectionFeeResponseObject, error) {
 	actor, body := session.GetActor(ctx), request.Body
-	if err := checkAmount(body.Amount); err != nil {
+	if err := problem.CheckTwoDecimals("amount", body.Amount); err != nil {
 		return nil, err
 	}
 	academicYear, _, err := resolveAcademicYear(ctx, h.DB, actor, body.AcademicYear)
