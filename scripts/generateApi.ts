@@ -10,7 +10,7 @@ const ENDPOINTS_FILE = 'core/api/generated/endpoints.ts';
 const OPERATIONS_FILE = 'core/api/generated/operations.ts';
 const HEADER = `// Generated from ${SCHEMA_FILE} by npm run generate. Do not edit.\n`;
 
-type Operation = { operationId?: string; tags?: string[]; 'x-roles'?: string[] };
+type Operation = { operationId?: string; tags?: string[]; 'x-roles'?: string[]; 'x-pinned'?: boolean };
 type Contract = { paths: Record<string, Record<string, Operation>> };
 
 async function writeSource(path: string, source: string) {
@@ -37,8 +37,14 @@ async function writeOperations() {
   const entries = Object.values(contract.paths)
     .flatMap((pathItem) => Object.values(pathItem))
     .filter((operation) => operation.operationId)
-    .map((operation) => [operation.operationId, { roles: operation['x-roles'], topics: operation.tags ?? [] }]);
-  await writeSource(OPERATIONS_FILE, `export const operations = ${JSON.stringify(Object.fromEntries(entries))} as const;`);
+    .map((operation) => [
+      operation.operationId,
+      { roles: operation['x-roles'], topics: operation.tags ?? [], isPinned: operation['x-pinned'] ?? false },
+    ]);
+  await writeSource(
+    OPERATIONS_FILE,
+    `export const operations = ${JSON.stringify(Object.fromEntries(entries))} as const;`,
+  );
 }
 
 void Promise.all([writeEndpoints(), writeOperations()]);

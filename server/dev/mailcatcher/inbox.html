@@ -8,11 +8,34 @@
     <link rel="icon" href="data:," />
     <title>Rostra mail</title>
     <style>
-      body { font: 16px/1.5 system-ui, sans-serif; max-width: 44rem; margin: 2rem auto; padding: 0 1rem; }
-      article { border: 1px solid #8886; border-radius: 12px; margin: 1rem 0; padding: 1rem 1.25rem; }
-      h2 { font-size: 1.1rem; margin: 0; }
-      small { display: block; margin-bottom: 0.75rem; opacity: 0.75; }
-      p { margin: 0; min-height: 0.75rem; overflow-wrap: anywhere; }
+      body {
+        font:
+          16px/1.5 system-ui,
+          sans-serif;
+        max-width: 44rem;
+        margin: 2rem auto;
+        padding: 0 1rem;
+      }
+      article {
+        border: 1px solid #8886;
+        border-radius: 12px;
+        margin: 1rem 0;
+        padding: 1rem 1.25rem;
+      }
+      h2 {
+        font-size: 1.1rem;
+        margin: 0;
+      }
+      small {
+        display: block;
+        margin-bottom: 0.75rem;
+        opacity: 0.75;
+      }
+      p {
+        margin: 0;
+        min-height: 0.75rem;
+        overflow-wrap: anywhere;
+      }
     </style>
   </head>
   <body>

@@ -34,6 +34,8 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	}
 	// JIT compilation takes longer than any report query that would trigger it.
 	config.ConnConfig.RuntimeParams["jit"] = "off"
+	// The default of 4 models a spinning disk, and makes the planner scan all students to join one section.
+	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
