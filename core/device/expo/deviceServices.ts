@@ -1,0 +1,35 @@
+import { fetch } from 'expo/fetch';
+import { selectionAsync } from 'expo-haptics';
+import { openSettings, openURL } from 'expo-linking';
+import { addNetworkStateListener } from 'expo-network';
+
+import type { DeviceServices } from '../services';
+
+import { backgroundSync } from './backgroundSync';
+import { biometrics } from './biometrics';
+import { credentialStorage } from './credentialStorage';
+import { datePicker } from './datePicker';
+import { documents } from './documents';
+import { location } from './location';
+import { streamPushService } from './streamPushService';
+
+export const deviceServices: DeviceServices = {
+  backgroundSync,
+  biometrics,
+  credentialStorage,
+  datePicker,
+  documents,
+  location,
+  push: streamPushService,
+  streamFetch: fetch,
+  connectivity: {
+    onReconnect(listener) {
+      // isInternetReachable is false on a campus-only network, where the server can still answer.
+      const subscription = addNetworkStateListener(({ isConnected }) => isConnected && listener());
+      return () => subscription.remove();
+    },
+  },
+  // A phone without a haptic engine rejects, and the tap must work without the tick.
+  haptics: { playTick: () => void selectionAsync().catch(() => undefined) },
+  links: { openUrl: async (url) => void (await openURL(url)), openSettings },
+};
