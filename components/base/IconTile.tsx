@@ -1,0 +1,35 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import type { Tone } from '@/tokens/colors';
+import { useColors } from '@/tokens/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** Shows an icon, or a short text such as "P2". */
+type Props = { icon?: LucideIcon; text?: string; tone?: Tone; size?: number };
+
+export function IconTile({ icon, text, tone = 'primary', size = 40 }: Props) {
+  const backgroundColor = useColors()[`${tone}Tint`];
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        borderRadius: size * 0.32,
+        backgroundColor,
+        alignItems: 'center',
+        justifyContent: 'center',
+      }}
+    >
+      {icon ? (
+        <Icon icon={icon} color={tone} size={Math.round(size * 0.46)} />
+      ) : (
+        <AppText variant="captionStrong" color={tone} maxFontSizeMultiplier={1.2}>
+          {text}
+        </AppText>
+      )}
+    </View>
+  );
+}

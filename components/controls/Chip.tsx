@@ -1,0 +1,74 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+
+import { AppText } from '../base/AppText';
+import { Icon } from '../base/Icon';
+import { Touchable } from '../base/Touchable';
+import { radii, sizes, spacing } from '@/tokens/layout';
+import { createStyles } from '@/tokens/theme';
+
+type Props = {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  opensPicker?: boolean;
+  accessibilityLabel?: string;
+};
+
+export function Chip({ label, isSelected, onPress, opensPicker, accessibilityLabel }: Props) {
+  const styles = useStyles();
+  const color = isSelected ? 'background' : 'text';
+  return (
+    <Touchable
+      role={opensPicker ? 'button' : 'radio'}
+      aria-checked={opensPicker ? undefined : isSelected}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        <AppText variant="captionStrong" color={color} numberOfLines={1}>
+          {label}
+        </AppText>
+        {opensPicker && <Icon icon={ChevronDown} color={color} size={15} />}
+      </View>
+    </Touchable>
+  );
+}
+
+/** One line of chips that scrolls to the screen's edges. */
+export function ChipRow({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: 240, justifyContent: 'center' },
+  chip: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.text, borderColor: colors.text },
+  row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen, marginVertical: -spacing.xs },
+  rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+}));

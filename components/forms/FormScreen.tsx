@@ -1,0 +1,86 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import History from 'lucide-react-native/icons/history';
+import { type ReactNode, useState } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
+import { NavigationHeader } from '../layout/Header';
+import { Screen, useContentInsets } from '../layout/Screen';
+import type { FormStatus } from '@/core/forms/useAppForm';
+import { spacing } from '@/tokens/layout';
+
+import { UnsavedChangesSheet } from './UnsavedChangesSheet';
+
+/** The footer's height, and room for the focused field's error. */
+const KEYBOARD_CLEARANCE = 130;
+
+/** Scrolls the focused field above the keyboard and the footer. */
+export function FormScrollView({ children }: { children: ReactNode }) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[useContentInsets(), { gap: spacing.card, flexGrow: 1 }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+type Props = {
+  form: FormStatus;
+  title: string;
+  subtitle?: string;
+  submitLabel: string;
+  toolbar?: ReactNode;
+  /** Replaces the submit button, for a form with steps or two actions. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A form's screen, with its submit button, its failure, and a question before unsaved input is left. */
+export function FormScreen({ form, title, subtitle, submitLabel, toolbar, footer, children }: Props) {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(form.hasChanges, ({ data }) =>
+    form.isSubmitted() ? navigation.dispatch(data.action) : setBlockedAction(data.action),
+  );
+
+  return (
+    <Screen
+      header={<NavigationHeader closes title={title} subtitle={subtitle} />}
+      toolbar={toolbar}
+      footer={
+        <>
+          {form.submitError && <Notice tone="danger" message={form.submitError} />}
+          {footer ?? <Button label={submitLabel} isBusy={form.isSubmitting} onPress={form.submit} />}
+        </>
+      }
+    >
+      <FormScrollView>
+        {form.isDraftRestored && (
+          <Notice
+            tone="primary"
+            icon={History}
+            message="Your draft was kept"
+            action={{ label: 'Start over', onPress: form.discardChanges }}
+          />
+        )}
+        {children}
+      </FormScrollView>
+      {blockedAction && (
+        <UnsavedChangesSheet
+          form={form}
+          onStay={() => setBlockedAction(undefined)}
+          onLeave={() => {
+            setBlockedAction(undefined);
+            navigation.dispatch(blockedAction);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from 'react';
+
+
+import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
+import { Sheet } from '../overlays/Sheet';
+import type { FormStatus } from '@/core/forms/useAppForm';
+
+import { UnsavedChangesSheet } from './UnsavedChangesSheet';
+
+type Props = {
+  form: FormStatus;
+  title: string;
+  submitLabel: string;
+  isDestructive?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** A form of a few fields in a sheet. The form's `onSubmit` closes it. */
+export function FormSheet({ form, title, submitLabel, isDestructive, onClose, children }: Props) {
+  const [isLeaving, setIsLeaving] = useState(false);
+  return (
+    <Sheet
+      title={title}
+      onClose={() => (form.hasChanges ? setIsLeaving(true) : onClose())}
+      footer={
+        <>
+          {form.submitError && <Notice tone="danger" message={form.submitError} />}
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={submitLabel}
+            isBusy={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      {children}
+      {isLeaving && <UnsavedChangesSheet form={form} onLeave={onClose} onStay={() => setIsLeaving(false)} />}
+    </Sheet>
+  );
+}

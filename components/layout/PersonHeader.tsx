@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../base/AppText';
+import { Avatar } from '../base/Avatar';
+import { Column, Row } from '../base/Stack';
+
+type Props = { name: string; subtitle: string; code?: string; badge?: ReactNode };
+
+/** The top of a student's, enquirer's or member's screen. */
+export function PersonHeader({ name, subtitle, code, badge }: Props) {
+  return (
+    <Row gap="card">
+      <Avatar name={name} size={64} />
+      <Column gap="none" grow>
+        <AppText role="heading" variant="figure">
+          {name}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {subtitle}
+        </AppText>
+        {!!code && (
+          <AppText selectable variant="mono" color="muted">
+            {code}
+          </AppText>
+        )}
+      </Column>
+      {badge}
+    </Row>
+  );
+}

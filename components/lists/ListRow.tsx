@@ -1,0 +1,59 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+
+import { AppText } from '../base/AppText';
+import { Icon } from '../base/Icon';
+import { Column } from '../base/Stack';
+import { Touchable } from '../base/Touchable';
+import { spacing } from '@/tokens/layout';
+
+type Props = {
+  title: string;
+  /** Muted text. It can nest AppText for a monospaced or coloured part. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** A badge or value. A row that can be pressed has a chevron unless this is set, to null if need be. */
+  trailing?: ReactNode;
+  /** A button of its own, outside the row's touch target. */
+  action?: ReactNode;
+  onPress?: () => void;
+};
+
+export function ListRow({ title, subtitle, leading, trailing, action, onPress }: Props) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <View style={styles.row}>
+      <Container {...(onPress && { onPress })} style={styles.content}>
+        {leading}
+        <Column gap="none" grow>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" color="muted" numberOfLines={3}>
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {trailing === undefined && onPress && !action ? <Icon icon={ChevronRight} color="muted" size={18} /> : trailing}
+      </Container>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  action: { flexDirection: 'row', gap: spacing.xs, marginLeft: -spacing.xs, paddingRight: 10 },
+});
