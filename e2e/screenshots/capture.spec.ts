@@ -8,6 +8,7 @@ import { createEmptyCollege, type EmptyCollege, signUp } from '../support/colleg
 import { expect, test } from '../support/fixtures';
 import { anonymousApi, type Member, signInToDemoCollege } from '../support/members';
 import type { Scene } from '../support/scene';
+
 import { disconnectApi, failRequests, holdRequests, trackRequests } from './network';
 import { OUTPUT_DIRECTORY, SCHEMES, SIZES, type State, STATES, VIEWPORTS } from './options';
 

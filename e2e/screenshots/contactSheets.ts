@@ -4,6 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from '../support/browser';
+
 import { OUTPUT_DIRECTORY } from './options';
 
 const PICTURES_PER_SHEET = 5;

@@ -5368,6 +5368,7 @@ info:
   description: |
     `x-roles` lists who may call an operation: a staff role, `account` (signed in, no institution
     yet) or `public`. An operation's tags are the topics that it reads or changes.
+    `x-pinned` marks a read whose response the app never evicts from its offline cache.
     A create accepts a client-made `id`; repeating it returns the same resource with 200.
     An edit that carries an outdated `version` is refused with 409.
     An id of another institution is treated as unknown: 404 on a read, 403 on a write.

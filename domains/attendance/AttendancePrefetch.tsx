@@ -1,0 +1,3 @@
+export function AttendancePrefetch() {
+  return null;
+}

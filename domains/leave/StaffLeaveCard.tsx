@@ -1,0 +1,3 @@
+export function StaffLeaveCard(_props: { staffId: string }) {
+  return null;
+}

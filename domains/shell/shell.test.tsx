@@ -1,0 +1,46 @@
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+
+import { Refusal } from '@/testing/fakeServer';
+import { renderApp } from '@/testing/renderApp';
+
+function listTabLabels() {
+  return screen.getAllByRole('tab').map((tab) => within(tab).getByText(/./).props.children);
+}
+
+test.each([
+  ['admin', ['Dashboard', 'Enquiries', 'Students', 'Work']],
+  ['faculty', ['Dashboard', 'Attendance', 'Students', 'Work']],
+  ['hr', ['Dashboard', 'Leave', 'Staff', 'Work']],
+])('%s has its own tabs', async (role, expectedLabels) => {
+  await renderApp('/', { role });
+  await screen.findByRole('tab', { name: 'Dashboard' });
+
+  expect(listTabLabels()).toEqual(expectedLabels);
+});
+
+test('the create sheet omits actions that the role may not take', async () => {
+  await renderApp('/', { role: 'faculty' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Create' }));
+
+  expect(screen.getByText('Apply for leave')).toBeOnTheScreen();
+  expect(screen.queryByText('Collect fee')).toBeNull();
+});
+
+test('a signed-out user sees Sign-in', async () => {
+  await renderApp('/', { role: null });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a 401 returns to Sign-in', async () => {
+  const { server, services } = await renderApp('/');
+  await screen.findByRole('tab', { name: 'Dashboard' });
+  server.routes['GET /me'] = () => {
+    throw new Refusal(401, 'invalid_token');
+  };
+
+  await act(async () => services.streams[0].send({ topic: 'staff' }));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});

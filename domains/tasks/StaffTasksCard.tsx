@@ -1,0 +1,3 @@
+export function StaffTasksCard(_props: { staffId: string }) {
+  return null;
+}
