@@ -92,6 +92,7 @@ func (s *Server) serveMetrics(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("listen on METRICS_ADDR: %w", err)
 	}
+	s.options.Logger.Info("serving metrics", "address", listener.Addr().String())
 	return serveHTTP(ctx, listener, s.metrics.NewHandler())
 }
 
