@@ -7,6 +7,9 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 )
 
+// Instant is the moment that the examples are dated by.
+const Instant = "2026-10-15T04:54:00Z"
+
 // maxDepth ends a schema that refers to itself.
 const maxDepth = 12
 
@@ -60,7 +63,7 @@ func buildScalar(schema *openapi3.Schema) any {
 	case schema.Format == "date":
 		return "2026-10-15"
 	case schema.Format == "date-time":
-		return "2026-10-15T04:54:00Z"
+		return Instant
 	case schema.Type.Is(openapi3.TypeString):
 		return "Example"
 	case schema.Min != nil:

@@ -84,12 +84,12 @@ func findReply(operation *openapi3.Operation) reply {
 // setCallerRole lets each test login see its own tabs: the token is the role in front of the email's @.
 func setCallerRole(c *gin.Context, operation api.Operation, request, response record) {
 	var role string
-	switch operation.Path {
-	case "/auth/sign-in":
+	switch operation.ID {
+	case "signIn":
 		email, _ := request["email"].(string)
 		role, _, _ = strings.Cut(email, "@")
 		response["token"] = role
-	case "/me":
+	case "getMe":
 		role = strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
 	default:
 		return

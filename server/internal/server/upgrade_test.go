@@ -1,0 +1,100 @@
+package server_test
+
+import (
+	"compress/gzip"
+	"io"
+	"net/http"
+	"os"
+	"path/filepath"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"rostra/api"
+	"rostra/dev/demo"
+	"rostra/internal/database"
+	"rostra/internal/database/databasetest"
+)
+
+// forEachRelease runs test on a server whose database is a release's dump, not yet migrated.
+func forEachRelease(t *testing.T, test func(t *testing.T, f fixture)) {
+	dumpPaths, err := filepath.Glob("testdata/releases/*.sql.gz")
+	require.NoError(t, err)
+	require.NotEmpty(t, dumpPaths)
+	for _, dumpPath := range dumpPaths {
+		t.Run(filepath.Base(dumpPath), func(t *testing.T) {
+			test(t, startFixture(t, seed{DatabaseURL: restoreDump(t, dumpPath)}))
+		})
+	}
+}
+
+func restoreDump(t *testing.T, dumpPath string) (databaseURL string) {
+	file, err := os.Open(dumpPath)
+	require.NoError(t, err)
+	defer file.Close()
+	reader, err := gzip.NewReader(file)
+	require.NoError(t, err)
+	statements, err := io.ReadAll(reader)
+	require.NoError(t, err)
+
+	databaseURL = databasetest.CreateEmpty(t)
+	conn, err := pgx.Connect(t.Context(), databaseURL)
+	require.NoError(t, err)
+	defer conn.Close(t.Context())
+	_, err = conn.Exec(t.Context(), string(statements))
+	require.NoError(t, err)
+	return databaseURL
+}
+
+// loadCollege reads the ids that buildRequest needs from the only college in the database.
+func (f fixture) loadCollege() *demo.College {
+	loadMember := func(role api.Role) demo.Member {
+		member, err := database.QueryOne[demo.Member](f.t.Context(), f.DB, `SELECT id, email FROM staff WHERE email = $1`, demo.FormatLoginEmail(role))
+		require.NoError(f.t, err)
+		return member
+	}
+	college := &demo.College{
+		Admin: loadMember(api.RoleAdmin), Faculty: loadMember(api.RoleFaculty), HR: loadMember(api.RoleHr), Management: loadMember(api.RoleManagement),
+	}
+	var err error
+	college.ID, err = database.QueryValue[uuid.UUID](f.t.Context(), f.DB, `SELECT id FROM institutions`)
+	require.NoError(f.t, err)
+	college.Sections, err = database.QueryAll[demo.Section](f.t.Context(), f.DB, `
+		SELECT id, department_id FROM sections WHERE id IN (SELECT section_id FROM section_faculty WHERE staff_id = $1)`, college.Faculty.ID)
+	require.NoError(f.t, err)
+	return college
+}
+
+func TestAReleasedDatabaseKeepsItsRowsThroughAllMigrations(t *testing.T) {
+	t.Parallel()
+	forEachRelease(t, func(t *testing.T, f fixture) {
+		rowCounts := map[string]int{}
+		for table := range f.hashTables() {
+			rowCounts[table] = f.CountRows(table)
+		}
+
+		require.NoError(t, database.Migrate(t.Context(), f.DB))
+
+		for table, rowCount := range rowCounts {
+			assert.GreaterOrEqual(t, f.CountRows(table), rowCount, table)
+		}
+	})
+}
+
+func TestAReleasedDatabaseServesEveryReadAfterAllMigrations(t *testing.T) {
+	t.Parallel()
+	forEachRelease(t, func(t *testing.T, f fixture) {
+		require.NoError(t, database.Migrate(t.Context(), f.DB))
+		f.Own = f.loadCollege()
+
+		for _, operation := range listOperations(t) {
+			if operation.Method == http.MethodGet {
+				read := f.buildRequest(operation)
+				assert.Equal(t, "200 success", describeResponse(f.sendAllowed(f.signInCaller(read.Caller), read)), operation.ID)
+			}
+		}
+	})
+}
