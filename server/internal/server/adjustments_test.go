@@ -35,9 +35,12 @@ var requestAdjustments = map[string]func(f fixture, r *request){
 	"changePassword": func(_ fixture, r *request) {
 		r.Body = apitest.Object{"currentPassword": demo.Password, "newPassword": newPassword}
 	},
-	"createInstitution": func(_ fixture, r *request) { r.Caller = api.CallerAccount },
-	"deleteInstitution": confirmPassword,
-	"exportInstitution": confirmPassword,
+	"createInstitution":   func(_ fixture, r *request) { r.Caller = api.CallerAccount },
+	"signOutOtherDevices": confirmPassword,
+	"previewRollover":     graduateAllSections,
+	"rollOverYear":        graduateAllSections,
+	"deleteInstitution":   confirmPassword,
+	"exportInstitution":   confirmPassword,
 	"closeAccount": func(f fixture, r *request) {
 		r.Caller = string(api.RoleHr)
 		confirmPassword(f, r)
@@ -89,6 +92,14 @@ var requestAdjustments = map[string]func(f fixture, r *request){
 
 func confirmPassword(_ fixture, r *request) {
 	r.Body["password"] = demo.Password
+}
+
+func graduateAllSections(f fixture, r *request) {
+	var sections []any
+	for _, section := range f.Own.Sections {
+		sections = append(sections, apitest.Object{"sectionId": section.ID.String(), "outcome": "graduate"})
+	}
+	r.Body["sections"], r.Body["startDate"], r.Body["endDate"] = sections, "2027-01-01", "2027-12-31"
 }
 
 func useInvitation(f fixture, r *request) {
