@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName } from '@/tokens/colors';
+import { sizes, spacing } from '@/tokens/layout';
+
+import { AppText } from '../base/AppText';
+import { Row } from '../base/Stack';
+import { Touchable } from '../base/Touchable';
+import { Button } from '../controls/Button';
+import { ProgressBar } from '../meters/ProgressBar';
+
+import { NoChartData } from './NoChartData';
+
+const COLLAPSED_COUNT = 6;
+
+export type HorizontalBar = {
+  key: string;
+  label: string;
+  value: number;
+  /** The value as it is shown. */
+  valueText: string;
+  /** Muted text under the bar. */
+  detail?: string;
+  color?: ColorName;
+  onPress?: () => void;
+};
+
+type Scale = {
+  /** The value of a full bar. */
+  maximum: number;
+  /** Drawn as a tick on each bar. */
+  target?: number;
+};
+
+/** One labelled bar, also for use as the row of a list. */
+export function HorizontalBarRow({ bar, maximum, target }: Scale & { bar: Omit<HorizontalBar, 'key'> }) {
+  const { label, value, valueText, detail, color, onPress } = bar;
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container accessible {...(onPress && { onPress })} style={styles.row}>
+      <Row spread align="flex-start">
+        <AppText numberOfLines={2}>{label}</AppText>
+        <AppText variant="bodyStrong" style={styles.value}>
+          {valueText}
+        </AppText>
+      </Row>
+      <ProgressBar percentage={(100 * value) / maximum} color={color} target={target && (100 * target) / maximum} />
+      {!!detail && (
+        <AppText variant="caption" color="muted">
+          {detail}
+        </AppText>
+      )}
+    </Container>
+  );
+}
+
+/** Labelled bars, scaled to the longest unless `maximum` is given. A long list starts collapsed. */
+export function HorizontalBars({ bars, maximum, target }: Partial<Scale> & { bars: HorizontalBar[] }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (bars.length === 0) return <NoChartData />;
+  const isCollapsed = !isExpanded && bars.length > COLLAPSED_COUNT + 1;
+  const fullValue = maximum ?? (Math.max(...bars.map((bar) => bar.value)) || 1);
+  return (
+    <View style={styles.list}>
+      {(isCollapsed ? bars.slice(0, COLLAPSED_COUNT) : bars).map((bar) => (
+        <HorizontalBarRow key={bar.key} bar={bar} maximum={fullValue} target={target} />
+      ))}
+      {isCollapsed && <Button variant="link" label={`Show all ${bars.length}`} onPress={() => setIsExpanded(true)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginTop: -spacing.xs, marginBottom: -2 },
+  row: { minHeight: sizes.touchTarget, gap: 5, paddingVertical: 6 },
+  value: { flexShrink: 0 },
+});
