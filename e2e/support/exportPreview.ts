@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 
 import { ROOT_DIRECTORY } from './environment';
 
@@ -6,8 +7,8 @@ import { ROOT_DIRECTORY } from './environment';
 export default function exportPreview() {
   if (process.env.E2E_SKIP_EXPORT) return;
   console.log('Exporting the preview…');
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform=web', '--no-minify', 'dev'], {
-    cwd: ROOT_DIRECTORY,
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform=web', '--no-minify'], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
