@@ -29,6 +29,7 @@ function runExpo(...args: string[]): string {
   return execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://rostra.example' },
   });
 }
 
