@@ -1250,6 +1250,138 @@ components:
       example: correct horse battery
       maxLength: 1000
       type: string
+    Dashboard:
+      properties:
+        attendance:
+          $ref: '#/components/schemas/AttendanceDaySummary'
+        classes:
+          items:
+            $ref: '#/components/schemas/AttendanceClass'
+          type: array
+        date:
+          $ref: '#/components/schemas/CalendarDate'
+        office:
+          $ref: '#/components/schemas/DashboardOfficeFigures'
+        own:
+          $ref: '#/components/schemas/DashboardOwnFigures'
+        setup:
+          $ref: '#/components/schemas/DashboardSetup'
+        team:
+          $ref: '#/components/schemas/DashboardTeamFigures'
+      required:
+        - date
+        - classes
+        - own
+      type: object
+    DashboardOfficeFigures:
+      properties:
+        collectedTotal:
+          $ref: '#/components/schemas/Money'
+        dueFollowUpCount:
+          description: Due today.
+          example: 7
+          type: integer
+        overdueFollowUpCount:
+          example: 2
+          type: integer
+        pendingCorrectionCount:
+          example: 1
+          type: integer
+        previousWeekAdmissionCount:
+          example: 17
+          type: integer
+        receiptCount:
+          example: 14
+          type: integer
+        weekAdmissionCount:
+          description: The 7 days that end today.
+          example: 23
+          type: integer
+      required:
+        - collectedTotal
+        - receiptCount
+        - dueFollowUpCount
+        - overdueFollowUpCount
+        - weekAdmissionCount
+        - previousWeekAdmissionCount
+        - pendingCorrectionCount
+      type: object
+    DashboardOwnFigures:
+      properties:
+        dueTaskCount:
+          description: Unfinished tasks due today or earlier.
+          example: 2
+          type: integer
+        firstDueTaskTitle:
+          example: Accreditation report
+          nullable: true
+          type: string
+        overdueTaskCount:
+          example: 1
+          type: integer
+        unreadCount:
+          example: 2
+          type: integer
+        worksheetHours:
+          description: Null until today's worksheet is submitted.
+          example: 6.5
+          nullable: true
+          type: number
+      required:
+        - unreadCount
+        - dueTaskCount
+        - overdueTaskCount
+        - firstDueTaskTitle
+        - worksheetHours
+      type: object
+    DashboardSetup:
+      properties:
+        departmentCount:
+          example: 4
+          type: integer
+        hasColleagues:
+          example: true
+          type: boolean
+        hasStudents:
+          example: true
+          type: boolean
+        sectionCount:
+          example: 15
+          type: integer
+      required:
+        - departmentCount
+        - sectionCount
+        - hasColleagues
+        - hasStudents
+      type: object
+    DashboardTeamFigures:
+      properties:
+        awayCount:
+          example: 2
+          type: integer
+        earliestLeaveDate:
+          example: "2026-10-19"
+          format: date
+          nullable: true
+          type: string
+        memberCount:
+          description: Active members who have accepted their invitation.
+          example: 34
+          type: integer
+        pendingLeaveCount:
+          example: 3
+          type: integer
+        worksheetCount:
+          description: Submitted for today.
+          example: 12
+          type: integer
+      required:
+        - pendingLeaveCount
+        - earliestLeaveDate
+        - awayCount
+        - memberCount
+        - worksheetCount
+      type: object
     DateOrder:
       enum:
         - day_first
@@ -5922,6 +6054,39 @@ paths:
       summary: Create an account with a mailed code
       x-roles:
         - public
+  /dashboard:
+    get:
+      description: A part that the caller's role may not read is absent.
+      operationId: getDashboard
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: The Dashboard.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get every figure of the caller's Dashboard
+      tags:
+        - institution
+        - sections
+        - staff
+        - timetable
+        - students
+        - attendance
+        - enquiries
+        - fees
+        - tasks
+        - worksheets
+        - leave
+        - notifications
+      x-pinned: true
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
   /day-book:
     get:
       operationId: getDayBook

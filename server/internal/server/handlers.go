@@ -21,7 +21,6 @@ import (
 	"rostra/internal/privacy"
 	"rostra/internal/reports"
 	"rostra/internal/rollover"
-	"rostra/internal/search"
 	"rostra/internal/sections"
 	"rostra/internal/session"
 	"rostra/internal/staff"
@@ -52,7 +51,6 @@ type (
 	privacyHandler           = privacy.Handler
 	reportsHandler           = reports.Handler
 	rolloverHandler          = rollover.Handler
-	searchHandler            = search.Handler
 	sectionsHandler          = sections.Handler
 	staffHandler             = staff.Handler
 	studentsHandler          = students.Handler
@@ -82,7 +80,6 @@ type handlers struct {
 	privacyHandler
 	reportsHandler
 	rolloverHandler
-	searchHandler
 	sectionsHandler
 	staffHandler
 	studentsHandler
@@ -116,7 +113,6 @@ func newHandlers(options Options, sessions *session.Manager, broker *events.Brok
 		privacyHandler:       privacy.Handler{DB: db},
 		reportsHandler:       reports.Handler{DB: db},
 		rolloverHandler:      rollover.Handler{DB: db},
-		searchHandler:        search.Handler{DB: db},
 		sectionsHandler:      sections.Handler{DB: db},
 		staffHandler:         staff.Handler{DB: db, PublicURL: publicURL},
 		studentsHandler:      students.Handler{DB: db},
