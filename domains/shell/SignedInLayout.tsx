@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 import { AttendancePrefetch } from '@/domains/attendance/AttendancePrefetch';
 import { BiometricLock } from '@/domains/auth/BiometricLock';
 import { SetupScreen } from '@/domains/institution/SetupScreen';
+import { usePushMessages } from '@/domains/notifications/usePushMessages';
 
 /** Rounding keeps network latency from changing the clock context on each refetch. */
 const SKEW_PRECISION_MS = 5000;
@@ -58,5 +59,6 @@ function MemberRoutes({ me: { staff, institution, now, utcOffsetMinutes }, fetch
 function SessionWorkers() {
   useLiveUpdates();
   useQueueSync();
+  usePushMessages();
   return <AttendancePrefetch />;
 }

@@ -1,0 +1,57 @@
+import type { ArgsOf, ItemOf, Page } from '@/core/api/operations';
+import type { Resource } from '@/core/api/resource';
+import { useResource } from '@/core/api/useResource';
+import { formatShortDate } from '@/core/format/dates';
+import { joinDetails, roleLabels } from '@/core/format/text';
+import { useToday } from '@/core/session/clock';
+import { useCan } from '@/core/session/MeContext';
+
+const RESULTS_PER_GROUP = 8;
+
+type ListName = 'listStudents' | 'listEnquiries' | 'listStaff' | 'listTasks';
+
+type SearchResult = { name: string; detail: string; route: string };
+
+export type ResultGroup = { title: string; isPeople: boolean; resource: Resource<Page>; results: SearchResult[] };
+
+/** Returns undefined when the member's role may not call the list. */
+function useResultGroup<Name extends ListName>(
+  name: Name,
+  title: string,
+  query: string | undefined,
+  describeItem: (item: ItemOf<Name>) => SearchResult,
+): ResultGroup | undefined {
+  const isAllowed = useCan(name);
+  const resource = useResource(name, { q: query, limit: RESULTS_PER_GROUP } as ArgsOf<Name>, {
+    skip: !isAllowed || !query,
+  }) as Resource<Page<ItemOf<Name>>>;
+  if (!isAllowed) return undefined;
+  return { title, isPeople: name !== 'listTasks', resource, results: resource.data?.items.map(describeItem) ?? [] };
+}
+
+/** Searches each module through its own list, so each applies its own matching and access rules. */
+export function useSearchResults(query: string | undefined) {
+  const today = useToday();
+  return [
+    useResultGroup('listStudents', 'Students', query, ({ id, name, admissionNo, sectionLabel }) => ({
+      name,
+      detail: joinDetails(admissionNo, sectionLabel),
+      route: `/students/${id}`,
+    })),
+    useResultGroup('listEnquiries', 'Enquiries', query, ({ id, name, course, phone }) => ({
+      name,
+      detail: joinDetails(course, phone),
+      route: `/enquiries/${id}`,
+    })),
+    useResultGroup('listStaff', 'Staff', query, ({ id, name, role, departmentName }) => ({
+      name,
+      detail: joinDetails(roleLabels[role], departmentName),
+      route: `/staff/${id}`,
+    })),
+    useResultGroup('listTasks', 'Tasks', query, ({ id, title, assigneeName, dueDate }) => ({
+      name: title,
+      detail: joinDetails(assigneeName, `due ${formatShortDate(dueDate, today)}`),
+      route: `/tasks/${id}`,
+    })),
+  ].filter((group) => group !== undefined);
+}
