@@ -6,7 +6,7 @@ linters:
     depguard:
       rules:
         production:
-          files: ['!$test', '!**/dev/**', '!**/bench/**', '!**/apitest/**']
+          files: ['!$test', '!**/dev/**', '!**/bench/**', '!**/apitest/**', '!**/databasetest/**']
           deny:
             - { pkg: rostra/dev, desc: development tooling must not reach the production binary }
             - { pkg: rostra/internal/apitest, desc: test support must not reach the production binary }

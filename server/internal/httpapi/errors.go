@@ -100,7 +100,7 @@ func classifyDatabaseError(err *pgconn.PgError, method string) *problem.Error {
 func isConnectionFailure(err error) bool {
 	_, connectFailed := errors.AsType[*pgconn.ConnectError](err)
 	_, networkFailed := errors.AsType[net.Error](err)
-	return connectFailed || networkFailed || errors.Is(err, io.ErrUnexpectedEOF) || pgconn.SafeToRetry(err)
+	return connectFailed || networkFailed || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed) || pgconn.SafeToRetry(err)
 }
 
 func newUnknownRecordError(method, detail string) *problem.Error {

@@ -40,7 +40,7 @@ func validateRequest(c *gin.Context, operation api.Operation) error {
 	}
 	err := validateAgainstSchemas(c, operation, pathParameters)
 	if err == nil {
-		return nil
+		return refuseNUL(c.Request)
 	}
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return tooLarge

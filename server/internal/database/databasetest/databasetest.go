@@ -2,14 +2,13 @@
 package databasetest
 
 import (
-	"cmp"
 	"context"
 	"crypto/rand"
 	"crypto/sha256"
 	"fmt"
 	"io/fs"
+	"log"
 	"net/url"
-	"os"
 	"strings"
 	"sync"
 	"testing"
@@ -18,11 +17,10 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
 
+	"rostra/dev/localdb"
 	"rostra/internal/database"
 	"rostra/migrations"
 )
-
-const defaultServerURL = "postgres://postgres@127.0.0.1:5432/postgres"
 
 // Open returns a pool on a new migrated database that is dropped when the test ends.
 func Open(t testing.TB) *pgxpool.Pool {
@@ -127,12 +125,15 @@ func executeOnServer(statements ...string) error {
 	return nil
 }
 
-// buildURL returns DATABASE_URL with its database replaced by name.
+var findServerURL = sync.OnceValues(func() (*url.URL, error) { return localdb.FindURL(context.Background()) })
+
+// buildURL returns the server's URL with its database replaced by name.
 func buildURL(name string) string {
-	serverURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL))
+	serverURL, err := findServerURL()
 	if err != nil {
-		panic("DATABASE_URL is not a URL")
+		log.Fatal(err)
 	}
-	serverURL.Path = "/" + name
-	return serverURL.String()
+	databaseURL := *serverURL
+	databaseURL.Path = "/" + name
+	return databaseURL.String()
 }
