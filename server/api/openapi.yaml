@@ -5813,6 +5813,7 @@ paths:
         - timetable
         - sections
         - students
+      x-pinned: true
       x-roles:
         - admin
         - faculty

@@ -3,7 +3,6 @@ import type { MutationName } from '@/core/api/operations';
 import { selectAccountId } from '@/core/session/sessionSlice';
 import type { AppThunk } from '@/core/store/store';
 
-
 import { type QueueItem, queueSlice, selectQueueItems } from './queueSlice';
 import { sendQueue } from './sendQueue';
 
@@ -13,7 +12,7 @@ type NewItem<Name extends MutationName> = Pick<QueueItem<Name>, 'id' | 'name' | 
 
 /**
  * Stores a write on the phone and starts sending it, or with `isHeld` keeps it until `releaseItem`.
- * It rejects, and queues nothing, when the phone cannot store it.
+ * It replaces an item that has the same id. It rejects, and changes nothing, when the phone cannot store it.
  */
 export function enqueueItem<Name extends MutationName>(
   newItem: NewItem<Name>,
@@ -24,6 +23,7 @@ export function enqueueItem<Name extends MutationName>(
     if (!accountId) throw new Error(`cannot enqueue ${newItem.name} without a session`);
     const sequence = (selectQueueItems(getState()).at(-1)?.sequence ?? 0) + 1;
     const item = { ...newItem, sequence, attemptCount: 0, refusal: null } as QueueItem;
+    const replacedItem = getState().queue.items[item.id];
 
     // The item is held while it is written, which reserves its sequence without sending it unstored.
     dispatch(itemHeld(item.id));
@@ -31,7 +31,8 @@ export function enqueueItem<Name extends MutationName>(
     try {
       await writeValue('queue', accountId, item.id, item);
     } catch (error) {
-      dispatch(itemRemoved({ id: item.id }));
+      dispatch(replacedItem ? itemSaved(replacedItem) : itemRemoved({ id: item.id }));
+      dispatch(itemReleased(item.id));
       throw error;
     }
     if (!isHeld) await dispatch(releaseItem(item.id));

@@ -4,7 +4,6 @@ import { sendMutation } from '@/core/api/requests';
 import type { Credentials } from '@/core/device/services';
 import type { AppThunk, RootState } from '@/core/store/store';
 
-
 import { type QueueItem, queueSlice, selectQueueItems } from './queueSlice';
 
 const { itemRemoved, itemSaved, sendingChanged } = queueSlice.actions;
@@ -43,6 +42,8 @@ function sendItem(pendingItem: QueueItem, credentials: Credentials): AppThunk<Pr
   return async (dispatch, getState) => {
     const isSameSession = () => getState().session.credentials === credentials;
     const item = { ...pendingItem, attemptCount: pendingItem.attemptCount + 1 };
+    // An item that was replaced or discarded during its request is not affected by the outcome.
+    const isCurrent = () => getState().queue.items[item.id]?.args === item.args;
     const saveItem = (changed: QueueItem) => {
       dispatch(itemSaved(changed));
       return writeValue('queue', credentials.accountId, item.id, changed);
@@ -53,12 +54,13 @@ function sendItem(pendingItem: QueueItem, credentials: Credentials): AppThunk<Pr
     if (!isSameSession()) return;
     try {
       const response = await dispatch(sendMutation(item.name, item.args));
+      if (!isCurrent()) return;
+      dispatch(itemRemoved({ id: item.id, response }));
       await removeValues('queue', credentials.accountId, [item.id]);
-      if (isSameSession()) dispatch(itemRemoved({ id: item.id, response }));
     } catch (error) {
       // A 401 has ended the session, so the item waits for the next sign-in.
       if (!isSameSession() || !isApiError(error) || isTransientError(error)) throw error;
-      if (getState().queue.items[item.id]) await saveItem({ ...item, refusal: error });
+      if (isCurrent()) await saveItem({ ...item, refusal: error });
     }
   };
 }

@@ -13,6 +13,7 @@ paths:
       operationId: getAttendancePrefetch
       summary: Get all that the caller needs to mark their sections offline
       tags: [timetable, sections, students]
+      x-pinned: true
       x-roles: [admin, faculty, management]
       responses:
         '200': { description: 'Period times, holidays, timetables and dated rosters.', content: { application/json: { schema: { $ref: '#/components/schemas/AttendancePrefetch' } } } }

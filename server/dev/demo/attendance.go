@@ -1,6 +1,7 @@
 package demo
 
 import (
+	"bytes"
 	"context"
 	"encoding/binary"
 	"fmt"
@@ -50,6 +51,8 @@ type entryRow struct {
 type attendanceBatch struct {
 	sessions [][]any
 	entries  []entryRow
+	// sessionCount includes the sessions already flushed.
+	sessionCount uint32
 }
 
 func seedAttendance(ctx context.Context, tx pgx.Tx, college *College) error {
@@ -83,7 +86,8 @@ func seedAttendance(ctx context.Context, tx pgx.Tx, college *College) error {
 	return seedCorrections(ctx, tx, college)
 }
 
-// listHeldClasses returns the classes to mark, oldest first.
+// listHeldClasses returns the classes to mark by section and then date, so that a student's rollup
+// row is written by one batch or two.
 func listHeldClasses(ctx context.Context, tx pgx.Tx, college *College) ([]heldClass, error) {
 	var days [][]heldClass
 	pastDayCount := 0
@@ -102,7 +106,9 @@ func listHeldClasses(ctx context.Context, tx pgx.Tx, college *College) ([]heldCl
 		days = append(days, college.dropUnmarkedClasses(classes))
 	}
 	slices.Reverse(days)
-	return slices.Concat(days...), nil
+	classes := slices.Concat(days...)
+	slices.SortStableFunc(classes, func(a, b heldClass) int { return bytes.Compare(a.SectionID[:], b.SectionID[:]) })
+	return classes, nil
 }
 
 // dropUnmarkedClasses leaves out the Faculty login's latest class of today, some of the other classes
@@ -161,9 +167,10 @@ func (a *attendee) drawStatus(college *College, date calendar.Date) string {
 }
 
 func (b *attendanceBatch) addSession(college *College, class heldClass, attendees []attendee) {
-	// An id that starts with the class's time keeps each insert near the end of the entries' index.
+	// Ascending ids keep each insert at the end of the entries' index.
 	id := college.newID()
-	binary.BigEndian.PutUint32(id[:4], uint32(class.StartsAt.Unix()))
+	b.sessionCount++
+	binary.BigEndian.PutUint32(id[:4], b.sessionCount)
 	counts := map[string]int{}
 	for index := range attendees {
 		student := &attendees[index]

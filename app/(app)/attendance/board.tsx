@@ -1,0 +1,1 @@
+export { BoardScreen as default } from '@/domains/attendance/board/BoardScreen';

@@ -1,0 +1,145 @@
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Radio from 'lucide-react-native/icons/radio';
+import { useState } from 'react';
+
+import { Badge } from '@/components/base/Badge';
+import { Chip, ChipRow } from '@/components/controls/Chip';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
+import { Notice } from '@/components/feedback/Notice';
+import { NavigationHeader } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { PagedList } from '@/components/lists/PagedList';
+import { useResource } from '@/core/api/useResource';
+import { formatDate } from '@/core/format/dates';
+import { pluralize } from '@/core/format/text';
+import { useClock } from '@/core/session/clock';
+import { useCan } from '@/core/session/MeContext';
+import { useAppSelector } from '@/core/store/hooks';
+
+import { useDateButton } from '../useDateButton';
+
+import { AbsenteeList } from './AbsenteeList';
+import { BoardSectionRow } from './BoardSectionRow';
+import { BoardSummary } from './BoardSummary';
+import { isWaiting } from './boardText';
+import { SectionClassesSheet } from './SectionClassesSheet';
+import { useBoard } from './useBoard';
+
+type BoardView = 'all' | 'waiting' | 'absentees';
+
+function CorrectionsNotice() {
+  const corrections = useResource(
+    'listAttendanceCorrections',
+    { pending: true },
+    { skip: !useCan('decideAttendanceCorrection') },
+  );
+  const requestCount = corrections.data?.items.length;
+  if (!requestCount) return null;
+  const action = { label: 'Review', onPress: () => router.push('/attendance/corrections') };
+  return (
+    <Notice tone="primary" icon={FilePen} message={pluralize(requestCount, 'correction request')} action={action} />
+  );
+}
+
+export function BoardScreen() {
+  const { date, isToday, dateButton } = useDateButton();
+  const { nowMs } = useClock();
+  const board = useBoard(date, nowMs);
+  const departments = useResource('listDepartments', undefined);
+  const isLive = useAppSelector((state) => state.live.isConnected);
+  const [view, setView] = useState<BoardView>('all');
+  const [departmentId, setDepartmentId] = useState<string>();
+  const [openSectionId, setOpenSectionId] = useState<string>();
+
+  const sections =
+    board.data?.sections.filter((section) => !departmentId || section.departmentId === departmentId) ?? [];
+  const waitingSections = sections.filter(isWaiting);
+  const openSection = sections.find(({ id }) => id === openSectionId);
+  const listHeader = board.data && (
+    <>
+      <BoardSummary summary={board.data.summary} />
+      <CorrectionsNotice />
+      <ChipRow>
+        <Chip label={`All ${sections.length}`} isSelected={view === 'all'} onPress={() => setView('all')} />
+        <Chip
+          label={`Waiting ${waitingSections.length}`}
+          isSelected={view === 'waiting'}
+          onPress={() => setView('waiting')}
+        />
+        <Chip label="Absentees" isSelected={view === 'absentees'} onPress={() => setView('absentees')} />
+        <FilterChip
+          label="Department"
+          allLabel="All departments"
+          options={departments.data?.items.map(({ id, name }) => ({ value: id, label: name })) ?? []}
+          value={departmentId}
+          onChange={setDepartmentId}
+        />
+      </ChipRow>
+    </>
+  );
+
+  function renderEmpty() {
+    if (sections.length > 0)
+      return (
+        <EmptyState
+          compact
+          icon={CheckCheck}
+          title="Nothing is waiting"
+          message="Every class that has started is marked."
+        />
+      );
+    if (departmentId) return <NoResults onClear={() => setDepartmentId(undefined)} />;
+    return (
+      <EmptyState
+        compact
+        icon={CalendarCheck}
+        title={board.data?.holidayName ?? 'No classes'}
+        message="Classes appear here from the timetables of sections that have students."
+        action={{ label: 'Open sections', onPress: () => router.push('/sections') }}
+      />
+    );
+  }
+
+  const actions = (
+    <>
+      {isToday && isLive && <Badge tone="success" icon={Radio} label="Live" />}
+      {dateButton}
+    </>
+  );
+  return (
+    <Screen
+      header={<NavigationHeader title="Attendance" subtitle={formatDate(date, 'EEEE, d MMM')} actions={actions} />}
+    >
+      {view === 'absentees' ? (
+        <AbsenteeList date={date} departmentId={departmentId} header={listHeader} />
+      ) : (
+        <PagedList
+          resource={{
+            ...board,
+            items: view === 'waiting' ? waitingSections : sections,
+            isLoadingMore: false,
+            loadMore: () => undefined,
+          }}
+          subject="the board"
+          header={listHeader}
+          getKey={({ id }) => id}
+          renderItem={(section) => (
+            <BoardSectionRow
+              section={section}
+              nowMs={isToday ? nowMs : undefined}
+              onPress={() => setOpenSectionId(section.id)}
+            />
+          )}
+          empty={renderEmpty()}
+        />
+      )}
+      {openSection && (
+        <SectionClassesSheet section={openSection} date={date} onClose={() => setOpenSectionId(undefined)} />
+      )}
+    </Screen>
+  );
+}
