@@ -1,44 +1,70 @@
+import { router } from 'expo-router';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { AppText } from '@/components/base/AppText';
-import { Logo } from '@/components/base/Logo';
+import { Column, Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
-import { FormScrollView } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
-import { Screen } from '@/components/layout/Screen';
-import { useSignInMutation } from '@/core/api/generated/endpoints';
+import { sendMutation } from '@/core/api/requests';
 import { emailSchema } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { startSession } from '@/core/session/sessionLifecycle';
-import { useAppDispatch } from '@/core/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 
-const schema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password') });
+import { credentialMessages, currentPasswordSchema } from './credentialRules';
+import { WelcomeScreen } from './WelcomeScreen';
+
+const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+function SessionEndNotice() {
+  const endReason = useAppSelector((state) => state.session.endReason);
+  if (endReason === 'disabled') return <Notice tone="danger" message="Account disabled" />;
+  if (endReason === 'expired')
+    return <Notice tone="primary" message="Your session ended. Your drafts are kept for when you sign in again." />;
+  return null;
+}
 
 export function SignInScreen() {
   const dispatch = useAppDispatch();
-  const [signIn] = useSignInMutation();
   const form = useAppForm({
     schema,
     defaultValues: { email: '', password: '' },
-    errorMessages: { invalid_credentials: 'Email or password incorrect', account_disabled: 'Account disabled' },
+    errorMessages: credentialMessages,
     async onSubmit(credentials) {
-      const { token, accountId } = await signIn({ credentials }).unwrap();
+      const { token, accountId } = await dispatch(sendMutation('signIn', { credentials }));
       await dispatch(startSession({ token, accountId }));
     },
   });
+  const openForgotPassword = () =>
+    router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
+
   return (
-    <Screen>
-      <FormScrollView>
-        <Logo />
-        <AppText role="heading" variant="largeTitle">
-          Welcome to Rostra
-        </AppText>
-        {form.submitError && <Notice tone="danger" message={form.submitError} />}
-        <TextField form={form} name="email" label="Email" kind="email" autoComplete="email" next="password" />
+    <WelcomeScreen title="Welcome to Rostra" message="Your college’s day, in one place.">
+      {form.submitError ? <Notice tone="danger" message={form.submitError} /> : <SessionEndNotice />}
+      <TextField
+        form={form}
+        name="email"
+        label="Email"
+        kind="email"
+        autoComplete="username"
+        placeholder="name@college.edu"
+        next="password"
+      />
+      <Column gap="xs">
         <TextField form={form} name="password" label="Password" kind="password" submits />
+        <View style={{ alignSelf: 'flex-end' }}>
+          <Button variant="link" label="Forgot password?" onPress={openForgotPassword} />
+        </View>
         <Button label="Sign in" isBusy={form.isSubmitting} onPress={form.submit} />
-      </FormScrollView>
-    </Screen>
+      </Column>
+      <Row wrap gap="xs" style={{ marginTop: 'auto', justifyContent: 'center' }}>
+        <AppText variant="caption" color="muted">
+          New college?
+        </AppText>
+        <Button variant="link" label="Set it up" onPress={() => router.push('/sign-up')} />
+      </Row>
+    </WelcomeScreen>
   );
 }

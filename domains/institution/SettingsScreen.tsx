@@ -1,0 +1,74 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { DateField } from '@/components/forms/DateField';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { TextField } from '@/components/forms/TextField';
+import { goBack, NavigationHeader } from '@/components/layout/Header';
+import { ScrollScreen } from '@/components/layout/Screen';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { useToast } from '@/components/overlays/Toast';
+import { sendMutation } from '@/core/api/requests';
+import { useAppForm } from '@/core/forms/useAppForm';
+import { useCan, useMe } from '@/core/session/MeContext';
+import { useAppDispatch } from '@/core/store/hooks';
+
+import { institutionMessages, settingsSchema } from './institutionRules';
+import { RegionFields } from './RegionFields';
+
+const TITLE = 'Institution settings';
+
+export function SettingsScreen() {
+  const canEdit = useCan('updateInstitution');
+  if (canEdit) return <SettingsForm />;
+  return (
+    <ScrollScreen header={<NavigationHeader title={TITLE} />}>
+      <EmptyState icon={Lock} title="For Management only" message="Ask Management to change these settings." />
+    </ScrollScreen>
+  );
+}
+
+function SettingsForm() {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  // The version stays the one that the form opened with, so a colleague's later change is not overwritten.
+  const [institution] = useState(useMe().institution);
+  const form = useAppForm({
+    schema: settingsSchema,
+    defaultValues: { ...institution, attendanceTarget: String(institution.attendanceTarget) },
+    errorMessages: institutionMessages,
+    errorFields: { academic_year_overlap: 'academicYearStart', academic_years_pkey: 'academicYear' },
+    async onSubmit(values) {
+      await dispatch(
+        sendMutation('updateInstitution', { institutionEdit: { ...values, version: institution.version } }),
+      );
+      showToast({ message: 'Settings saved' });
+      goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title={TITLE} submitLabel="Save settings">
+      <TextField form={form} name="name" label="Institution name" kind="name" next="attendanceTarget" />
+      <TextField
+        form={form}
+        name="attendanceTarget"
+        label="Attendance target (%)"
+        kind="integer"
+        hint="Students below it are flagged in reports."
+        next="academicYear"
+      />
+      <SectionHeader title="This academic year" />
+      <TextField
+        form={form}
+        name="academicYear"
+        label="Academic year"
+        hint="To start the next year, use Year rollover."
+      />
+      <DateField form={form} name="academicYearStart" label="First day" />
+      <DateField form={form} name="academicYearEnd" label="Last day" />
+      <SectionHeader title="Region" />
+      <RegionFields form={form} currencyHint="Changing it converts no saved amounts." />
+    </FormScreen>
+  );
+}
