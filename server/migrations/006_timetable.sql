@@ -32,5 +32,6 @@ CREATE TABLE holidays (
     from_date date NOT NULL,
     to_date date NOT NULL,
     PRIMARY KEY (institution_id, id),
-    CONSTRAINT holiday_dates_reversed CHECK (from_date <= to_date)
+    CONSTRAINT holiday_dates_reversed CHECK (from_date <= to_date),
+    CONSTRAINT holiday_too_long CHECK (to_date - from_date < 366)
 );

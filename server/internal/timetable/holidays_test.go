@@ -34,6 +34,13 @@ func TestHolidayCannotEndBeforeItStarts(t *testing.T) {
 	postHoliday(college, "2026-08-15", "2026-08-14").ExpectProblem(http.StatusBadRequest, "holiday_dates_reversed")
 }
 
+func TestHolidayCannotExceedAYear(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	postHoliday(college, "2026-08-15", "2027-08-16").ExpectProblem(http.StatusBadRequest, "holiday_too_long")
+}
+
 func TestHolidayEditKeepsAbsentFields(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)

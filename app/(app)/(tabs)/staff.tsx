@@ -1,0 +1,1 @@
+export { StaffScreen as default } from '@/domains/staff/StaffScreen';

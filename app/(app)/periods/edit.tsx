@@ -1,0 +1,1 @@
+export { EditPeriodTimesScreen as default } from '@/domains/timetable/EditPeriodTimesScreen';

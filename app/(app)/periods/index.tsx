@@ -1,0 +1,1 @@
+export { PeriodTimesScreen as default } from '@/domains/timetable/PeriodTimesScreen';

@@ -1,0 +1,1 @@
+export { EditSectionScreen as default } from '@/domains/sections/SectionFormScreens';

@@ -1,0 +1,1 @@
+export { NewSectionScreen as default } from '@/domains/sections/SectionFormScreens';

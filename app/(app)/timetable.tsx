@@ -1,0 +1,1 @@
+export { StaffTimetableScreen as default } from '@/domains/timetable/StaffTimetableScreen';

@@ -1,0 +1,16 @@
+import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import type { Resource } from '@/core/api/resource';
+
+import { NavigationHeader } from './Header';
+import { ScrollScreen } from './Screen';
+
+type Props = { title: string; resource: Resource<unknown>; subject: string };
+
+/** Stands in for a form until the record that fills it has loaded. */
+export function PendingScreen({ title, resource, subject }: Props) {
+  return (
+    <ScrollScreen header={<NavigationHeader closes title={title} />}>
+      <ResourcePlaceholder resource={resource} subject={subject} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { FormSheet } from '@/components/forms/FormSheet';
+import { TextField } from '@/components/forms/TextField';
+import {
+  type Department,
+  useCreateDepartmentMutation,
+  useUpdateDepartmentMutation,
+} from '@/core/api/generated/endpoints';
+import { createRequiredText } from '@/core/forms/fieldSchemas';
+import { useAppForm } from '@/core/forms/useAppForm';
+
+import { departmentErrorMessages } from './sectionMessages';
+
+const schema = z.object({ name: createRequiredText('Enter the department’s name') });
+
+/** Adds a department, or renames `department`. */
+export function DepartmentSheet({ department, onClose }: { department?: Department; onClose: () => void }) {
+  const [createDepartment] = useCreateDepartmentMutation();
+  const [updateDepartment] = useUpdateDepartmentMutation();
+  const form = useAppForm({
+    schema,
+    defaultValues: { name: department?.name ?? '' },
+    draftKey: `department.${department?.id ?? 'new'}`,
+    errorMessages: departmentErrorMessages,
+    errorFields: { department_name_taken: 'name' },
+    async onSubmit(values, id) {
+      if (department) await updateDepartment({ id: department.id, departmentEdit: values }).unwrap();
+      else await createDepartment({ newDepartment: { ...values, id } }).unwrap();
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={department ? 'Rename department' : 'New department'}
+      submitLabel="Save department"
+      onClose={onClose}
+    >
+      <TextField form={form} name="name" label="Name" kind="name" autoFocus submits />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,107 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { SuggestionChips } from '@/components/forms/SuggestionChips';
+import { TextField } from '@/components/forms/TextField';
+import { goBack } from '@/components/layout/Header';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { useCreateSectionMutation, useUpdateSectionMutation } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { useAppForm } from '@/core/forms/useAppForm';
+import { StaffField } from '@/domains/staff/StaffField';
+import { canTeach } from '@/domains/staff/staffRules';
+
+import { DepartmentField } from './DepartmentField';
+import { sectionSchema, type SectionValues, studyYears } from './sectionForm';
+import { sectionErrorMessages } from './sectionMessages';
+
+export function NewSectionScreen() {
+  const { departmentId = '' } = useLocalSearchParams<{ departmentId?: string }>();
+  const [createSection] = useCreateSectionMutation();
+
+  async function saveSection(values: SectionValues, id: string) {
+    await createSection({ newSection: { ...values, id } }).unwrap();
+    router.replace(`/sections/${id}`);
+  }
+
+  return (
+    <SectionForm
+      title="New section"
+      draftKey="section.new"
+      defaultValues={{ departmentId, course: '', year: 1, name: 'A', facultyIds: [] }}
+      onSubmit={saveSection}
+    />
+  );
+}
+
+export function EditSectionScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const section = useResource('getSection', { id });
+  const [updateSection] = useUpdateSectionMutation();
+
+  async function saveSection(sectionEdit: SectionValues) {
+    await updateSection({ id, sectionEdit }).unwrap();
+    goBack();
+  }
+
+  if (!section.data) return <PendingScreen title="Edit section" resource={section} subject="this section" />;
+  // The schema drops the fields that the form does not edit.
+  return (
+    <SectionForm
+      title="Edit section"
+      draftKey={`section.${id}`}
+      defaultValues={sectionSchema.parse(section.data)}
+      onSubmit={saveSection}
+    />
+  );
+}
+
+type Props = {
+  title: string;
+  draftKey: string;
+  defaultValues: SectionValues;
+  onSubmit: (values: SectionValues, id: string) => Promise<void>;
+};
+
+function SectionForm({ title, ...formOptions }: Props) {
+  const form = useAppForm({
+    ...formOptions,
+    schema: sectionSchema,
+    errorMessages: sectionErrorMessages,
+    errorFields: { section_name_taken: 'name', faculty_in_timetable: 'facultyIds' },
+  });
+  const [departmentId, course, year, name] = useWatch({
+    control: form.control,
+    name: ['departmentId', 'course', 'year', 'name'],
+  });
+  const departmentSections =
+    useResource('listSections', undefined).data?.items.filter((section) => section.departmentId === departmentId) ?? [];
+  return (
+    <FormScreen form={form} title={title} subtitle={course && `${course} ${year} ${name}`} submitLabel="Save section">
+      <DepartmentField form={form} name="departmentId" label="Department" />
+      <TextField form={form} name="course" label="Course" kind="name" placeholder="B.Sc Physics" next="name" />
+      <SuggestionChips
+        suggestions={departmentSections.map((section) => section.course)}
+        value={course}
+        onSelect={(suggestion) => form.setValue('course', suggestion, { shouldDirty: true, shouldValidate: true })}
+      />
+      <ChoiceField
+        form={form}
+        name="year"
+        label="Year"
+        options={studyYears.map((value) => ({ value, label: String(value) }))}
+      />
+      <TextField form={form} name="name" label="Section name" kind="name" />
+      <StaffField
+        form={form}
+        name="facultyIds"
+        label="Faculty"
+        hint="They can mark this section’s attendance."
+        multiple
+        filter={(member) => canTeach(member) || formOptions.defaultValues.facultyIds.includes(member.id)}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { FormScreen } from '@/components/forms/FormScreen';
+import { goBack } from '@/components/layout/Header';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { useToast } from '@/components/overlays/Toast';
+import { type Staff, useUpdateStaffMutation } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { useAppForm } from '@/core/forms/useAppForm';
+
+import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
+import { StaffFormFields } from './StaffFormFields';
+
+const TITLE = 'Edit profile';
+
+export function EditStaffScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const member = useResource('getStaff', { id });
+  return member.data ? (
+    <EditStaffForm member={member.data} />
+  ) : (
+    <PendingScreen title={TITLE} resource={member} subject="this profile" />
+  );
+}
+
+function EditStaffForm({ member }: { member: Staff }) {
+  const showToast = useToast();
+  const [updateStaff] = useUpdateStaffMutation();
+  const { id, name, email, phone, role, departmentId, version } = member;
+  const form = useAppForm({
+    schema: staffSchema,
+    defaultValues: { name, email, phone, role, departmentId: departmentId ?? '', version },
+    draftKey: `staff.edit.${id}`,
+    errorMessages: staffErrorMessages,
+    errorFields: staffErrorFields,
+    async onSubmit(staffEdit) {
+      await updateStaff({ id, staffEdit }).unwrap();
+      showToast({ message: 'Profile saved' });
+      goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title={TITLE} subtitle={name} submitLabel="Save changes">
+      <StaffFormFields form={form} member={member} />
+    </FormScreen>
+  );
+}

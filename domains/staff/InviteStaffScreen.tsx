@@ -1,0 +1,35 @@
+import { FormScreen } from '@/components/forms/FormScreen';
+import { goBack } from '@/components/layout/Header';
+import { useToast } from '@/components/overlays/Toast';
+import { useInviteStaffMutation } from '@/core/api/generated/endpoints';
+import { useAppForm } from '@/core/forms/useAppForm';
+
+import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
+import { StaffFormFields } from './StaffFormFields';
+
+export function InviteStaffScreen() {
+  const showToast = useToast();
+  const [inviteStaff] = useInviteStaffMutation();
+  const form = useAppForm({
+    schema: staffSchema,
+    defaultValues: { name: '', email: '', phone: '', role: 'faculty', departmentId: '' },
+    draftKey: 'staff.invite',
+    errorMessages: staffErrorMessages,
+    errorFields: staffErrorFields,
+    async onSubmit(values, id) {
+      const member = await inviteStaff({ newStaff: { ...values, id } }).unwrap();
+      showToast({ message: `Invitation sent to ${member.email}` });
+      goBack();
+    },
+  });
+  return (
+    <FormScreen
+      form={form}
+      title="Invite staff"
+      subtitle="They get a link by email, good for 7 days"
+      submitLabel="Send invitation"
+    >
+      <StaffFormFields form={form} />
+    </FormScreen>
+  );
+}

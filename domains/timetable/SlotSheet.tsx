@@ -1,0 +1,126 @@
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ResourceView } from '@/components/feedback/ResourceView';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { useAction } from '@/components/feedback/useAction';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { SelectField } from '@/components/forms/SelectField';
+import { SuggestionChips } from '@/components/forms/SuggestionChips';
+import { SwitchField } from '@/components/forms/SwitchField';
+import { TextField } from '@/components/forms/TextField';
+import type { StaffList, TimetableSlot } from '@/core/api/generated/endpoints';
+import type { Resource } from '@/core/api/resource';
+import { pluralize } from '@/core/format/text';
+import { createRequiredText } from '@/core/forms/fieldSchemas';
+import { useAppForm } from '@/core/forms/useAppForm';
+import { canTeach } from '@/domains/staff/staffRules';
+
+import { timetableErrorMessages, useSaveTimetable } from './useSaveTimetable';
+import { findSlot, getWeekdayName, reassignSubject, removeSlot, setSlot } from './week';
+
+const schema = z.object({
+  subject: createRequiredText('Enter the subject'),
+  facultyId: createRequiredText('Choose a teacher'),
+  reassignsSubject: z.boolean(),
+});
+
+type Props = {
+  sectionId: string;
+  slots: TimetableSlot[];
+  faculty: Resource<StaffList>;
+  weekday: number;
+  period: number;
+  onClose: () => void;
+};
+
+/** Fills, changes or clears one period of a section's week. */
+export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose }: Props) {
+  const saveTimetable = useSaveTimetable(sectionId);
+  const storedSlot = findSlot(slots, weekday, period);
+  const form = useAppForm({
+    schema,
+    defaultValues: {
+      subject: storedSlot?.subject ?? '',
+      facultyId: storedSlot?.facultyCanTeach ? storedSlot.facultyId : '',
+      reassignsSubject: false,
+    },
+    errorMessages: timetableErrorMessages,
+    errorFields: { faculty_clash: 'facultyId' },
+    async onSubmit({ subject, facultyId, reassignsSubject }) {
+      await saveTimetable((week) =>
+        setSlot(reassignsSubject ? reassignSubject(week, subject, facultyId) : week, {
+          weekday,
+          period,
+          subject,
+          facultyId,
+        }),
+      );
+      onClose();
+    },
+  });
+  const [subject, facultyId] = useWatch({ control: form.control, name: ['subject', 'facultyId'] });
+  const reassignableCount = slots.filter(
+    (slot) => slot !== storedSlot && slot.subject === subject.trim() && slot.facultyId !== facultyId,
+  ).length;
+
+  // The sheet closes first, because it would cover the toast of a failure.
+  const clearing = useAction(() => {
+    onClose();
+    return saveTimetable((week) => removeSlot(week, weekday, period));
+  }, timetableErrorMessages);
+
+  function selectSubject(suggestion: string) {
+    const usualTeacherId = slots.find((slot) => slot.subject === suggestion && slot.facultyCanTeach)?.facultyId;
+    form.setValue('subject', suggestion, { shouldDirty: true, shouldValidate: true });
+    if (usualTeacherId) form.setValue('facultyId', usualTeacherId, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={`${getWeekdayName(weekday)}, period ${period}`}
+      submitLabel="Save period"
+      onClose={onClose}
+    >
+      <TextField form={form} name="subject" label="Subject" kind="name" />
+      <SuggestionChips
+        suggestions={slots.map((slot) => slot.subject).sort()}
+        value={subject}
+        onSelect={selectSubject}
+      />
+      <SelectField
+        form={form}
+        name="facultyId"
+        label="Teacher"
+        placeholder="Choose a teacher"
+        options={faculty.data?.items.filter(canTeach).map((member) => ({ value: member.id, label: member.name })) ?? []}
+        emptyContent={
+          <ResourceView resource={faculty} subject="the faculty" skeleton={<ListSkeleton rowCount={3} />}>
+            {() => (
+              <EmptyState
+                compact
+                icon={Users}
+                title="No faculty yet"
+                message="Add teachers under this section’s Faculty tab first."
+              />
+            )}
+          </ResourceView>
+        }
+      />
+      {facultyId !== '' && reassignableCount > 0 && (
+        <SwitchField
+          form={form}
+          name="reassignsSubject"
+          label={`Give them all of ${subject.trim()}`}
+          hint={`${pluralize(reassignableCount, 'more period')} in this section`}
+        />
+      )}
+      {storedSlot && <Button compact variant="danger" icon={Trash} label="Clear this period" onPress={clearing.run} />}
+    </FormSheet>
+  );
+}
