@@ -1,0 +1,1 @@
+export { StudentListScreen as default } from '@/domains/students/StudentListScreen';

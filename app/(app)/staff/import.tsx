@@ -1,0 +1,1 @@
+export { StaffImportScreen as default } from '@/domains/imports/ImportScreen';

@@ -1,0 +1,1 @@
+export { EditStudentScreen as default } from '@/domains/students/EditStudentScreen';

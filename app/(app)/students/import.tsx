@@ -1,0 +1,1 @@
+export { StudentImportScreen as default } from '@/domains/imports/ImportScreen';

@@ -1,0 +1,1 @@
+export { AdmissionScreen as default } from '@/domains/students/AdmissionScreen';

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
+import { PickerSheet } from '@/components/overlays/PickerSheet';
+import type { ImportColumn, ImportField, ImportReport } from '@/core/api/generated/endpoints';
+
+import { assignColumn } from './importOptions';
+import { fieldLabels } from './wording';
+
+const dateFields: ImportField[] = ['dob', 'admissionDate', 'leftOn'];
+
+function formatField({ field }: ImportColumn, dateOrder: string | null) {
+  if (!dateOrder || !dateFields.includes(field)) return fieldLabels[field];
+  return `${fieldLabels[field]} (${dateOrder === 'day_first' ? 'day' : 'month'} first)`;
+}
+
+function getTitle({ header }: ImportColumn, index: number) {
+  return header || `Column ${index + 1}`;
+}
+
+/** How each column was matched. `onChange` receives the new `columns` option. */
+export function ColumnList({ report, onChange }: { report: ImportReport; onChange: (columns: string) => void }) {
+  const [edited, setEdited] = useState<{ column: ImportColumn; index: number }>();
+  const fields: ImportField[] = ['ignored', ...report.fields];
+  return (
+    <>
+      <SectionHeader title="Columns" detail="Tap one to change it" />
+      <ListGroup>
+        {report.columns.map(
+          (column, index) =>
+            !!(column.header || column.sampleValue) && (
+              <ListRow
+                key={index}
+                title={getTitle(column, index)}
+                subtitle={column.sampleValue}
+                trailing={
+                  <AppText
+                    variant="captionStrong"
+                    color={column.field === 'ignored' ? 'muted' : 'primary'}
+                    align="right"
+                    style={{ maxWidth: '48%' }}
+                  >
+                    {formatField(column, report.dateOrder)}
+                  </AppText>
+                }
+                onPress={() => setEdited({ column, index })}
+              />
+            ),
+        )}
+      </ListGroup>
+      {edited && (
+        <PickerSheet
+          title={`What is in “${getTitle(edited.column, edited.index)}”?`}
+          options={fields.map((field) => ({ value: field, label: fieldLabels[field] }))}
+          selectedValues={[edited.column.field]}
+          onSelect={(field) => onChange(assignColumn(report, edited.index, field))}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+    </>
+  );
+}

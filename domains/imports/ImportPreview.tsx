@@ -1,0 +1,140 @@
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { AppText } from '@/components/base/AppText';
+import { Column, Row } from '@/components/base/Stack';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { PageSkeleton } from '@/components/feedback/Skeleton';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { CountTile } from '@/components/meters/CountTile';
+import { ProgressBar } from '@/components/meters/ProgressBar';
+import { describeError, isApiError, isTransientError } from '@/core/api/errors';
+import { api, type ImportReport } from '@/core/api/generated/endpoints';
+import { operations } from '@/core/api/generated/operations';
+import type { PickedFile } from '@/core/device/services';
+import { pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+import { useAppForm } from '@/core/forms/useAppForm';
+import { useAppDispatch } from '@/core/store/hooks';
+
+import { ColumnList } from './ColumnList';
+import type { ImportKind } from './importKinds';
+import { emptyOptions, hasOpenQuestion, optionsSchema } from './importOptions';
+import { ImportQuestions } from './ImportQuestions';
+import { PersonSample } from './PersonSample';
+import { RowErrorList } from './RowErrorList';
+import { uploadFile, usePreview } from './upload';
+import { fileErrorMessages } from './wording';
+
+const saveErrorMessages = {
+  ...fileErrorMessages,
+  no_response: 'The server didn’t answer. Try again: nobody will be added twice.',
+};
+
+function UploadProgress({ percentage, serverActivity }: { percentage: number; serverActivity: string }) {
+  return (
+    <Column gap="sm">
+      <AppText aria-live="polite" variant="captionStrong" color="muted">
+        {percentage < 100 ? `Uploading… ${percentage}%` : serverActivity}
+      </AppText>
+      <ProgressBar percentage={percentage} />
+    </Column>
+  );
+}
+
+function RowCounts({ report }: { report: ImportReport }) {
+  const { formatNumber } = useFormat();
+  if (hasOpenQuestion(report)) return <Notice tone="primary" message="Answer below, and the rows will be checked." />;
+  const rejectedCount = report.rejectedRows.length;
+  return (
+    <Row gap="sm" align="stretch">
+      <CountTile label="Ready" value={formatNumber(report.validCount)} tone="success" />
+      <CountTile label="Already here" value={formatNumber(report.duplicateCount)} tone="neutral" />
+      <CountTile label="To fix" value={formatNumber(rejectedCount)} tone={rejectedCount > 0 ? 'danger' : 'neutral'} />
+    </Row>
+  );
+}
+
+type Props = { kind: ImportKind; file: PickedFile; onPickFile: () => void; onImported: (report: ImportReport) => void };
+
+export function ImportPreview({ kind, file, onPickFile, onImported }: Props) {
+  const dispatch = useAppDispatch();
+  const [uploadPercentage, setUploadPercentage] = useState(0);
+  const form = useAppForm({
+    schema: optionsSchema,
+    defaultValues: emptyOptions,
+    errorMessages: saveErrorMessages,
+    async onSubmit(options) {
+      setUploadPercentage(0);
+      const result = await dispatch(uploadFile({ kind, file, options, dryRun: false }, setUploadPercentage));
+      dispatch(api.util.invalidateTags([...operations[kind.operation].topics]));
+      onImported(result);
+    },
+  });
+  const { control, setValue } = form;
+  const options = { ...emptyOptions, ...useWatch({ control }) };
+  const { report, error, isLoading, retry } = usePreview(kind, file, options, setUploadPercentage);
+
+  // Another sheet has other columns.
+  useEffect(() => setValue('columns', ''), [options.sheet, setValue]);
+
+  const isAnswered = report !== undefined && !hasOpenQuestion(report);
+  const readyCount = isAnswered ? report.validCount : 0;
+  const submitLabel = readyCount > 0 ? `${kind.verb} ${pluralize(readyCount, kind.noun)}` : kind.verb;
+  const needsAnotherFile = !isLoading && (isAnswered ? readyCount === 0 : report === undefined);
+  const canRetry = isApiError(error) && isTransientError(error);
+
+  return (
+    <FormScreen
+      form={form}
+      title={kind.title}
+      subtitle={file.name}
+      submitLabel={submitLabel}
+      footer={
+        <>
+          {(isLoading || form.isSubmitting) && (
+            <UploadProgress
+              percentage={uploadPercentage}
+              serverActivity={isLoading ? 'Checking the rows…' : 'Saving…'}
+            />
+          )}
+          {needsAnotherFile ? (
+            <Button variant="tinted" label="Choose another file" onPress={onPickFile} />
+          ) : (
+            <Button
+              label={submitLabel}
+              disabled={isLoading || error !== undefined || readyCount === 0}
+              isBusy={form.isSubmitting}
+              onPress={form.submit}
+            />
+          )}
+        </>
+      }
+    >
+      <Column>
+        {error !== undefined && (
+          <Notice
+            tone="danger"
+            message={describeError(error, fileErrorMessages)}
+            action={canRetry ? { label: 'Try again', onPress: retry } : undefined}
+          />
+        )}
+        {!report && isLoading && <PageSkeleton />}
+        {report && (
+          <>
+            <RowCounts report={report} />
+            <ImportQuestions form={form} options={options} report={report} />
+            {isAnswered && <RowErrorList kind={kind} report={report} />}
+            <ColumnList report={report} onChange={(columns) => setValue('columns', columns, { shouldDirty: true })} />
+            {isAnswered && (
+              <PersonSample title="Already here" people={report.duplicateSample} totalCount={report.duplicateCount} />
+            )}
+            {isAnswered && <PersonSample title="Ready" people={report.validSample} totalCount={report.validCount} />}
+            {!needsAnotherFile && <Button variant="link" label="Choose another file" onPress={onPickFile} />}
+          </>
+        )}
+      </Column>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+
+import { Row } from '@/components/base/Stack';
+import { Button } from '@/components/controls/Button';
+import { Notice } from '@/components/feedback/Notice';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { ProgressBar } from '@/components/meters/ProgressBar';
+import { useToast } from '@/components/overlays/Toast';
+import { type Enquiry, type Section, useAdmitStudentMutation } from '@/core/api/generated/endpoints';
+import { joinDetails } from '@/core/format/text';
+import { useAppForm } from '@/core/forms/useAppForm';
+import { useToday } from '@/core/session/clock';
+
+import { CourseFields } from './CourseFields';
+import { DuplicateWarning } from './DuplicateWarning';
+import { findOfferedCourse } from './rules';
+import { admissionSchema } from './schemas';
+import { AdmissionDateField, GuardianFields, PersonalFields } from './StudentFields';
+import { STEP_COUNT, useAdmissionSteps } from './useAdmissionSteps';
+import { studentErrorMessages } from './wording';
+
+export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enquiry?: Enquiry }) {
+  const showToast = useToast();
+  const [admitStudent] = useAdmitStudentMutation();
+  const form = useAppForm({
+    schema: admissionSchema,
+    defaultValues: {
+      name: enquiry?.name ?? '',
+      dob: '',
+      gender: '',
+      phone: enquiry?.phone ?? '',
+      email: enquiry?.email ?? '',
+      address: '',
+      guardianName: '',
+      guardianPhone: '',
+      course: findOfferedCourse(sections, enquiry?.course),
+      sectionId: '',
+      admissionDate: useToday(),
+    },
+    draftKey: enquiry ? `admission:${enquiry.id}` : 'admission',
+    errorMessages: studentErrorMessages,
+    async onSubmit({ course: _course, ...details }, id) {
+      const student = await admitStudent({ newStudent: { ...details, id, enquiryId: enquiry?.id } }).unwrap();
+      showToast({ message: `Admitted as ${student.admissionNo}` });
+      router.replace(`/students/${student.id}`);
+    },
+  });
+  const { step, stepIndex, setStepIndex, completeStep } = useAdmissionSteps(form);
+
+  function discardChanges() {
+    setStepIndex(0);
+    form.discardChanges();
+  }
+
+  return (
+    <FormScreen
+      form={{ ...form, discardChanges }}
+      title="New admission"
+      subtitle={joinDetails(`Step ${stepIndex + 1} of ${STEP_COUNT}`, step.title)}
+      submitLabel={step.actionLabel}
+      toolbar={<ProgressBar percentage={((stepIndex + 1) / STEP_COUNT) * 100} />}
+      footer={
+        <Row gap="sm" align="stretch">
+          {stepIndex > 0 && (
+            <Button
+              variant="tinted"
+              label="Previous"
+              disabled={form.isSubmitting}
+              onPress={() => setStepIndex(stepIndex - 1)}
+            />
+          )}
+          <Button grow label={step.actionLabel} isBusy={form.isSubmitting} onPress={completeStep} />
+        </Row>
+      }
+    >
+      {step.id === 'personal' && enquiry && (
+        <Notice tone="primary" icon={Sparkles} message={`Filled in from ${enquiry.name}’s enquiry`} />
+      )}
+      {step.id === 'personal' && <PersonalFields form={form} />}
+      {step.id === 'guardian' && <GuardianFields form={form} />}
+      {step.id === 'course' && (
+        <>
+          <CourseFields form={form} sections={sections} />
+          <AdmissionDateField form={form} hint="The student is on class rosters from this date." />
+        </>
+      )}
+      {step.id !== 'personal' && !form.isSubmitted() && <DuplicateWarning details={form.getValues()} />}
+    </FormScreen>
+  );
+}

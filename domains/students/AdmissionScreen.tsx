@@ -1,0 +1,37 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { NavigationHeader } from '@/components/layout/Header';
+import { ScrollScreen } from '@/components/layout/Screen';
+import { useResource } from '@/core/api/useResource';
+
+import { AdmissionForm } from './AdmissionForm';
+
+/** Mounts the form once its sections, and any enquiry to convert, have loaded. */
+export function AdmissionScreen() {
+  const { enquiryId = '' } = useLocalSearchParams<{ enquiryId?: string }>();
+  const sections = useResource('listSections', undefined);
+  const enquiry = useResource('getEnquiry', { id: enquiryId }, { skip: !enquiryId });
+  const isEnquiryPending = !!enquiryId && !enquiry.data;
+
+  if (sections.data?.items.length && !isEnquiryPending)
+    return <AdmissionForm sections={sections.data.items} enquiry={enquiry.data} />;
+  return (
+    <ScrollScreen header={<NavigationHeader closes title="New admission" />}>
+      {isEnquiryPending ? (
+        <ResourcePlaceholder resource={enquiry} subject="the enquiry" />
+      ) : sections.data ? (
+        <EmptyState
+          icon={LayoutGrid}
+          title="Add a section first"
+          message="Each student joins a section, such as B.Sc Physics, Year 1, A."
+          action={{ label: 'Open sections', onPress: () => router.push('/sections') }}
+        />
+      ) : (
+        <ResourcePlaceholder resource={sections} subject="sections" />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,162 @@
+import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { ChipRow } from '@/components/controls/Chip';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { IconButton } from '@/components/controls/IconButton';
+import { listOptions } from '@/components/controls/options';
+import { SearchField } from '@/components/controls/SearchField';
+import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
+import { useCsvExport } from '@/components/feedback/useCsvExport';
+import { LargeHeader } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { PagedList } from '@/components/lists/PagedList';
+import { fetchAllItems } from '@/core/api/fetchAllItems';
+import type { ListStudentsArgs } from '@/core/api/generated/endpoints';
+import { usePagedResource } from '@/core/api/usePagedResource';
+import { useResource } from '@/core/api/useResource';
+import { useFormat } from '@/core/format/useFormat';
+import { useSearchText } from '@/core/forms/useSearchText';
+import { useToday } from '@/core/session/clock';
+import { useCan } from '@/core/session/MeContext';
+import { useAppDispatch } from '@/core/store/hooks';
+import { DepartmentFilter } from '@/domains/sections/DepartmentFilter';
+
+import { buildStudentRows } from './exportRows';
+import { StudentRow } from './StudentRow';
+import { statusLabels } from './wording';
+
+type Filters = Pick<ListStudentsArgs, 'departmentId' | 'year' | 'status'>;
+
+const defaultFilters: Filters = { status: 'active' };
+const yearOptions = [1, 2, 3, 4, 5].map((year) => ({ value: year, label: `Year ${year}` }));
+
+function openImport() {
+  router.push('/students/import');
+}
+
+function NoStudents() {
+  const canAdmit = useCan('admitStudent');
+  return (
+    <>
+      <EmptyState
+        icon={GraduationCap}
+        title="No students yet"
+        message={
+          canAdmit
+            ? 'Admit your first student, or bring in the list you already keep in a spreadsheet.'
+            : 'Students appear here once the office admits them.'
+        }
+        action={
+          canAdmit ? { label: 'New admission', icon: Plus, onPress: () => router.push('/students/new') } : undefined
+        }
+      />
+      {canAdmit && <Button variant="tinted" icon={FileUp} label="Import a spreadsheet" onPress={openImport} />}
+    </>
+  );
+}
+
+export function StudentListScreen() {
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const { formatNumber } = useFormat();
+  const canImport = useCan('importStudents');
+  const canExport = useCan('exportStudents');
+  const search = useSearchText();
+  const [filters, setFilters] = useState(defaultFilters);
+  const args = { ...filters, q: search.query };
+  const students = usePagedResource('listStudents', args);
+  const sections = useResource('listSections', undefined).data?.items;
+  const activeCount = sections?.reduce((sum, section) => sum + section.studentCount, 0);
+  const isFiltered = !!(args.q || args.departmentId || args.year) || (args.status ?? 'active') !== 'active';
+
+  const exportList = useCsvExport(async (onProgress) => ({
+    name: `students-${today}`,
+    rows: buildStudentRows(await dispatch(fetchAllItems('exportStudents', args, onProgress))),
+  }));
+
+  function clearFilters() {
+    search.setText('');
+    setFilters(defaultFilters);
+  }
+
+  return (
+    <Screen
+      header={
+        <LargeHeader
+          title="Students"
+          subtitle={activeCount === undefined ? undefined : `${formatNumber(activeCount)} active`}
+          actions={
+            <>
+              {canImport && <IconButton icon={FileUp} label="Import students" onPress={openImport} />}
+              {canExport && (
+                <IconButton
+                  icon={Share}
+                  label="Export students"
+                  disabled={students.items.length === 0}
+                  isBusy={exportList.isBusy}
+                  onPress={exportList.run}
+                />
+              )}
+            </>
+          }
+        />
+      }
+      toolbar={
+        <>
+          <SearchField placeholder="Name, admission number or phone" value={search.text} onChange={search.setText} />
+          <ChipRow>
+            <DepartmentFilter
+              value={filters.departmentId}
+              onChange={(departmentId) => setFilters({ ...filters, departmentId })}
+            />
+            <FilterChip
+              label="Year"
+              allLabel="All years"
+              options={yearOptions}
+              value={filters.year}
+              onChange={(year) => setFilters({ ...filters, year })}
+            />
+            <FilterChip
+              label="Status"
+              allLabel="Any status"
+              options={listOptions(statusLabels)}
+              value={filters.status}
+              onChange={(status) => setFilters({ ...filters, status })}
+            />
+          </ChipRow>
+        </>
+      }
+    >
+      <PagedList
+        // A new search starts at the top of its results.
+        key={JSON.stringify(args)}
+        resource={students}
+        subject="students"
+        getKey={(student) => student.id}
+        renderItem={(student) => <StudentRow student={student} />}
+        empty={
+          isFiltered ? (
+            <>
+              <NoResults onClear={clearFilters} />
+              {args.status === 'active' && (
+                <Button
+                  variant="link"
+                  label="Include former students"
+                  onPress={() => setFilters({ ...filters, status: undefined })}
+                />
+              )}
+            </>
+          ) : (
+            <NoStudents />
+          )
+        }
+      />
+    </Screen>
+  );
+}

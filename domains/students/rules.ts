@@ -1,0 +1,29 @@
+import type { Section, SectionMembership, Student } from '@/core/api/generated/endpoints';
+
+const expectedDetails = [
+  ['dob', 'date of birth'],
+  ['gender', 'gender'],
+  ['phone', 'phone'],
+  ['address', 'address'],
+  ['guardianName', 'guardian’s name'],
+  ['guardianPhone', 'guardian’s phone'],
+] as const;
+
+/** The details that an admission asks for and this record lacks, in users' words. */
+export function listMissingDetails(student: Student) {
+  return expectedDetails.filter(([field]) => !student[field]).map(([, label]) => label);
+}
+
+/** A change is dated from the last one up to today, or exactly on a last change that is still ahead. */
+export function getEffectiveDateLimits([latest]: SectionMembership[], today: string) {
+  const minimum = latest?.untilDate ?? latest?.fromDate ?? today;
+  return { minimum, maximum: minimum > today ? minimum : today };
+}
+
+/** The offered course that an enquiry names, or the only course there is, or ''. */
+export function findOfferedCourse(sections: Section[], enquiryCourse = '') {
+  const buildKey = (course: string) => course.toLowerCase().replace(/[\s.]/g, '');
+  const courses = [...new Set(sections.map((section) => section.course))];
+  const onlyCourse = courses.length === 1 ? courses[0] : undefined;
+  return courses.find((course) => buildKey(course) === buildKey(enquiryCourse)) ?? onlyCourse ?? '';
+}
