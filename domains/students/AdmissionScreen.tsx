@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Layers from 'lucide-react-native/icons/layers';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
@@ -24,7 +24,7 @@ export function AdmissionScreen() {
         <ResourcePlaceholder resource={enquiry} subject="the enquiry" />
       ) : sections.data ? (
         <EmptyState
-          icon={LayoutGrid}
+          icon={Layers}
           title="Add a section first"
           message="Each student joins a section, such as B.Sc Physics, Year 1, A."
           action={{ label: 'Open sections', onPress: () => router.push('/sections') }}

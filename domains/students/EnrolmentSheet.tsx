@@ -79,7 +79,14 @@ export function EnrolmentSheet({ student, memberships, change, onClose }: Props)
       onClose={onClose}
     >
       <AppText color="muted">{effect}</AppText>
-      {change === 'transfer' && <SectionField form={form} name="sectionId" label="New section" />}
+      {change === 'transfer' && (
+        <SectionField
+          form={form}
+          name="sectionId"
+          label="New section"
+          filter={(section) => section.id !== student.sectionId}
+        />
+      )}
       {change === 'readmit' && <SectionField form={form} name="sectionId" label="Section" />}
       <DateField form={form} name="date" label="From" {...dateLimits} />
       {change === 'withdraw' && <TextField form={form} name="reason" label="Reason (optional)" />}

@@ -1,4 +1,4 @@
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Layers from 'lucide-react-native/icons/layers';
 
 import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
@@ -26,7 +26,7 @@ export function SectionHistory({ memberships }: { memberships: SectionMembership
             key={fromDate}
             title={membership.sectionLabel}
             subtitle={formatPeriod(membership)}
-            leading={<IconTile icon={LayoutGrid} tone={isCurrent ? 'primary' : 'neutral'} />}
+            leading={<IconTile icon={Layers} tone={isCurrent ? 'primary' : 'neutral'} />}
             trailing={isCurrent && <Badge label="Current" tone="success" />}
           />
         );
