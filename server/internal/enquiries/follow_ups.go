@@ -29,6 +29,7 @@ func (h Handler) ListFollowUps(ctx context.Context, request api.ListFollowUpsReq
 }
 
 // CreateFollowUp adds a follow-up, moves a new enquiry to contacted and sets its next follow-up.
+// It leaves the version alone, so a concurrent edit of the details still saves.
 func (h Handler) CreateFollowUp(ctx context.Context, request api.CreateFollowUpRequestObject) (api.CreateFollowUpResponseObject, error) {
 	actor := session.GetActor(ctx)
 	getFollowUp := func(tx pgx.Tx, id uuid.UUID) (api.FollowUp, error) {
@@ -66,7 +67,7 @@ func insertFollowUp(ctx context.Context, tx pgx.Tx, actor session.Actor, enquiry
 			INSERT INTO follow_ups (institution_id, enquiry_id, id, date, outcome, next_date, staff_id, created_at)
 			VALUES ($1, $2, $3, $4, btrim($5), $6, $7, $8)
 		)
-		UPDATE enquiries SET status = CASE status WHEN 'new' THEN 'contacted' ELSE status END, next_follow_up = $6, version = version + 1
+		UPDATE enquiries SET status = CASE status WHEN 'new' THEN 'contacted' ELSE status END, next_follow_up = $6
 		WHERE institution_id = $1 AND id = $2`,
 		actor.InstitutionID, enquiryID, id, body.Date, body.Outcome, body.NextDate, actor.ID, actor.Now)
 	if err != nil {

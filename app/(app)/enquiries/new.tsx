@@ -1,0 +1,1 @@
+export { NewEnquiryScreen as default } from '@/domains/enquiries/NewEnquiryScreen';

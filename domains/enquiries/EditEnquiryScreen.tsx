@@ -1,0 +1,44 @@
+import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { goBack, NavigationHeader } from '@/components/layout/Header';
+import { ScrollScreen } from '@/components/layout/Screen';
+import { useToast } from '@/components/overlays/Toast';
+import { type Enquiry, useUpdateEnquiryMutation } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { useAppForm } from '@/core/forms/useAppForm';
+
+import { EnquiryFields } from './EnquiryFields';
+import { enquirySchema } from './enquirySchemas';
+
+const TITLE = 'Edit enquiry';
+
+export function EditEnquiryScreen({ enquiryId }: { enquiryId: string }) {
+  const enquiry = useResource('getEnquiry', { id: enquiryId });
+  if (enquiry.data) return <EditEnquiryForm enquiry={enquiry.data} />;
+  return (
+    <ScrollScreen header={<NavigationHeader closes title={TITLE} />}>
+      <ResourcePlaceholder resource={enquiry} subject="this enquiry" />
+    </ScrollScreen>
+  );
+}
+
+function EditEnquiryForm({ enquiry: { id, name, phone, email, course, source, notes, version } }: { enquiry: Enquiry }) {
+  const showToast = useToast();
+  const [updateEnquiry] = useUpdateEnquiryMutation();
+  const form = useAppForm({
+    schema: enquirySchema,
+    // The version is part of the draft, so a restored draft cannot overwrite a later edit.
+    defaultValues: { name, phone, email, course, source, notes, version },
+    draftKey: `enquiry:${id}`,
+    async onSubmit(enquiryEdit) {
+      await updateEnquiry({ id, enquiryEdit }).unwrap();
+      showToast({ message: 'Changes saved' });
+      goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title={TITLE} subtitle={name} submitLabel="Save changes">
+      <EnquiryFields form={form} enquiryId={id} />
+    </FormScreen>
+  );
+}

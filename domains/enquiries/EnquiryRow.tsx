@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+
+import { AppText } from '@/components/base/AppText';
+import { Avatar } from '@/components/base/Avatar';
+import { Badge } from '@/components/base/Badge';
+import { ListRow } from '@/components/lists/ListRow';
+import type { Enquiry } from '@/core/api/generated/endpoints';
+import { joinDetails } from '@/core/format/text';
+
+import { describeNextFollowUp } from './enquiryRules';
+import { enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from './labels';
+
+export function EnquiryRow({ enquiry, today }: { enquiry: Enquiry; today: string }) {
+  const nextFollowUp = enquiry.nextFollowUp ? describeNextFollowUp(enquiry.nextFollowUp, today) : undefined;
+  return (
+    <ListRow
+      title={enquiry.name}
+      subtitle={
+        <>
+          {joinDetails(enquiry.course, enquirySourceLabels[enquiry.source])}
+          {nextFollowUp && (
+            <AppText variant="captionStrong" color={nextFollowUp.tone}>{`\n${nextFollowUp.text}`}</AppText>
+          )}
+        </>
+      }
+      leading={<Avatar name={enquiry.name} />}
+      trailing={<Badge label={enquiryStatusLabels[enquiry.status]} tone={enquiryStatusTones[enquiry.status]} />}
+      onPress={() => router.push(`/enquiries/${enquiry.id}`)}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+
+import { AppText } from '@/components/base/AppText';
+import { Avatar } from '@/components/base/Avatar';
+import { Notice } from '@/components/feedback/Notice';
+import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { NavigationHeader } from '@/components/layout/Header';
+import { ScrollScreen } from '@/components/layout/Screen';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
+import { useToast } from '@/components/overlays/Toast';
+import { type FeeAccount, type StudentFees, useCollectFeeMutation } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { useFormat } from '@/core/format/useFormat';
+import { useAppForm } from '@/core/forms/useAppForm';
+import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
+
+import { AmountField, useParsedAmount } from './AmountField';
+import { PaymentFields } from './PaymentFields';
+import { createPaymentSchema } from './feeSchemas';
+import { feeErrorMessages } from './labels';
+
+const TITLE = 'Collect fee';
+
+/** `academicYear` is the year to pay for; the default is the student's latest. */
+export function CollectFeeScreen({ studentId, academicYear }: { studentId: string; academicYear?: string }) {
+  const fees = useResource('getStudentFees', { id: studentId });
+  const initialAccount = findAccount(fees.data, academicYear) ?? fees.data?.accounts[0];
+  if (fees.data && initialAccount) return <CollectFeeForm fees={fees.data} initialAccount={initialAccount} />;
+  return (
+    <ScrollScreen header={<NavigationHeader closes title={TITLE} />}>
+      <ResourcePlaceholder resource={fees} subject="this student’s fees" />
+    </ScrollScreen>
+  );
+}
+
+function findAccount(fees: StudentFees | undefined, academicYear: string | undefined) {
+  return fees?.accounts.find((account) => account.academicYear === academicYear);
+}
+
+function CollectFeeForm({ fees, initialAccount }: { fees: StudentFees; initialAccount: FeeAccount }) {
+  const today = useToday();
+  const showToast = useToast();
+  const { formatMoney, formatNumber } = useFormat();
+  const [collectFee] = useCollectFeeMutation();
+  const form = useAppForm({
+    schema: createPaymentSchema(useMe().institution.numberLocale),
+    defaultValues: { amount: '', academicYear: initialAccount.academicYear, mode: 'cash', date: today, reference: '' },
+    draftKey: `fee:${fees.studentId}`,
+    errorMessages: feeErrorMessages,
+    async onSubmit(values, id) {
+      const receipt = await collectFee({ id: fees.studentId, newFeeCollection: { id, ...values } }).unwrap();
+      // A retry after a lost response returns the first attempt's receipt, even if the amount was changed since.
+      showToast(
+        receipt.amount === values.amount
+          ? { message: 'Payment recorded' }
+          : { message: `This was already saved as ${formatMoney(receipt.amount)}. Check the receipt.`, tone: 'danger' },
+      );
+      router.replace(`/fees/receipts/${receipt.id}`);
+    },
+  });
+  const [amountText, academicYear] = useWatch({ control: form.control, name: ['amount', 'academicYear'] });
+  const amount = useParsedAmount(amountText);
+  const account = findAccount(fees, academicYear) ?? initialAccount;
+  const otherDueAccounts = fees.accounts.filter((other) => other.academicYear !== academicYear && other.balance > 0);
+  const fillBalance = () =>
+    form.setValue('amount', formatNumber(account.balance), { shouldDirty: true, shouldValidate: true });
+
+  return (
+    <FormScreen form={form} title={TITLE} submitLabel={amount ? `Collect ${formatMoney(amount)}` : TITLE}>
+      <ListGroup>
+        <ListRow
+          title={fees.studentName}
+          subtitle={
+            <AppText variant="mono" color="muted">
+              {fees.admissionNo}
+            </AppText>
+          }
+          leading={<Avatar name={fees.studentName} />}
+        />
+      </ListGroup>
+      <AmountField form={form} name="amount" label="Amount" />
+      <BalanceNotice account={account} amount={amount ?? 0} onPayInFull={fillBalance} />
+      {otherDueAccounts.map((other) => (
+        <Notice
+          key={other.academicYear}
+          message={`${formatMoney(other.balance)} is also due for ${other.academicYear}`}
+        />
+      ))}
+      <PaymentFields form={form} accounts={fees.accounts} />
+    </FormScreen>
+  );
+}
+
+type BalanceNoticeProps = { account: FeeAccount; amount: number; onPayInFull: () => void };
+
+function BalanceNotice({ account: { academicYear, fee, balance }, amount, onPayInFull }: BalanceNoticeProps) {
+  const { formatMoney } = useFormat();
+  if (fee === 0) return <Notice message={`No fee is set for ${academicYear}. You can still record a payment.`} />;
+  if (balance <= 0)
+    return <Notice tone="warning" message={`Nothing is due for ${academicYear}. A payment becomes a credit.`} />;
+  const dueText = `${formatMoney(balance)} is due for ${academicYear}`;
+  if (amount > balance) return <Notice tone="warning" message={`Only ${dueText}. The rest becomes a credit.`} />;
+  return <Notice tone="primary" message={dueText} action={{ label: 'Pay in full', onPress: onPayInFull }} />;
+}

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+
+import { AppText } from '@/components/base/AppText';
+import { Avatar } from '@/components/base/Avatar';
+import { SearchField } from '@/components/controls/SearchField';
+import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
+import { NavigationHeader } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ListRow } from '@/components/lists/ListRow';
+import { PagedList } from '@/components/lists/PagedList';
+import { usePagedResource } from '@/core/api/usePagedResource';
+import { useSearchText } from '@/core/forms/useSearchText';
+
+/** Finds the student to collect from. Former students are included, because they can still owe a balance. */
+export function PayerSearchScreen() {
+  const search = useSearchText();
+  const students = usePagedResource('listStudents', { q: search.query });
+  return (
+    <Screen
+      header={<NavigationHeader closes title="Collect fee" subtitle="Who is paying?" />}
+      toolbar={
+        <SearchField autoFocus placeholder="Name, admission number or phone" value={search.text} onChange={search.setText} />
+      }
+    >
+      <PagedList
+        resource={students}
+        subject="students"
+        getKey={(student) => student.id}
+        renderItem={(student) => (
+          <ListRow
+            title={student.name}
+            subtitle={
+              <>
+                <AppText variant="mono" color="muted">
+                  {student.admissionNo}
+                </AppText>
+                {` · ${student.sectionLabel}`}
+              </>
+            }
+            leading={<Avatar name={student.name} />}
+            onPress={() => router.push(`/fees/collect?studentId=${student.id}`)}
+          />
+        )}
+        empty={
+          search.query ? (
+            <NoResults onClear={() => search.setText('')} />
+          ) : (
+            <EmptyState
+              icon={GraduationCap}
+              title="No students yet"
+              message="Admit a student first, then collect their fee."
+              action={{ label: 'New admission', onPress: () => router.replace('/students/new') }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { FeeCollection } from '@/core/api/generated/endpoints';
+import type { CsvCell } from '@/core/csv/encodeCsv';
+
+import { feeModeLabels } from './labels';
+
+const columns: Record<string, (receipt: FeeCollection) => CsvCell> = {
+  'Receipt no.': (receipt) => receipt.receiptNo,
+  Date: (receipt) => receipt.date,
+  Student: (receipt) => receipt.studentName,
+  'Admission no.': (receipt) => receipt.admissionNo,
+  Section: (receipt) => receipt.sectionLabel,
+  'Academic year': (receipt) => receipt.academicYear,
+  Mode: (receipt) => feeModeLabels[receipt.mode],
+  Reference: (receipt) => receipt.reference,
+  'Collected by': (receipt) => receipt.collectedByName,
+  Amount: (receipt) => (receipt.voidedAt ? null : receipt.amount),
+  'Void amount': (receipt) => (receipt.voidedAt ? receipt.amount : null),
+  'Void reason': (receipt) => receipt.voidReason,
+};
+
+/** The day book's CSV rows, header first. The Amount column adds up to the day's total. */
+export function buildDayBookRows(receipts: FeeCollection[]): CsvCell[][] {
+  const rows = receipts.map((receipt) => Object.values(columns).map((getCell) => getCell(receipt)));
+  return [Object.keys(columns), ...rows];
+}
