@@ -22,7 +22,11 @@ export function EditEnquiryScreen({ enquiryId }: { enquiryId: string }) {
   );
 }
 
-function EditEnquiryForm({ enquiry: { id, name, phone, email, course, source, notes, version } }: { enquiry: Enquiry }) {
+function EditEnquiryForm({
+  enquiry: { id, name, phone, email, course, source, notes, version },
+}: {
+  enquiry: Enquiry;
+}) {
   const showToast = useToast();
   const [updateEnquiry] = useUpdateEnquiryMutation();
   const form = useAppForm({

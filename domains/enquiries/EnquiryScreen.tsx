@@ -56,7 +56,12 @@ export function EnquiryScreen({ enquiryId }: { enquiryId: string }) {
     return (
       <Row gap="sm" align="stretch">
         <Button grow variant="tinted" label="Add follow-up" onPress={() => setOpenSheet('followUp')} />
-        <Button grow icon={UserPlus} label="Convert" onPress={() => router.push(`/students/new?enquiryId=${enquiryId}`)} />
+        <Button
+          grow
+          icon={UserPlus}
+          label="Convert"
+          onPress={() => router.push(`/students/new?enquiryId=${enquiryId}`)}
+        />
       </Row>
     );
   }
@@ -64,7 +69,9 @@ export function EnquiryScreen({ enquiryId }: { enquiryId: string }) {
   return (
     <ScrollScreen
       header={
-        <NavigationHeader actions={enquiry && <EnquiryMenu enquiry={enquiry} onMarkLost={() => setOpenSheet('lost')} />} />
+        <NavigationHeader
+          actions={enquiry && <EnquiryMenu enquiry={enquiry} onMarkLost={() => setOpenSheet('lost')} />}
+        />
       }
       footer={renderFooter()}
       refreshes={{ ...resource, refresh: refreshAll }}
@@ -89,7 +96,8 @@ function EnquiryMenu({ enquiry, onMarkLost }: { enquiry: Enquiry; onMarkLost: ()
     <ActionMenu
       title={enquiry.name}
       actions={[
-        isOpen && enquiry.status !== 'interested' && { label: 'Mark interested', icon: Star, onPress: markInterested.run },
+        isOpen &&
+          enquiry.status !== 'interested' && { label: 'Mark interested', icon: Star, onPress: markInterested.run },
         { label: 'Edit details', icon: Pencil, onPress: () => router.push(`/enquiries/${enquiry.id}/edit`) },
         isOpen && { label: 'Mark lost', icon: UserX, isDestructive: true, onPress: onMarkLost },
       ]}
@@ -107,9 +115,18 @@ function EnquiryDetails({ enquiry, followUps }: { enquiry: Enquiry; followUps: R
         badge={<Badge label={enquiryStatusLabels[status]} tone={enquiryStatusTones[status]} />}
       />
       <ContactActions phone={enquiry.phone} email={enquiry.email} />
-      {status === 'lost' ? <Notice icon={UserX} message={`Lost: ${enquiry.lostReason}`} /> : <StageCard status={status} />}
+      {status === 'lost' ? (
+        <Notice icon={UserX} message={`Lost: ${enquiry.lostReason}`} />
+      ) : (
+        <StageCard status={status} />
+      )}
       <SectionHeader title="Follow-ups" />
-      <ResourceView resource={followUps} subject="follow-ups" skeleton={<ListSkeleton rowCount={2} />} hideOfflineNotice>
+      <ResourceView
+        resource={followUps}
+        subject="follow-ups"
+        skeleton={<ListSkeleton rowCount={2} />}
+        hideOfflineNotice
+      >
         {({ items }) => <EnquiryTimeline enquiry={enquiry} followUps={items} />}
       </ResourceView>
       <SectionHeader title="Contact" />

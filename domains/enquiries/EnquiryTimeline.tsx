@@ -49,7 +49,9 @@ export function EnquiryTimeline({ enquiry, followUps }: { enquiry: Enquiry; foll
           isStrong
         />
       )}
-      {!!lostOn && <TimelineEntry icon={UserX} tone="danger" caption={formatCaption(lostOn)} text="Marked lost" isStrong />}
+      {!!lostOn && (
+        <TimelineEntry icon={UserX} tone="danger" caption={formatCaption(lostOn)} text="Marked lost" isStrong />
+      )}
       {followUps.map((followUp) => (
         <TimelineEntry
           key={followUp.id}

@@ -15,6 +15,7 @@ export function MarkLostSheet({ enquiryId, onClose }: { enquiryId: string; onClo
   const form = useAppForm({
     schema: lostSchema,
     defaultValues: { lostReason: '' },
+    draftKey: `lost-enquiry:${enquiryId}`,
     errorMessages: enquiryErrorMessages,
     async onSubmit({ lostReason }) {
       await updateEnquiry({ id: enquiryId, enquiryEdit: { status: 'lost', lostReason } }).unwrap();

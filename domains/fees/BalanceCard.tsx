@@ -43,7 +43,10 @@ export function BalanceCard({ studentId, account }: Props) {
   return (
     <Card>
       <Row align="flex-start" spread wrap>
-        <Figure label={`${balance < 0 ? 'Credit' : 'Balance'} for ${academicYear}`} value={formatMoney(Math.abs(balance))} />
+        <Figure
+          label={`${balance < 0 ? 'Credit' : 'Balance'} for ${academicYear}`}
+          value={formatMoney(Math.abs(balance))}
+        />
         {balance <= 0 && <Badge tone="success" icon={Check} label="Paid in full" />}
         {isInArrears && <Badge tone="danger" icon={TriangleAlert} label="Unpaid" />}
       </Row>

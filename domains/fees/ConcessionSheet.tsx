@@ -18,6 +18,7 @@ export function ConcessionSheet({ studentId, account, onClose }: Props) {
   const form = useAppForm({
     schema: createConcessionSchema(useMe().institution.numberLocale),
     defaultValues: { amount: concession > 0 ? formatNumber(concession) : '', reason: concessionReason },
+    draftKey: `concession:${studentId}:${academicYear}`,
     errorMessages: feeErrorMessages,
     async onSubmit(values) {
       await setConcession({ id: studentId, concessionEdit: { academicYear, ...values } }).unwrap();

@@ -57,7 +57,13 @@ export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
         <NavigationHeader
           title="Day book"
           actions={
-            <IconButton icon={Share} label="Export CSV" disabled={!hasReceipts} isBusy={csvExport.isBusy} onPress={() => csvExport.run()} />
+            <IconButton
+              icon={Share}
+              label="Export CSV"
+              disabled={!hasReceipts}
+              isBusy={csvExport.isBusy}
+              onPress={() => csvExport.run()}
+            />
           }
         />
       }
@@ -105,9 +111,20 @@ function DateStepper({ date, today, onChange }: { date: string; today: string; o
     <Row gap="sm">
       <IconButton icon={ChevronLeft} label="Previous day" onPress={() => onChange(shiftDays(date, -1))} />
       <Button compact grow variant="tinted" icon={Calendar} label={label} onPress={() => setIsPicking(true)} />
-      <IconButton icon={ChevronRight} label="Next day" disabled={date >= today} onPress={() => onChange(shiftDays(date, 1))} />
+      <IconButton
+        icon={ChevronRight}
+        label="Next day"
+        disabled={date >= today}
+        onPress={() => onChange(shiftDays(date, 1))}
+      />
       {isPicking && (
-        <DatePickerSheet title="Day book for" value={date} maximum={today} onSelect={onChange} onClose={() => setIsPicking(false)} />
+        <DatePickerSheet
+          title="Day book for"
+          value={date}
+          maximum={today}
+          onSelect={onChange}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </Row>
   );

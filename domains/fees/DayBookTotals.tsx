@@ -11,7 +11,11 @@ import { useFormat } from '@/core/format/useFormat';
 
 import { feeModeIcons, feeModeLabels } from './labels';
 
-export function DayBookTotals({ dayBook: { total, receiptCount, voidCount, modes, collectors } }: { dayBook: DayBook }) {
+export function DayBookTotals({
+  dayBook: { total, receiptCount, voidCount, modes, collectors },
+}: {
+  dayBook: DayBook;
+}) {
   const { formatMoney } = useFormat();
   return (
     <>

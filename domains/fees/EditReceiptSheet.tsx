@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { FormSheet } from '@/components/forms/FormSheet';
 import { useToast } from '@/components/overlays/Toast';
 import { type FeeCollection, useUpdateFeeCollectionMutation } from '@/core/api/generated/endpoints';
@@ -14,19 +12,18 @@ import { createPaymentSchema } from './feeSchemas';
 import { feeErrorMessages } from './labels';
 
 export function EditReceiptSheet({ receipt, onClose }: { receipt: FeeCollection; onClose: () => void }) {
-  // The version that the form was filled from; a live update must not replace it.
-  const [version] = useState(receipt.version);
-  const { id, amount, academicYear, mode, date, reference } = receipt;
+  const { id, amount, academicYear, mode, date, reference, version } = receipt;
   const showToast = useToast();
   const { formatNumber } = useFormat();
   const accounts = useResource('getStudentFees', { id: receipt.studentId }).data?.accounts ?? [];
   const [updateFeeCollection] = useUpdateFeeCollectionMutation();
   const form = useAppForm({
     schema: createPaymentSchema(useMe().institution.numberLocale),
-    defaultValues: { amount: formatNumber(amount), academicYear, mode, date, reference },
+    defaultValues: { amount: formatNumber(amount), academicYear, mode, date, reference, version },
+    draftKey: `receipt:${id}`,
     errorMessages: feeErrorMessages,
-    async onSubmit(values) {
-      await updateFeeCollection({ id, feeCollectionEdit: { version, ...values } }).unwrap();
+    async onSubmit(feeCollectionEdit) {
+      await updateFeeCollection({ id, feeCollectionEdit }).unwrap();
       showToast({ message: 'Saved. The audit log keeps the old values.' });
       onClose();
     },

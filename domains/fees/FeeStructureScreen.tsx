@@ -54,7 +54,11 @@ export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }
         resource={fees}
         subject="the fee structure"
         getKey={(fee) => fee.sectionId}
-        header={unsetCount > 0 && <Notice tone="warning" message={`${pluralize(unsetCount, 'section has', 'sections have')} no fee yet`} />}
+        header={
+          unsetCount > 0 && (
+            <Notice tone="warning" message={`${pluralize(unsetCount, 'section has', 'sections have')} no fee yet`} />
+          )
+        }
         renderItem={(fee) => (
           <ListRow
             title={fee.course}
@@ -79,7 +83,9 @@ export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }
           />
         }
       />
-      {editedFee && <SectionFeeSheet fee={editedFee} academicYear={academicYear} onClose={() => setEditedFee(undefined)} />}
+      {editedFee && (
+        <SectionFeeSheet fee={editedFee} academicYear={academicYear} onClose={() => setEditedFee(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -20,7 +20,12 @@ export function PayerSearchScreen() {
     <Screen
       header={<NavigationHeader closes title="Collect fee" subtitle="Who is paying?" />}
       toolbar={
-        <SearchField autoFocus placeholder="Name, admission number or phone" value={search.text} onChange={search.setText} />
+        <SearchField
+          autoFocus
+          placeholder="Name, admission number or phone"
+          value={search.text}
+          onChange={search.setText}
+        />
       }
     >
       <PagedList

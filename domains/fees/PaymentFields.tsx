@@ -19,7 +19,9 @@ export function PaymentFields({ form, accounts }: Props) {
   const yearOptions = accounts.map(({ academicYear }) => ({ value: academicYear, label: academicYear }));
   return (
     <>
-      {accounts.length > 1 && <ChoiceField form={form} name="academicYear" label="For the year" options={yearOptions} />}
+      {accounts.length > 1 && (
+        <ChoiceField form={form} name="academicYear" label="For the year" options={yearOptions} />
+      )}
       <ChoiceField form={form} name="mode" label="Paid by" options={listOptions(feeModeLabels)} />
       <DateField form={form} name="date" label="Date" maximum={today} />
       <TextField

@@ -103,7 +103,14 @@ function DocumentButtons({ receipt }: Props) {
   const { sharing, printing } = useReceiptDocument();
   return (
     <Row gap="sm" align="stretch">
-      <Button grow variant="tinted" icon={Printer} label="Print" isBusy={printing.isBusy} onPress={() => printing.run(receipt)} />
+      <Button
+        grow
+        variant="tinted"
+        icon={Printer}
+        label="Print"
+        isBusy={printing.isBusy}
+        onPress={() => printing.run(receipt)}
+      />
       <Button grow icon={Share} label="Share PDF" isBusy={sharing.isBusy} onPress={() => sharing.run(receipt)} />
     </Row>
   );

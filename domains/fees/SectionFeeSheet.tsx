@@ -17,6 +17,7 @@ export function SectionFeeSheet({ fee, academicYear, onClose }: Props) {
   const form = useAppForm({
     schema: createSectionFeeSchema(useMe().institution.numberLocale),
     defaultValues: { amount: fee.amount === null ? '' : formatNumber(fee.amount) },
+    draftKey: `section-fee:${fee.sectionId}:${academicYear}`,
     errorMessages: feeErrorMessages,
     async onSubmit({ amount }) {
       await setSectionFee({ id: fee.sectionId, sectionFeeEdit: { academicYear, amount } }).unwrap();

@@ -1,5 +1,80 @@
-import type { Student } from '@/core/api/generated/endpoints';
+import Receipt from 'lucide-react-native/icons/receipt';
+import Share from 'lucide-react-native/icons/share';
 
-export function StudentFeesTab(_props: { student: Student }) {
-  return null;
+import { Card } from '@/components/base/Card';
+import { Column } from '@/components/base/Stack';
+import { IconButton } from '@/components/controls/IconButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ResourceView } from '@/components/feedback/ResourceView';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ListGroup } from '@/components/lists/ListGroup';
+import type { FeeCollection, Student } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { formatShortDate } from '@/core/format/dates';
+import { joinDetails } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+import { useToday } from '@/core/session/clock';
+
+import { BalanceCard } from './BalanceCard';
+import { ReceiptRow } from './ReceiptRow';
+import { feeModeLabels } from './labels';
+import { useReceiptDocument } from './useReceiptDocument';
+
+/** The latest year's balance, each earlier year that is not settled, and all receipts. */
+export function StudentFeesTab({ student }: { student: Student }) {
+  const fees = useResource('getStudentFees', { id: student.id });
+  return (
+    <Column>
+      <ResourceView resource={fees} subject="fees" hideOfflineNotice>
+        {({ accounts, items }) => (
+          <>
+            {accounts
+              .filter((account, index) => index === 0 || (account.fee > 0 && account.balance !== 0))
+              .map((account) => (
+                <BalanceCard key={account.academicYear} studentId={student.id} account={account} />
+              ))}
+            <SectionHeader title="Receipts" />
+            <ReceiptList receipts={items} latestYear={accounts[0]?.academicYear} />
+          </>
+        )}
+      </ResourceView>
+    </Column>
+  );
+}
+
+function ReceiptList({ receipts, latestYear }: { receipts: FeeCollection[]; latestYear: string | undefined }) {
+  const today = useToday();
+  const { formatMoney } = useFormat();
+  const { sharing } = useReceiptDocument();
+  if (receipts.length === 0) {
+    return (
+      <Card>
+        <EmptyState
+          compact
+          icon={Receipt}
+          title="No receipts yet"
+          message="Each payment appears here with its receipt."
+        />
+      </Card>
+    );
+  }
+  return (
+    <ListGroup>
+      {receipts.map((receipt) => (
+        <ReceiptRow
+          key={receipt.id}
+          receipt={receipt}
+          title={formatMoney(receipt.amount)}
+          detail={joinDetails(
+            feeModeLabels[receipt.mode],
+            formatShortDate(receipt.date, today),
+            receipt.academicYear !== latestYear && `for ${receipt.academicYear}`,
+          )}
+          action={
+            <IconButton plain icon={Share} label={`Share ${receipt.receiptNo}`} onPress={() => sharing.run(receipt)} />
+          }
+        />
+      ))}
+    </ListGroup>
+  );
 }

@@ -15,13 +15,20 @@ export function VoidReceiptSheet({ receipt, onClose }: { receipt: FeeCollection;
   const form = useAppForm({
     schema: voidSchema,
     defaultValues: { reason: '' },
+    draftKey: `void-receipt:${receipt.id}`,
     async onSubmit(feeCollectionVoid) {
       await voidFeeCollection({ id: receipt.id, feeCollectionVoid }).unwrap();
       onClose();
     },
   });
   return (
-    <FormSheet form={form} title={`Void ${receipt.receiptNo}?`} submitLabel="Void receipt" isDestructive onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={`Void ${receipt.receiptNo}?`}
+      submitLabel="Void receipt"
+      isDestructive
+      onClose={onClose}
+    >
       <AppText color="muted">
         {formatMoney(receipt.amount)} goes back on {receipt.studentName}’s balance. This can’t be undone.
       </AppText>

@@ -31,6 +31,8 @@ export function createPaymentSchema(locale: string) {
     mode: z.enum(['cash', 'card', 'bank', 'online']),
     date: createRequiredText('Choose a date'),
     reference: createOptionalText(),
+    /** Only an edit has one. */
+    version: z.number().optional(),
   });
 }
 

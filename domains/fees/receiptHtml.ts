@@ -46,7 +46,9 @@ export function listReceiptDetails(receipt: FeeCollection) {
 
 /** The page that is printed or shared as a PDF. It loads no external resource. */
 export function buildReceiptHtml(receipt: FeeCollection, institutionName: string, amountText: string) {
-  const rows = listReceiptDetails(receipt).map(({ label, value }) => `<tr><th>${label}</th><td>${escapeHtml(value)}</td></tr>`);
+  const rows = listReceiptDetails(receipt).map(
+    ({ label, value }) => `<tr><th>${label}</th><td>${escapeHtml(value)}</td></tr>`,
+  );
   const voidBanner = receipt.voidedAt ? `<p class="void">VOID: ${escapeHtml(receipt.voidReason)}</p>` : '';
   return `<!doctype html>
 <html lang="en">

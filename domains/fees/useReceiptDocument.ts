@@ -11,7 +11,8 @@ export function useReceiptDocument() {
   const { documents } = useServices();
   const { institution } = useMe();
   const { formatMoney } = useFormat();
-  const buildHtml = (receipt: FeeCollection) => buildReceiptHtml(receipt, institution.name, formatMoney(receipt.amount));
+  const buildHtml = (receipt: FeeCollection) =>
+    buildReceiptHtml(receipt, institution.name, formatMoney(receipt.amount));
   return {
     sharing: useAction((receipt: FeeCollection) => documents.sharePdf(receipt.receiptNo, buildHtml(receipt))),
     printing: useAction((receipt: FeeCollection) => documents.printHtml(buildHtml(receipt))),
