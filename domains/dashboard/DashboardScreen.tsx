@@ -1,22 +1,92 @@
-import { LargeHeader } from '@/components/layout/Header';
-import { Screen } from '@/components/layout/Screen';
-import { ListRow } from '@/components/lists/ListRow';
-import { PagedList } from '@/components/lists/PagedList';
-import { usePagedResource } from '@/core/api/usePagedResource';
-import { formatDate } from '@/core/format/dates';
+import { Row } from '@/components/base/Stack';
+import { OfflineNotice } from '@/components/feedback/OfflineNotice';
+import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { ScrollScreen } from '@/components/layout/Screen';
+import type { Dashboard } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
 import { useToday } from '@/core/session/clock';
+import { useMe } from '@/core/session/MeContext';
+import { TodayClasses } from '@/domains/attendance/TodayClasses';
+
+import { AttentionList } from './AttentionList';
+import { DashboardHeader } from './DashboardHeader';
+import { AttendanceHero, LeaveHero } from './HeroCards';
+import { SetupChecklist } from './SetupChecklist';
+import { isSetupComplete } from './setupSteps';
+import { Shortcuts } from './Shortcuts';
+import {
+  AdmissionsCard,
+  AwayCard,
+  CollectionsCard,
+  FollowUpsCard,
+  LeaveRequestsCard,
+  TasksCard,
+  TeamWorksheetsCard,
+  WorksheetCard,
+} from './StatCards';
 
 export function DashboardScreen() {
-  const sections = usePagedResource('listSections', undefined);
+  const resource = useResource('getDashboard', undefined);
+  const isFaculty = useMe().staff.role === 'faculty';
+  const today = useToday();
+  const dashboard = resource.data;
+  const classes = dashboard?.date === today ? dashboard.classes : undefined;
   return (
-    <Screen header={<LargeHeader title="Today" subtitle={formatDate(useToday(), 'EEEE, d MMM')} />}>
-      <PagedList
-        resource={sections}
-        subject="sections"
-        getKey={(section) => section.id}
-        empty={null}
-        renderItem={(section) => <ListRow title={section.label} subtitle={section.departmentName} />}
-      />
-    </Screen>
+    <ScrollScreen header={<DashboardHeader unreadCount={dashboard?.own.unreadCount ?? 0} />} refreshes={resource}>
+      <OfflineNotice resource={resource} />
+      {/* Faculty can mark from the prefetched timetable when the Dashboard itself cannot load. */}
+      {(isFaculty || !!classes?.length) && <TodayClasses classes={classes} />}
+      {dashboard ? (
+        <RoleContent dashboard={dashboard} />
+      ) : (
+        <>
+          <ResourcePlaceholder resource={resource} subject="your day" />
+          <Shortcuts />
+        </>
+      )}
+    </ScrollScreen>
+  );
+}
+
+function RoleContent({ dashboard }: { dashboard: Dashboard }) {
+  const { own, attendance, office, team, setup } = dashboard;
+  if (office && setup && !isSetupComplete(setup)) {
+    return (
+      <>
+        <SetupChecklist setup={setup} />
+        <Row wrap align="stretch">
+          <CollectionsCard office={office} />
+          <FollowUpsCard office={office} />
+          <TasksCard own={own} />
+          {team ? <LeaveRequestsCard team={team} /> : <WorksheetCard own={own} />}
+        </Row>
+        <Shortcuts />
+      </>
+    );
+  }
+  if (office && attendance) {
+    return (
+      <>
+        <AttendanceHero summary={attendance} />
+        <Shortcuts />
+        <Row wrap align="stretch">
+          <CollectionsCard office={office} />
+          <AdmissionsCard office={office} />
+        </Row>
+        <AttentionList dashboard={dashboard} />
+      </>
+    );
+  }
+  return (
+    <>
+      {team && <LeaveHero team={team} />}
+      <Row wrap align="stretch">
+        {team && <AwayCard team={team} />}
+        {team && <TeamWorksheetsCard team={team} />}
+        <TasksCard own={own} />
+        <WorksheetCard own={own} />
+      </Row>
+      <Shortcuts />
+    </>
   );
 }
