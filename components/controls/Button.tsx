@@ -8,7 +8,6 @@ import type { ColorName } from '@/tokens/colors';
 import { radii, sizes, spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
-
 const colorsByVariant = {
   primary: { background: 'primaryFill', content: 'onPrimary' },
   tinted: { background: 'primaryTint', content: 'primary' },

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';

@@ -2,7 +2,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 
-
 import { Row } from '../base/Stack';
 import { useToast } from '../overlays/Toast';
 import { useServices } from '@/core/device/ServicesContext';

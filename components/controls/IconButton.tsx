@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';

@@ -10,7 +10,6 @@ import type { Tone } from '@/tokens/colors';
 import { radii, sizes } from '@/tokens/layout';
 import { createStyles, useColors } from '@/tokens/theme';
 
-
 import { IconButton } from './IconButton';
 
 const weekdayInitials = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];

@@ -5,7 +5,6 @@ import { Touchable } from '../base/Touchable';
 import { radii, sizes, spacing } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
 
-
 import type { Option } from './options';
 
 type Props<Value> = { options: Option<Value>[]; value: Value; onChange: (value: Value) => void };

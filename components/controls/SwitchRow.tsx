@@ -1,6 +1,5 @@
 import { Switch, View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Column, Row } from '../base/Stack';
 import { Touchable } from '../base/Touchable';

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { IconTile } from '../base/IconTile';
 import { Column } from '../base/Stack';

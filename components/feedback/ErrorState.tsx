@@ -1,7 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
-
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { IconTile } from '../base/IconTile';

@@ -4,7 +4,6 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Row } from '../base/Stack';

@@ -1,6 +1,5 @@
 import { type DimensionValue, View } from 'react-native';
 
-
 import { Card } from '../base/Card';
 import { Column, Row } from '../base/Stack';
 import { ListGroup } from '../lists/ListGroup';

@@ -3,7 +3,6 @@ import { useRef, useState } from 'react';
 import { useToast } from '../overlays/Toast';
 import { describeError, type ErrorMessages } from '@/core/api/errors';
 
-
 /** Runs a write that has no form: one at a time, with a busy state, and a toast when it fails. */
 export function useAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,

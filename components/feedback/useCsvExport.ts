@@ -3,7 +3,6 @@ import { type CsvCell, encodeCsv } from '@/core/csv/encodeCsv';
 import { useServices } from '@/core/device/ServicesContext';
 import { pluralize } from '@/core/format/text';
 
-
 import { useAction } from './useAction';
 
 /** Below this many rows an export is over before its progress could be read. */

@@ -1,6 +1,5 @@
 import { type FieldValues, useController } from 'react-hook-form';
 
-
 import { Row } from '../base/Stack';
 import { Chip } from '../controls/Chip';
 import type { Option } from '../controls/options';

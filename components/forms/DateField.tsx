@@ -7,7 +7,6 @@ import { DatePickerSheet } from '../overlays/DatePickerSheet';
 import { formatDate } from '@/core/format/dates';
 import { useToday } from '@/core/session/clock';
 
-
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PickerBox } from './PickerBox';
 

@@ -4,7 +4,6 @@ import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import { NavigationHeader } from '../layout/Header';

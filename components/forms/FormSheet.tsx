@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import { Sheet } from '../overlays/Sheet';

@@ -2,7 +2,6 @@ import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';

@@ -1,4 +1,3 @@
-
 import { AppText } from '../base/AppText';
 import { Button } from '../controls/Button';
 import { Sheet } from '../overlays/Sheet';

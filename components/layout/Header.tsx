@@ -3,7 +3,6 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { createContext, type ReactNode, use } from 'react';
 
-
 import { AppText } from '../base/AppText';
 import { Column, Row } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Row } from '../base/Stack';
 import { Button } from '../controls/Button';

@@ -1,4 +1,3 @@
-
 import { AppText } from '../base/AppText';
 import { Row } from '../base/Stack';
 import { spacing } from '@/tokens/layout';

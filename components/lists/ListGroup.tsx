@@ -5,7 +5,6 @@ import { Card } from '../base/Card';
 import { radii } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
 
-
 /** A card of rows with dividers, for a short list. */
 export function ListGroup({ children }: { children: ReactNode }) {
   const styles = useStyles();

@@ -2,7 +2,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Column } from '../base/Stack';
@@ -32,7 +31,7 @@ export function ListRow({ title, subtitle, leading, trailing, action, onPress }:
             {title}
           </AppText>
           {!!subtitle && (
-            <AppText variant="caption" color="muted" numberOfLines={3}>
+            <AppText variant="caption" color="muted" numberOfLines={4}>
               {subtitle}
             </AppText>
           )}

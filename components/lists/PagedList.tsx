@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-
 import { Column } from '../base/Stack';
 import { OfflineNotice } from '../feedback/OfflineNotice';
 import { ResourcePlaceholder } from '../feedback/ResourceView';

@@ -5,7 +5,6 @@ import type { Tone } from '@/tokens/colors';
 import { radii, spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
-
 type Props = { label: string; value: string | number; tone: Tone };
 
 /** A tinted count. Put two or three in a `<Row align="stretch">`. */

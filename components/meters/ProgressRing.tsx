@@ -5,7 +5,6 @@ import { AppText } from '../base/AppText';
 import type { ColorName } from '@/tokens/colors';
 import { useColors } from '@/tokens/theme';
 
-
 type Props = {
   /** 0 to 100, as is `target`. */
   percentage: number | null;

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
 import { spacing } from '@/tokens/layout';

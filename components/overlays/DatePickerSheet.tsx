@@ -5,7 +5,6 @@ import { Button } from '../controls/Button';
 import { useServices } from '@/core/device/ServicesContext';
 import type { DatePickerProps } from '@/core/device/services';
 
-
 import { Sheet } from './Sheet';
 
 type Props = Pick<DatePickerProps, 'value' | 'minimum' | 'maximum'> & {

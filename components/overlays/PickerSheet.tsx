@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Column } from '../base/Stack';

@@ -5,7 +5,6 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-
 import { AppText } from '../base/AppText';
 import { Row } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';
@@ -42,10 +41,14 @@ export function Sheet({ title, onClose, children, footer, scrolls = true }: Prop
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable aria-hidden accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top + spacing.screen }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.frame, { paddingTop: insets.top + spacing.screen }]}
+      >
         <Animated.View
           onAccessibilityEscape={onClose}
-          style={[styles.panel, { marginBottom: Math.max(insets.bottom, spacing.gap) }, panelStyle]}
+          style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}
         >
           <Row style={styles.header}>
             <AppText role="heading" variant="heading" style={styles.title}>
@@ -72,10 +75,8 @@ const useStyles = createStyles((colors) => ({
   frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
-    marginHorizontal: 10,
-    borderRadius: 28,
-    borderWidth: 1,
-    borderColor: colors.border,
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
     backgroundColor: colors.card,
     overflow: 'hidden',
   },

@@ -6,7 +6,6 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
