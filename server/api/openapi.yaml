@@ -7010,6 +7010,7 @@ paths:
         - institution
         - staff
         - leave
+      x-pinned: true
       x-roles:
         - admin
         - faculty

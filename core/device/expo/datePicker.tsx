@@ -7,7 +7,6 @@ import { Platform } from 'react-native';
 import type { DatePickerProps, DeviceServices } from '../services';
 import { useColors } from '@/tokens/theme';
 
-
 const patternsByMode = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const iosDisplaysByMode = { date: 'inline', time: 'spinner' } as const;
 

@@ -4,7 +4,6 @@ import { randomUUID } from 'expo-crypto';
 import type { PushService } from '../services';
 import { onChangeEvent } from '@/core/live/changeEvents';
 
-
 const TOKEN_KEY = 'rostra/push-token';
 
 /** Delivers notifications from the event stream, so only while the app is open. */

@@ -5,6 +5,7 @@ paths:
       summary: Get the caller, their institution and its current date
       description: An account with no institution is refused with `setup_required`.
       tags: [institution, staff, leave]
+      x-pinned: true
       x-roles: [admin, faculty, hr, management]
       responses:
         '200': { description: The caller., content: { application/json: { schema: { $ref: '#/components/schemas/Me' } } } }
