@@ -81,8 +81,8 @@ func checkDate(date, today calendar.Date) error {
 func sumHours(entries []api.NewWorksheetEntry) (decimal.Decimal, error) {
 	var total decimal.Decimal
 	for index, entry := range entries {
-		if !entry.Hours.Equal(entry.Hours.Round(2)) {
-			return total, problem.InvalidField("invalid_request", fmt.Sprintf("entries.%d.hours", index), "must have at most two decimals")
+		if err := problem.CheckTwoDecimals(fmt.Sprintf("entries.%d.hours", index), entry.Hours); err != nil {
+			return total, err
 		}
 		total = total.Add(entry.Hours)
 	}

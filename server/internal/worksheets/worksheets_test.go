@@ -47,9 +47,16 @@ func TestSubmitRefusesInvalidHours(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
 
-	for _, entryHours := range [][]float64{{}, {0.24}, {12.25}, {1.333}} {
+	for _, entryHours := range [][]float64{{}, {0.24}, {12.25}} {
 		college.Faculty.Post("/worksheets", buildWorksheet("2026-06-10", entryHours...)).ExpectProblem(http.StatusBadRequest, "invalid_request")
 	}
+}
+
+func TestSubmitRefusesHoursWithThreeDecimals(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	college.Faculty.Post("/worksheets", buildWorksheet("2026-06-10", 1.333)).ExpectProblem(http.StatusBadRequest, "too_many_decimals")
 }
 
 func TestSubmitRefusesMoreThan16HoursADay(t *testing.T) {

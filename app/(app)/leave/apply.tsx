@@ -1,0 +1,1 @@
+export { ApplyForLeaveScreen as default } from '@/domains/leave/ApplyForLeaveScreen';

@@ -1,0 +1,1 @@
+export { DailyWorksheetScreen as default } from '@/domains/worksheets/DailyWorksheetScreen';

@@ -1,0 +1,1 @@
+export { SubmittedWorksheetScreen as default } from '@/domains/worksheets/SubmittedWorksheetScreen';

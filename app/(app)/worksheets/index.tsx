@@ -1,0 +1,1 @@
+export { WorksheetHistoryScreen as default } from '@/domains/worksheets/WorksheetHistoryScreen';

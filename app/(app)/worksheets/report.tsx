@@ -1,0 +1,1 @@
+export { StaffReportScreen as default } from '@/domains/worksheets/StaffReportScreen';

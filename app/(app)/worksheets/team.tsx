@@ -1,0 +1,1 @@
+export { TeamWorksheetsScreen as default } from '@/domains/worksheets/TeamWorksheetsScreen';

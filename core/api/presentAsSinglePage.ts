@@ -1,0 +1,7 @@
+import type { Resource } from './resource';
+import type { PagedResource } from './usePagedResource';
+
+/** Lets PagedList virtualize `items` from a response that has no cursor. */
+export function presentAsSinglePage<Item>(resource: Resource<unknown>, items: Item[]): PagedResource<Item> {
+  return { ...resource, items, isLoadingMore: false, loadMore: () => undefined };
+}

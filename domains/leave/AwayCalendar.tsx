@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import { Avatar } from '@/components/base/Avatar';
+import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
+import { Row } from '@/components/base/Stack';
+import { type DayState, MonthCalendar } from '@/components/controls/MonthCalendar';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ListRow } from '@/components/lists/ListRow';
+import { PagedList } from '@/components/lists/PagedList';
+import type { LeaveRequest } from '@/core/api/generated/endpoints';
+import { presentAsSinglePage } from '@/core/api/presentAsSinglePage';
+import { useResource } from '@/core/api/useResource';
+import { formatDate, getMonthRange } from '@/core/format/dates';
+import { joinDetails, roleLabels } from '@/core/format/text';
+import { useToday } from '@/core/session/clock';
+
+import { LeaveStatusBadge } from './LeaveRow';
+import { isWeekday, listRequestsOn } from './leaveRules';
+import { summarizeRequest, typeLabels } from './leaveText';
+
+function presentDay(requests: LeaveRequest[]): DayState | undefined {
+  const awayCount = requests.filter((request) => request.status === 'approved').length;
+  const pendingCount = requests.length - awayCount;
+  if (requests.length === 0) return undefined;
+  return {
+    tone: pendingCount > 0 ? 'warning' : 'primary',
+    mark: [awayCount > 0 && String(awayCount), pendingCount > 0 && `+${pendingCount}`].filter(Boolean).join(''),
+    description: joinDetails(`${awayCount} away`, pendingCount > 0 && `${pendingCount} pending`),
+  };
+}
+
+export function AwayCalendar() {
+  const today = useToday();
+  const [date, setDate] = useState(today);
+  const calendar = useResource('getLeaveCalendar', getMonthRange(date));
+  const requests = calendar.data?.items ?? [];
+  return (
+    <PagedList
+      resource={presentAsSinglePage(calendar, listRequestsOn(date, requests))}
+      subject="who’s away"
+      getKey={(request) => request.id}
+      header={
+        <>
+          <Card>
+            <MonthCalendar
+              month={date}
+              onMonthChange={setDate}
+              selectedDate={date}
+              onSelectDate={setDate}
+              getDayState={(day) => presentDay(listRequestsOn(day, requests))}
+            />
+            <Row gap="sm" wrap>
+              <Badge tone="primary" label="2 = away" />
+              <Badge tone="warning" label="+1 = waiting for a decision" />
+            </Row>
+          </Card>
+          <SectionHeader title={date === today ? 'Today' : formatDate(date, 'EEEE, d MMMM')} />
+        </>
+      }
+      renderItem={(request) => (
+        <ListRow
+          title={request.staffName}
+          subtitle={joinDetails(request.departmentName ?? roleLabels[request.role], summarizeRequest(request, today))}
+          leading={<Avatar name={request.staffName} />}
+          trailing={
+            request.status === 'pending' ? (
+              <LeaveStatusBadge status="pending" />
+            ) : (
+              <Badge label={typeLabels[request.type]} />
+            )
+          }
+          onPress={() => router.push(`/leave/${request.id}`)}
+        />
+      )}
+      empty={
+        <EmptyState
+          compact
+          icon={Users}
+          title={isWeekday(date) ? 'Nobody is away' : 'It’s the weekend'}
+          message={
+            isWeekday(date) ? 'No leave is approved or requested for this day.' : 'Leave counts Monday to Friday.'
+          }
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { listOptions } from '@/components/controls/options';
+import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { ChoiceField } from '@/components/forms/ChoiceField';
+import { DateField } from '@/components/forms/DateField';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { TextField } from '@/components/forms/TextField';
+import { goBack, NavigationHeader } from '@/components/layout/Header';
+import { ScrollScreen } from '@/components/layout/Screen';
+import { useToast } from '@/components/overlays/Toast';
+import { type Task, useCreateTaskMutation, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { type AppForm, useAppForm } from '@/core/forms/useAppForm';
+import { useToday } from '@/core/session/clock';
+import { StaffField } from '@/domains/staff/StaffField';
+
+import { taskSchema, type TaskValues } from './taskRules';
+import { priorityLabels, taskErrorMessages } from './taskText';
+
+function TaskFields({ form }: { form: AppForm<TaskValues, TaskValues> }) {
+  const today = useToday();
+  return (
+    <>
+      <TextField form={form} name="title" label="Title" placeholder="What needs doing?" next="description" />
+      <TextField form={form} name="description" label="Description" kind="multiline" placeholder="Optional" />
+      <StaffField form={form} name="assigneeId" label="Assignee" />
+      <DateField form={form} name="dueDate" label="Due date" minimum={today} />
+      <ChoiceField form={form} name="priority" label="Priority" options={listOptions(priorityLabels)} />
+    </>
+  );
+}
+
+export function NewTaskScreen() {
+  const { assigneeId = '' } = useLocalSearchParams<{ assigneeId?: string }>();
+  const [createTask] = useCreateTaskMutation();
+  const showToast = useToast();
+  const form = useAppForm({
+    schema: taskSchema,
+    defaultValues: { title: '', description: '', assigneeId, dueDate: '', priority: 'normal' },
+    draftKey: `task/new/${assigneeId}`,
+    errorMessages: taskErrorMessages,
+    async onSubmit(values, id) {
+      const task = await createTask({ newTask: { id, ...values } }).unwrap();
+      showToast({ message: `Assigned to ${task.assigneeName}` });
+      router.replace(`/tasks/${task.id}`);
+    },
+  });
+  return (
+    <FormScreen form={form} title="New task" submitLabel="Assign task">
+      <TaskFields form={form} />
+    </FormScreen>
+  );
+}
+
+function EditTaskForm({ task: { id, title, description, assigneeId, dueDate, priority, version } }: { task: Task }) {
+  const [updateTask] = useUpdateTaskMutation();
+  const showToast = useToast();
+  const form = useAppForm({
+    schema: taskSchema,
+    defaultValues: { title, description, assigneeId, dueDate, priority, version },
+    draftKey: `task/${id}`,
+    errorMessages: taskErrorMessages,
+    async onSubmit(taskEdit) {
+      await updateTask({ id, taskEdit }).unwrap();
+      showToast({ message: 'Task saved' });
+      goBack();
+    },
+  });
+  return (
+    <FormScreen form={form} title="Edit task" submitLabel="Save task">
+      <TaskFields form={form} />
+    </FormScreen>
+  );
+}
+
+export function EditTaskScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const task = useResource('getTask', { id });
+  if (task.data) return <EditTaskForm task={task.data} />;
+  return (
+    <ScrollScreen header={<NavigationHeader closes title="Edit task" />}>
+      <ResourcePlaceholder resource={task} subject="the task" />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,136 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Card } from '@/components/base/Card';
+import { Button } from '@/components/controls/Button';
+import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { OfflineNotice } from '@/components/feedback/OfflineNotice';
+import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { useAction } from '@/components/feedback/useAction';
+import { NavigationHeader } from '@/components/layout/Header';
+import { ScrollScreen } from '@/components/layout/Screen';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ActionMenu } from '@/components/overlays/ActionMenu';
+import { useToast } from '@/components/overlays/Toast';
+import { type Task, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
+import type { Resource } from '@/core/api/resource';
+import { useResource } from '@/core/api/useResource';
+import { useMe } from '@/core/session/MeContext';
+
+import { ProgressSlider } from './ProgressSlider';
+import { TaskHistory } from './TaskHistory';
+import { TaskNoteSheet } from './TaskNoteSheet';
+import { COMPLETE_PROGRESS, deriveProgress, deriveStatus, isUnfinished } from './taskRules';
+import { TaskDetails, TaskSummary } from './TaskSummary';
+import { statusLabels, taskErrorMessages } from './taskText';
+
+const statusOptions = (['open', 'in_progress', 'done'] as const).map((value) => ({
+  value,
+  label: statusLabels[value],
+}));
+
+/** The progress that the assignee has chosen, which is kept apart from the task's until it is saved. */
+function useProgressEditor(task: Task) {
+  const [updateTask] = useUpdateTaskMutation();
+  const showToast = useToast();
+  // A choice applies to one version of the task, so it stays on screen until the saved task arrives.
+  const [choice, setChoice] = useState<{ progress: number; version: number }>();
+  const save = useAction(async (progress: number) => {
+    await updateTask({ id: task.id, taskEdit: { progress } }).unwrap();
+    showToast({ message: progress === COMPLETE_PROGRESS ? 'Task done' : `Progress saved at ${progress}%` });
+  }, taskErrorMessages);
+  return {
+    progress: choice?.version === task.version ? choice.progress : task.progress,
+    setProgress: (progress: number) => setChoice({ progress, version: task.version }),
+    save,
+  };
+}
+
+function LoadedTaskScreen({ task, resource }: { task: Task; resource: Resource<Task> }) {
+  const staffId = useMe().staff.id;
+  const [sheetPurpose, setSheetPurpose] = useState<'note' | 'cancellation'>();
+  const { progress, setProgress, save } = useProgressEditor(task);
+  const canReport = task.status !== 'cancelled' && task.assigneeId === staffId;
+  const canEdit = task.status !== 'cancelled' && task.assignerId === staffId;
+
+  function renderFooter() {
+    if (!canReport) return null;
+    if (progress !== task.progress)
+      return <Button label="Save progress" isBusy={save.isBusy} onPress={() => save.run(progress)} />;
+    return (
+      isUnfinished(task) && (
+        <Button
+          variant="tinted"
+          icon={Check}
+          label="Mark as done"
+          isBusy={save.isBusy}
+          onPress={() => save.run(COMPLETE_PROGRESS)}
+        />
+      )
+    );
+  }
+
+  const menu = (
+    <ActionMenu
+      title="Task"
+      actions={[
+        canEdit && { label: 'Edit or reassign', icon: Pencil, onPress: () => router.push(`/tasks/${task.id}/edit`) },
+        canEdit &&
+          isUnfinished(task) && {
+            label: 'Cancel task',
+            icon: Ban,
+            isDestructive: true,
+            onPress: () => setSheetPurpose('cancellation'),
+          },
+      ]}
+    />
+  );
+
+  return (
+    <ScrollScreen
+      header={<NavigationHeader title="Task" actions={menu} />}
+      refreshes={resource}
+      footer={renderFooter()}
+    >
+      <OfflineNotice resource={resource} />
+      <TaskSummary task={task} progress={progress} />
+      {canReport && (
+        <Card>
+          <AppText variant="label" color="muted">
+            Your progress
+          </AppText>
+          <ProgressSlider value={progress} onChange={setProgress} />
+          <SegmentedControl
+            options={statusOptions}
+            value={deriveStatus(progress)}
+            onChange={(status) => setProgress(deriveProgress(status, task.progress))}
+          />
+        </Card>
+      )}
+      <TaskDetails task={task} />
+      <SectionHeader
+        title="History"
+        action={canReport || canEdit ? { label: 'Add note', onPress: () => setSheetPurpose('note') } : undefined}
+      />
+      <TaskHistory taskId={task.id} />
+      {sheetPurpose && (
+        <TaskNoteSheet taskId={task.id} purpose={sheetPurpose} onClose={() => setSheetPurpose(undefined)} />
+      )}
+    </ScrollScreen>
+  );
+}
+
+export function TaskScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const task = useResource('getTask', { id });
+  if (task.data) return <LoadedTaskScreen task={task.data} resource={task} />;
+  return (
+    <ScrollScreen header={<NavigationHeader title="Task" />} refreshes={task}>
+      <ResourcePlaceholder resource={task} subject="the task" />
+    </ScrollScreen>
+  );
+}

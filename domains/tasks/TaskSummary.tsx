@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+
+import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
+import { Column, Row } from '@/components/base/Stack';
+import { Notice } from '@/components/feedback/Notice';
+import { DetailRow } from '@/components/lists/DetailRow';
+import { ListGroup } from '@/components/lists/ListGroup';
+import type { Task } from '@/core/api/generated/endpoints';
+import { formatDate } from '@/core/format/dates';
+import { useToday } from '@/core/session/clock';
+import { useCan } from '@/core/session/MeContext';
+
+import { TaskRing } from './TaskRow';
+import { isOverdue, isUnfinished } from './taskRules';
+import { describeDueDate, priorityLabels, statusLabels, statusTones } from './taskText';
+
+export function TaskSummary({ task, progress }: { task: Task; progress: number }) {
+  const today = useToday();
+  return (
+    <>
+      <Row gap="card">
+        <TaskRing task={task} progress={progress} size={84} />
+        <Column gap="sm" grow>
+          <AppText role="heading" variant="figure">
+            {task.title}
+          </AppText>
+          <Row gap="sm" wrap>
+            <Badge label={statusLabels[task.status]} tone={statusTones[task.status]} />
+            <Badge
+              label={`${priorityLabels[task.priority]} priority`}
+              tone={task.priority === 'high' ? 'danger' : 'neutral'}
+            />
+          </Row>
+        </Column>
+      </Row>
+      {isOverdue(task, today) && <Notice tone="danger" icon={AlarmClock} message={describeDueDate(task, today)} />}
+      {!!task.description && (
+        <AppText selectable color="muted">
+          {task.description}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+export function TaskDetails({ task }: { task: Task }) {
+  const canReassign = useCan('reassignTasks');
+  return (
+    <>
+      {!task.assigneeActive && isUnfinished(task) && (
+        <Notice
+          tone="warning"
+          message={`${task.assigneeName} has been deactivated`}
+          action={
+            canReassign ? { label: 'Reassign', onPress: () => router.push(`/staff/${task.assigneeId}`) } : undefined
+          }
+        />
+      )}
+      <ListGroup>
+        <DetailRow label="Due" value={formatDate(task.dueDate, 'EEE, d MMM yyyy')} />
+        <DetailRow label="Assignee" value={task.assigneeName} />
+        <DetailRow label="Assigned by" value={task.assignerName} />
+      </ListGroup>
+    </>
+  );
+}

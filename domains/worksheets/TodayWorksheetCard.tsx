@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+
+import { UnsentDayNotices } from './UnsentDayNotices';
+import { useWorksheetSources } from './useWorksheetSources';
+import { resolveWorksheetDay } from './worksheetDay';
+import { WorksheetSummary } from './WorksheetSummary';
+
+export function TodayWorksheetCard() {
+  const { sources, recent } = useWorksheetSources();
+  const day = resolveWorksheetDay(sources.today, sources);
+  return (
+    <>
+      <WorksheetSummary
+        title="Daily worksheet"
+        day={day}
+        caption={!recent.data && day.entries.length === 0 ? 'Record today’s work' : undefined}
+        onPress={() => router.push('/worksheet')}
+      />
+      <UnsentDayNotices
+        sources={sources}
+        shownDate={sources.today}
+        onOpen={(date) => router.push(`/worksheet?date=${date}`)}
+      />
+    </>
+  );
+}

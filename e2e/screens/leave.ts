@@ -1,0 +1,26 @@
+import type { LeaveQueue, LeaveRequestList } from '@/core/api/generated/endpoints';
+
+import type { Scene } from '../support/scene';
+
+export const scenes: Scene[] = [
+  { name: 'requests', role: 'hr', path: '/leave' },
+  {
+    name: 'decision',
+    role: 'hr',
+    path: '/leave',
+    steps: (page) => page.getByRole('button', { name: 'Approve Nikhil Das' }).click(),
+  },
+  {
+    name: 'review',
+    role: 'hr',
+    path: async (api) => `/leave/${(await api.get<LeaveQueue>('/leave-queue')).items[0]?.request.id}`,
+  },
+  { name: 'away', role: 'hr', path: '/leave?view=away' },
+  { name: 'mine', role: 'faculty', path: '/leave' },
+  { name: 'apply', role: 'faculty', path: '/leave/apply' },
+  {
+    name: 'rejected',
+    role: 'admin',
+    path: async (api) => `/leave/${(await api.get<LeaveRequestList>('/leave-requests?status=rejected')).items[0]?.id}`,
+  },
+];

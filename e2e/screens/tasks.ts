@@ -1,0 +1,17 @@
+import type { Me, TaskList } from '@/core/api/generated/endpoints';
+
+import type { HttpClient } from '../support/http';
+import type { Scene } from '../support/scene';
+
+async function findTaskPath(api: HttpClient, relation: 'assigneeId' | 'assignerId') {
+  const { staff } = await api.get<Me>('/me');
+  return `/tasks/${(await api.get<TaskList>(`/tasks?${relation}=${staff.id}`)).items[0]?.id}`;
+}
+
+export const scenes: Scene[] = [
+  { name: 'work', role: 'faculty', path: '/work' },
+  { name: 'assigned', role: 'management', path: '/work?view=assigned' },
+  { name: 'detail', role: 'faculty', path: (api) => findTaskPath(api, 'assigneeId') },
+  { name: 'edit', role: 'management', path: async (api) => `${await findTaskPath(api, 'assignerId')}/edit` },
+  { name: 'new', role: 'hr', path: '/tasks/new' },
+];

@@ -1,0 +1,28 @@
+import type { WorksheetList } from '@/core/api/generated/endpoints';
+
+import type { Scene } from '../support/scene';
+
+export const scenes: Scene[] = [
+  { name: 'today', role: 'admin', path: '/worksheet' },
+  {
+    name: 'draft',
+    role: 'faculty',
+    path: '/worksheet',
+    steps: (page) => page.getByRole('button', { name: /you marked/ }).click(),
+  },
+  {
+    name: 'entry',
+    role: 'admin',
+    path: '/worksheet',
+    steps: (page) => page.getByRole('button', { name: 'Add entry' }).click(),
+  },
+  { name: 'submitted', role: 'faculty', path: '/worksheet?date=2026-10-14' },
+  { name: 'history', role: 'faculty', path: '/worksheets' },
+  {
+    name: 'detail',
+    role: 'hr',
+    path: async (api) => `/worksheets/${(await api.get<WorksheetList>('/worksheets')).items[0]?.id}`,
+  },
+  { name: 'team', role: 'hr', path: '/worksheets/team' },
+  { name: 'report', role: 'management', path: '/worksheets/report' },
+];
