@@ -1,0 +1,14 @@
+import { assignColumn, needsFallback } from './importOptions';
+
+test('assigning a field takes it from the column that had it', () => {
+  const report = { columns: [{ field: 'name' }, { field: 'dob' }, { field: 'ignored' }] };
+
+  expect(assignColumn(report, 2, 'name')).toBe('ignored,dob,name');
+});
+
+test.each([
+  ['value_required', true],
+  ['unknown_section', false],
+])('a row with %s needs a fallback section: %s', (code, expected) => {
+  expect(needsFallback({ missingFields: [], errors: [{ field: 'section', code }] }, 'section')).toBe(expected);
+});

@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+import type { EnquiryList, StudentList } from '@/core/api/generated/endpoints';
+
+import { completeGuardianStep, completePersonalStep } from '../support/admission';
+import type { HttpClient } from '../support/http';
+import { pickOption } from '../support/pickers';
+import type { Scene } from '../support/scene';
+
+function findStudentPath(status: string, suffix = '') {
+  return async (api: HttpClient) =>
+    `/students/${(await api.get<StudentList>(`/students?status=${status}`)).items[0]?.id}${suffix}`;
+}
+
+async function openMenu(page: Page) {
+  await page.getByRole('button', { name: 'More actions' }).click();
+}
+
+export const scenes: Scene[] = [
+  { name: 'list', role: 'admin', path: '/students' },
+  { name: 'no-results', role: 'faculty', path: '/students', steps: (page) => page.getByRole('searchbox').fill('zzz') },
+  { name: 'personal', role: 'admin', path: findStudentPath('active') },
+  { name: 'former', role: 'management', path: findStudentPath('graduated'), steps: openMenu },
+  {
+    name: 'transfer',
+    role: 'admin',
+    path: findStudentPath('active'),
+    async steps(page) {
+      await openMenu(page);
+      await page.getByRole('button', { name: 'Transfer to another section' }).click();
+      await page.getByText('New section').waitFor();
+    },
+  },
+  { name: 'edit', role: 'admin', path: findStudentPath('active', '/edit') },
+  {
+    name: 'admission-errors',
+    role: 'admin',
+    path: async (api) =>
+      `/students/new?enquiryId=${(await api.get<EnquiryList>('/enquiries?status=interested')).items[0]?.id}`,
+    steps: (page) => page.getByRole('button', { name: 'Next: guardian' }).click(),
+  },
+  {
+    name: 'admission-course',
+    role: 'admin',
+    path: '/students/new',
+    async steps(page) {
+      await completePersonalStep(page, { name: 'Diya Menon', phone: '9000000555' });
+      await completeGuardianStep(page);
+      await pickOption(page, 'Course', 'B.Sc Physics');
+    },
+  },
+];
