@@ -1,5 +1,89 @@
-import type { Student } from '@/core/api/generated/endpoints';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-export function StudentAttendanceTab(_props: { student: Student }) {
-  return null;
+import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
+import { Column, Row } from '@/components/base/Stack';
+import { ResourceView } from '@/components/feedback/ResourceView';
+import { ProgressRing } from '@/components/meters/ProgressRing';
+import type { Student, StudentAttendanceSummary } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { formatDateRange } from '@/core/format/dates';
+import { formatPercentage } from '@/core/format/text';
+import { useToday } from '@/core/session/clock';
+import { useMe } from '@/core/session/MeContext';
+import { BreakdownCard } from '@/domains/reports/BreakdownCard';
+
+import { createAttendanceBar } from './AttendanceRows';
+import { describeOutlook, formatAttendedClasses, getStandingTone, getSummaryRange } from './standing';
+import { StudentCalendarCard } from './StudentCalendarCard';
+
+function SummaryCard({ summary, target, note }: { summary: StudentAttendanceSummary; target: number; note: string }) {
+  const { percentage, isBelowTarget } = summary;
+  const tone = getStandingTone(percentage, target);
+  return (
+    <Card>
+      <Row gap="card">
+        <ProgressRing
+          size={96}
+          percentage={percentage}
+          label={formatPercentage(percentage)}
+          color={`${tone}Fill`}
+          target={target}
+        />
+        <Column gap="xs" grow>
+          {percentage !== null && (
+            <Badge
+              tone={tone}
+              icon={isBelowTarget ? TriangleAlert : CircleCheck}
+              label={isBelowTarget ? `Below ${target}%` : 'On track'}
+            />
+          )}
+          <AppText variant="bodyStrong">
+            {percentage === null ? 'No attendance yet' : formatAttendedClasses(summary)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {note}
+          </AppText>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function StudentAttendanceTab({ student }: { student: Student }) {
+  const today = useToday();
+  const { attendanceTarget: target, academicYearStart, academicYearEnd } = useMe().institution;
+  const range = getSummaryRange(student, { from: academicYearStart, to: academicYearEnd });
+  const resource = useResource('getStudentAttendance', { id: student.id, ...range });
+  return (
+    <ResourceView resource={resource} subject="attendance" hideOfflineNotice>
+      {(summary) => (
+        <>
+          <SummaryCard
+            summary={summary}
+            target={target}
+            note={
+              student.status === 'active' && summary.entryCount > 0
+                ? describeOutlook(summary, target)
+                : formatDateRange(range, today)
+            }
+          />
+          <StudentCalendarCard studentId={student.id} initialDate={student.leftOn ?? today} />
+          {summary.subjects.length > 0 && (
+            <BreakdownCard
+              title="By subject"
+              maximum={100}
+              target={target}
+              bars={summary.subjects.map((subject) => ({
+                ...createAttendanceBar(subject, target),
+                detail: formatAttendedClasses(subject),
+              }))}
+            />
+          )}
+        </>
+      )}
+    </ResourceView>
+  );
 }

@@ -1,0 +1,1 @@
+export { AdmissionReportScreen as default } from '@/domains/reports/AdmissionReportScreen';

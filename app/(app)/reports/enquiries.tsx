@@ -1,0 +1,1 @@
+export { EnquiryReportScreen as default } from '@/domains/reports/EnquiryReportScreen';

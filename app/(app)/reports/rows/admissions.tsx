@@ -1,0 +1,1 @@
+export { AdmissionRowsScreen as default } from '@/domains/reports/rows/StudentRowsScreens';

@@ -1,0 +1,1 @@
+export { MarkedClassesScreen as default } from '@/domains/attendanceReports/ClassScreens';

@@ -1,0 +1,1 @@
+export { EnquiryRowsScreen as default } from '@/domains/reports/rows/EnquiryRowsScreen';

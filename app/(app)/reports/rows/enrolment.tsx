@@ -1,0 +1,1 @@
+export { EnrolmentRowsScreen as default } from '@/domains/reports/rows/StudentRowsScreens';

@@ -1,0 +1,1 @@
+export { ReceiptRowsScreen as default } from '@/domains/reports/rows/ReceiptRowsScreen';

@@ -1,0 +1,1 @@
+export { UnmarkedClassesScreen as default } from '@/domains/attendanceReports/ClassScreens';

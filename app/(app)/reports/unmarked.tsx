@@ -1,0 +1,1 @@
+export { UnmarkedByFacultyScreen as default } from '@/domains/attendanceReports/ClassScreens';

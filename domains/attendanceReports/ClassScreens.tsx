@@ -1,0 +1,131 @@
+import { useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/base/Badge';
+import { IconTile } from '@/components/base/IconTile';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListRow } from '@/components/lists/ListRow';
+import type { MarkedClass, UnmarkedClass } from '@/core/api/generated/endpoints';
+import { formatDate } from '@/core/format/dates';
+import { formatPercentage, joinDetails, pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+import { useMe } from '@/core/session/MeContext';
+import { formatSlotKey, openClassScreen } from '@/domains/attendance/classSlot';
+import { ReportListScreen } from '@/domains/reports/ReportListScreen';
+import { openReport, useReportFilter } from '@/domains/reports/useReportFilter';
+
+import { AttendanceFilters } from './AttendanceFilters';
+import { BarListRow } from './AttendanceRows';
+import { facultyColumns, markedClassColumns, unmarkedClassColumns } from './csvColumns';
+import { getStandingTone, NO_SUBJECT_LABEL } from './standing';
+
+const allMarkedState = (
+  <EmptyState
+    icon={CircleCheck}
+    title="Every class is marked"
+    message="No class on the timetable ended without attendance in this period."
+  />
+);
+
+function ReportClassRow({ row, trailing }: { row: MarkedClass | UnmarkedClass; trailing?: ReactNode }) {
+  return (
+    <ListRow
+      title={row.sectionLabel}
+      subtitle={joinDetails(formatDate(row.date, 'EEE d MMM'), row.subject)}
+      leading={<IconTile text={`P${row.period}`} />}
+      trailing={trailing}
+      onPress={() => openClassScreen(row)}
+    />
+  );
+}
+
+export function MarkedClassesScreen() {
+  const { formatNumber } = useFormat();
+  const target = useMe().institution.attendanceTarget;
+  const filter = useReportFilter();
+  const { subject } = useLocalSearchParams<{ subject?: string }>();
+  return (
+    <ReportListScreen
+      title="Marked classes"
+      filter={filter}
+      operation="listMarkedClasses"
+      args={{ ...filter, subject }}
+      columns={markedClassColumns}
+      getSummary={({ percentage, attendedCount, entryCount, totalCount }) => ({
+        label: subject === undefined ? 'All subjects' : subject || NO_SUBJECT_LABEL,
+        value: formatPercentage(percentage),
+        detail: `${formatNumber(attendedCount)} attended of ${formatNumber(entryCount)} marked, in ${pluralize(totalCount, 'class', 'classes')}`,
+      })}
+      getKey={(row) => row.id}
+      renderItem={(row) => (
+        <ReportClassRow
+          row={row}
+          trailing={
+            <Badge label={`${row.attendedCount} of ${row.entryCount}`} tone={getStandingTone(row.percentage, target)} />
+          }
+        />
+      )}
+    />
+  );
+}
+
+export function UnmarkedByFacultyScreen() {
+  const filter = useReportFilter();
+  return (
+    <ReportListScreen
+      title="Classes not marked"
+      filter={filter}
+      toolbar={<AttendanceFilters filter={filter} />}
+      operation="listUnmarkedByFaculty"
+      args={filter}
+      columns={facultyColumns}
+      getSummary={({ items }) => ({
+        label: 'Ended without attendance',
+        value: pluralize(
+          items.reduce((total, row) => total + row.unmarkedCount, 0),
+          'class',
+          'classes',
+        ),
+        detail: `Across ${pluralize(items.length, 'faculty member')}`,
+      })}
+      getKey={(row) => row.facultyId}
+      renderItem={({ facultyId, name, unmarkedCount, scheduledCount }) => (
+        <BarListRow
+          maximum={scheduledCount}
+          bar={{
+            key: facultyId,
+            label: name,
+            value: unmarkedCount,
+            valueText: `${unmarkedCount} of ${scheduledCount}`,
+            color: 'warningFill',
+            onPress: () => openReport('rows/unmarked', { ...filter, facultyId }),
+          }}
+        />
+      )}
+      empty={allMarkedState}
+    />
+  );
+}
+
+export function UnmarkedClassesScreen() {
+  const filter = useReportFilter();
+  const { facultyId } = useLocalSearchParams<{ facultyId?: string }>();
+  return (
+    <ReportListScreen
+      title="Classes not marked"
+      filter={filter}
+      operation="listUnmarkedClasses"
+      args={{ ...filter, facultyId }}
+      columns={unmarkedClassColumns}
+      getSummary={({ items, totalCount }) => ({
+        label: (facultyId && items[0]?.facultyName) || 'All faculty',
+        value: pluralize(totalCount, 'class', 'classes'),
+        detail: 'Ended without attendance',
+      })}
+      getKey={formatSlotKey}
+      renderItem={(row) => <ReportClassRow row={row} />}
+      empty={allMarkedState}
+    />
+  );
+}

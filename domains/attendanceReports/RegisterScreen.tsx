@@ -1,0 +1,120 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { Column, Row } from '@/components/base/Stack';
+import { Chip } from '@/components/controls/Chip';
+import { IconButton } from '@/components/controls/IconButton';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ResourceView } from '@/components/feedback/ResourceView';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { NavigationHeader } from '@/components/layout/Header';
+import { Screen, useContentInsets } from '@/components/layout/Screen';
+import { PickerSheet } from '@/components/overlays/PickerSheet';
+import type { Section } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { type DateRange, formatDate, getMonthRange, listDates, shiftMonths } from '@/core/format/dates';
+import { useToday } from '@/core/session/clock';
+import { useMe } from '@/core/session/MeContext';
+import { combineResources } from '@/domains/reports/combineResources';
+import { createLoadedSource } from '@/domains/reports/csvSources';
+import { ExportButton } from '@/domains/reports/ExportButton';
+import { listSectionOptions } from '@/domains/sections/SectionField';
+import { spacing } from '@/tokens/layout';
+
+import { createRegisterColumns } from './csvColumns';
+import { DayLegend } from './DayLegend';
+import { RegisterGrid } from './RegisterGrid';
+
+function RegisterToolbar({ sections, section, month }: { sections?: Section[]; section: Section; month: DateRange }) {
+  const today = useToday();
+  const [isPicking, setIsPicking] = useState(false);
+  const changeMonth = (offset: number) => router.setParams({ month: shiftMonths(month.from, offset) });
+  return (
+    <Row gap="sm">
+      <Row grow>
+        <Chip
+          isSelected
+          opensPicker
+          label={section.label}
+          accessibilityLabel={`Section: ${section.label}`}
+          onPress={() => setIsPicking(true)}
+        />
+      </Row>
+      <IconButton icon={ChevronLeft} label="Previous month" onPress={() => changeMonth(-1)} />
+      <IconButton icon={ChevronRight} label="Next month" disabled={month.to >= today} onPress={() => changeMonth(1)} />
+      {isPicking && (
+        <PickerSheet
+          title="Section"
+          options={listSectionOptions(sections)}
+          selectedValues={[section.id]}
+          onSelect={(sectionId) => router.setParams({ sectionId })}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** Opens on the section of the route, or else on one that the member teaches, or else on the first. */
+export function RegisterScreen() {
+  const params = useLocalSearchParams<{ sectionId?: string; month?: string }>();
+  const staffId = useMe().staff.id;
+  const month = getMonthRange(z.iso.date().catch(useToday()).parse(params.month));
+  const sectionList = useResource('listSections', undefined);
+  const sections = sectionList.data?.items;
+  const section =
+    sections?.find(({ id }) => id === params.sectionId) ??
+    sections?.find(({ facultyIds }) => facultyIds.includes(staffId)) ??
+    sections?.[0];
+  const register = useResource(
+    'getAttendanceRegister',
+    { id: section?.id ?? '', month: month.from },
+    { skip: !section },
+  );
+  const csvSource = createLoadedSource(
+    `Register ${section?.label}`,
+    register.data?.students,
+    createRegisterColumns(listDates(month)),
+  );
+  const insets = useContentInsets();
+
+  return (
+    <Screen
+      header={
+        <NavigationHeader
+          title="Monthly register"
+          subtitle={formatDate(month.from, 'MMMM yyyy')}
+          actions={<ExportButton range={month} sources={[csvSource]} />}
+        />
+      }
+      toolbar={section && <RegisterToolbar sections={sections} section={section} month={month} />}
+    >
+      <Column grow style={{ ...insets, paddingBottom: insets.paddingBottom - spacing.section }}>
+        {sections?.length === 0 ? (
+          <EmptyState icon={Users} title="No sections yet" message="The register starts once a section has students." />
+        ) : (
+          <ResourceView
+            resource={combineResources({ sectionList, register })}
+            subject="the register"
+            skeleton={<ListSkeleton />}
+          >
+            {(data) =>
+              data.register.students.length === 0 ? (
+                <EmptyState icon={Users} title="No students this month" message="Choose another month or section." />
+              ) : (
+                <>
+                  <RegisterGrid register={data.register} refreshes={register} />
+                  <DayLegend />
+                </>
+              )
+            }
+          </ResourceView>
+        )}
+      </Column>
+    </Screen>
+  );
+}

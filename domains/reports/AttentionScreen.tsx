@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+
+import { Badge } from '@/components/base/Badge';
+import { Column } from '@/components/base/Stack';
+import { DateRangeChips } from '@/components/controls/DateRangeChips';
+import { FilterChip } from '@/components/controls/FilterChip';
+import { listOptions } from '@/components/controls/options';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListRow } from '@/components/lists/ListRow';
+import type { AttentionReason, AttentionRow } from '@/core/api/generated/endpoints';
+import { formatPercentage, pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+import { useMe } from '@/core/session/MeContext';
+
+import { CallButton } from './CallButton';
+import { attentionColumns } from './csvColumns';
+import { ReportListScreen } from './ReportListScreen';
+import { DepartmentChips } from './ReportScreen';
+import { changeReportFilter, useReportFilter } from './useReportFilter';
+
+function AttentionListRow({ row, formatMoney }: { row: AttentionRow; formatMoney: (amount: number) => string }) {
+  return (
+    <ListRow
+      title={row.name}
+      subtitle={row.sectionLabel}
+      trailing={
+        <Column gap="xs" style={{ alignItems: 'flex-end' }}>
+          {row.isBelowTarget && <Badge tone="danger" icon={TriangleAlert} label={formatPercentage(row.percentage)} />}
+          {row.balance > 0 && <Badge tone="warning" label={`${formatMoney(row.balance)} due`} />}
+        </Column>
+      }
+      action={<CallButton student={row} />}
+      onPress={() => router.push(`/students/${row.studentId}?tab=${row.isBelowTarget ? 'attendance' : 'fees'}`)}
+    />
+  );
+}
+
+export function AttentionScreen() {
+  const { formatMoney, formatNumber } = useFormat();
+  const { attendanceTarget } = useMe().institution;
+  const filter = useReportFilter();
+  const [reason, setReason] = useState<AttentionReason>();
+  const reasonLabels = { attendance: `Below ${attendanceTarget}%`, balance: 'Fees due', both: 'Both reasons' };
+  return (
+    <ReportListScreen
+      title="Need attention"
+      filter={filter}
+      toolbar={
+        <>
+          <DateRangeChips value={filter} onChange={changeReportFilter} />
+          <DepartmentChips filter={filter}>
+            <FilterChip
+              label="Reason"
+              allLabel="Any reason"
+              options={listOptions(reasonLabels)}
+              value={reason}
+              onChange={setReason}
+            />
+          </DepartmentChips>
+        </>
+      }
+      operation="listStudentsNeedingAttention"
+      args={{ ...filter, reason }}
+      columns={attentionColumns}
+      getSummary={({ totalCount, counts }) => ({
+        label: 'Most urgent first',
+        value: pluralize(totalCount, 'student'),
+        detail: `${formatNumber(counts.attendance)} below ${attendanceTarget}% · ${formatNumber(counts.balance)} with fees due · ${formatNumber(counts.both)} both`,
+      })}
+      getKey={(row) => row.studentId}
+      renderItem={(row) => <AttentionListRow row={row} formatMoney={formatMoney} />}
+      empty={
+        <EmptyState
+          icon={CircleCheck}
+          title="Nobody needs a call"
+          message="No student matches this period and these filters."
+        />
+      }
+    />
+  );
+}

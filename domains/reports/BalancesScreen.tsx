@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+
+import { AppText } from '@/components/base/AppText';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListRow } from '@/components/lists/ListRow';
+import { pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+import { useToday } from '@/core/session/clock';
+
+import { CallButton } from './CallButton';
+import { balanceColumns } from './csvColumns';
+import { ReportListScreen } from './ReportListScreen';
+import { DepartmentChips } from './ReportScreen';
+import { useReportFilter } from './useReportFilter';
+
+export function BalancesScreen() {
+  const { formatMoney } = useFormat();
+  const today = useToday();
+  const { departmentId } = useReportFilter();
+  const filter = { from: today, to: today, departmentId };
+  return (
+    <ReportListScreen
+      title="Outstanding balances"
+      filter={filter}
+      toolbar={<DepartmentChips filter={filter} />}
+      operation="listOutstandingBalances"
+      args={{ departmentId }}
+      columns={balanceColumns}
+      getSummary={({ total, totalCount }) => ({
+        label: 'Due now',
+        value: formatMoney(total),
+        detail: `From ${pluralize(totalCount, 'student')}, largest first`,
+      })}
+      getKey={(row) => row.studentId}
+      renderItem={(row) => (
+        <ListRow
+          title={row.name}
+          subtitle={row.sectionLabel}
+          trailing={<AppText variant="bodyStrong">{formatMoney(row.balance)}</AppText>}
+          action={<CallButton student={row} />}
+          onPress={() => router.push(`/students/${row.studentId}?tab=fees`)}
+        />
+      )}
+      empty={<EmptyState icon={CircleCheck} title="Nothing is due" message="No student has a fee balance to pay." />}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { Row } from '@/components/base/Stack';
+import { ResourceView } from '@/components/feedback/ResourceView';
+import { useResource } from '@/core/api/useResource';
+import { pluralize } from '@/core/format/text';
+
+import { enquiryColumns, enquiryGroupColumns } from './csvColumns';
+import { createListSource, createLoadedSource } from './csvSources';
+import { ConversionCard, ConversionStat, EnquiryCountCard, EnquiryCountStat } from './EnquiryCards';
+import { ReportScreen } from './ReportScreen';
+import { useReportFilter } from './useReportFilter';
+
+export function EnquiryReportScreen() {
+  const filter = useReportFilter();
+  const resource = useResource('getEnquiryReport', filter);
+  return (
+    <ReportScreen
+      title="Enquiry report"
+      filter={filter}
+      refreshes={resource}
+      csvSources={[
+        createListSource('Enquiries', 'listEnquiryReportRows', filter, enquiryColumns),
+        createLoadedSource('Enquiry breakdowns', resource.data?.groups, enquiryGroupColumns),
+      ]}
+    >
+      <ResourceView resource={resource} subject="the enquiry report">
+        {(report) => {
+          const cardProps = { report, filter };
+          return (
+            <>
+              <Row wrap align="stretch">
+                <EnquiryCountStat {...cardProps} />
+                <ConversionStat {...cardProps} />
+              </Row>
+              <ConversionCard {...cardProps} />
+              <EnquiryCountCard {...cardProps} title="By status" dimension="status" />
+              <EnquiryCountCard {...cardProps} title="By source" dimension="source" />
+              <EnquiryCountCard
+                {...cardProps}
+                title="Time to convert"
+                dimension="time_to_convert"
+                detail={`Median ${pluralize(report.medianDaysToConvert ?? 0, 'day')}`}
+                color="tealFill"
+              />
+              <EnquiryCountCard {...cardProps} title="Reasons lost" dimension="lost_reason" color="dangerFill" />
+            </>
+          );
+        }}
+      </ResourceView>
+    </ReportScreen>
+  );
+}

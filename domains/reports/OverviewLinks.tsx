@@ -1,0 +1,88 @@
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+import { IconTile } from '@/components/base/IconTile';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
+import type { AttentionPage, OutstandingBalancePage } from '@/core/api/generated/endpoints';
+import { pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+import { useMe } from '@/core/session/MeContext';
+
+import { openReport, type ReportFilter } from './useReportFilter';
+
+const reportLinks = [
+  {
+    path: 'enquiries',
+    title: 'Enquiries',
+    subtitle: 'Sources, conversion, reasons lost',
+    icon: MessagesSquare,
+    tone: 'primary',
+  },
+  {
+    path: 'admissions',
+    title: 'Admissions',
+    subtitle: 'By course, over time, enrolment',
+    icon: GraduationCap,
+    tone: 'warning',
+  },
+  {
+    path: 'attendance',
+    title: 'Attendance',
+    subtitle: 'Students, sections, the register',
+    icon: ClipboardCheck,
+    tone: 'success',
+  },
+  { path: 'results', title: 'Results', subtitle: 'Marks by section and exam', icon: Trophy, tone: 'danger' },
+] as const;
+
+export function ReportLinks({ filter }: { filter: ReportFilter }) {
+  return (
+    <>
+      <SectionHeader title="In depth" />
+      <ListGroup>
+        {reportLinks.map(({ path, title, subtitle, icon, tone }) => (
+          <ListRow
+            key={path}
+            title={title}
+            subtitle={subtitle}
+            leading={<IconTile icon={icon} tone={tone} />}
+            onPress={() => openReport(path, filter)}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+type CallListProps = { filter: ReportFilter; attention?: AttentionPage; balances?: OutstandingBalancePage };
+
+/** The two lists of people to call. Each row opens before its figures have loaded, too. */
+export function CallListLinks({ filter, attention, balances }: CallListProps) {
+  const { formatMoney, formatNumber } = useFormat();
+  const { attendanceTarget } = useMe().institution;
+  return (
+    <ListGroup>
+      <ListRow
+        title="Students who need attention"
+        subtitle={
+          attention &&
+          `${formatNumber(attention.counts.attendance)} below ${attendanceTarget}%, ${formatNumber(attention.counts.both)} of them with fees due`
+        }
+        leading={<IconTile icon={PhoneCall} tone="danger" />}
+        onPress={() => openReport('attention', filter)}
+      />
+      <ListRow
+        title="Outstanding balances"
+        subtitle={balances && `${formatMoney(balances.total)} from ${pluralize(balances.totalCount, 'student')}`}
+        leading={<IconTile icon={Wallet} tone="warning" />}
+        onPress={() => openReport('balances', { departmentId: filter.departmentId })}
+      />
+    </ListGroup>
+  );
+}

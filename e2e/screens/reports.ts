@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+import type { StudentAttendancePage } from '@/core/api/generated/endpoints';
+
+import { TODAY } from '../support/environment';
+import type { HttpClient } from '../support/http';
+import type { Scene } from '../support/scene';
+
+const oneDay = `from=${TODAY}&to=${TODAY}`;
+const fullYear = `from=2025-10-16&to=${TODAY}`;
+
+const pressButton = (name: string) => (page: Page) => page.getByRole('button', { name, exact: true }).click();
+
+async function findAttendanceTab(api: HttpClient) {
+  const students = await api.get<StudentAttendancePage>(`/reports/attendance/students?${fullYear}&limit=12`);
+  return `/students/${students.items.at(-1)?.studentId}?tab=attendance`;
+}
+
+export const scenes: Scene[] = [
+  { name: 'overview', role: 'management', path: '/reports' },
+  { name: 'overview-one-day', role: 'management', path: `/reports?${oneDay}` },
+  { name: 'overview-by-month', role: 'management', path: `/reports?${fullYear}` },
+  {
+    name: 'overview-365-days',
+    role: 'management',
+    path: `/reports?${fullYear}`,
+    steps: (page) => page.getByRole('tab', { name: 'Day' }).click(),
+  },
+  { name: 'export', role: 'management', path: '/reports', steps: pressButton('Export CSV') },
+  { name: 'custom-period', role: 'management', path: '/reports', steps: pressButton('Custom') },
+  { name: 'enquiries', role: 'admin', path: `/reports/enquiries?${fullYear}` },
+  { name: 'admissions', role: 'admin', path: '/reports/admissions' },
+  { name: 'attention', role: 'admin', path: '/reports/attention' },
+  { name: 'balances', role: 'admin', path: '/reports/balances' },
+  { name: 'receipt-rows', role: 'admin', path: '/reports/rows/receipts' },
+  { name: 'enquiry-rows', role: 'admin', path: '/reports/rows/enquiries' },
+  { name: 'admission-rows', role: 'admin', path: '/reports/rows/admissions' },
+  { name: 'class-rows', role: 'faculty', path: '/reports/rows/classes' },
+  { name: 'unmarked-rows', role: 'faculty', path: '/reports/rows/unmarked' },
+  { name: 'attendance', role: 'faculty', path: '/reports/attendance' },
+  { name: 'attendance-one-day', role: 'faculty', path: `/reports/attendance?${oneDay}&view=subject` },
+  { name: 'attendance-365-days', role: 'faculty', path: `/reports/attendance?${fullYear}&view=section` },
+  { name: 'unmarked', role: 'faculty', path: '/reports/unmarked' },
+  { name: 'register', role: 'faculty', path: '/reports/register' },
+  { name: 'student-attendance', role: 'faculty', path: findAttendanceTab },
+];
