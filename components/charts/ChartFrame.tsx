@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 
+import { AppText } from '../base/AppText';
 import { spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
-import { AppText } from '../base/AppText';
 
 import { ChartTooltip } from './ChartTooltip';
-import { type Axis, type ChartPoint, createPlot, findNearestIndex, type Plot, summarizePoints } from './geometry';
 import { NoChartData } from './NoChartData';
+import { type Axis, type ChartPoint, createPlot, findNearestIndex, type Plot, summarizePoints } from './geometry';
 
 const PLOT_HEIGHT = 112;
 /** Room above and below the plot for a marker, and for half of a tick label. */

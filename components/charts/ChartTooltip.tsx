@@ -1,12 +1,12 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/tokens/layout';
-import { createStyles } from '@/tokens/theme';
 
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
+import { radii, sizes, spacing } from '@/tokens/layout';
+import { createStyles } from '@/tokens/theme';
 
 type Props = {
   text: string;

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ColorName } from '@/tokens/colors';
-import { sizes, spacing } from '@/tokens/layout';
 
 import { AppText } from '../base/AppText';
 import { Row } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
 import { Button } from '../controls/Button';
 import { ProgressBar } from '../meters/ProgressBar';
+import type { ColorName } from '@/tokens/colors';
+import { sizes, spacing } from '@/tokens/layout';
 
 import { NoChartData } from './NoChartData';
 

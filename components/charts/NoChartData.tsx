@@ -1,10 +1,10 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 
-import { spacing } from '@/tokens/layout';
 
 import { AppText } from '../base/AppText';
 import { IconTile } from '../base/IconTile';
 import { Column } from '../base/Stack';
+import { spacing } from '@/tokens/layout';
 
 export function NoChartData() {
   return (

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { countDaysBetween, type DateRange, formatDateRange } from '@/core/format/dates';
-import { useAppForm } from '@/core/forms/useAppForm';
-import { useToday } from '@/core/session/clock';
-import { useMe } from '@/core/session/MeContext';
-
 import { DateField } from '../forms/DateField';
 import { FormSheet } from '../forms/FormSheet';
+import { countDaysBetween, type DateRange, formatDateRange } from '@/core/format/dates';
+import { useAppForm } from '@/core/forms/useAppForm';
+import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
+
 
 import { Chip, ChipRow } from './Chip';
 import { listRangePresets, MAX_RANGE_DAYS } from './rangePresets';

@@ -17,11 +17,18 @@ type AnyMutation = ApiEndpointMutation<MutationDefinition<unknown, BaseQueryFn, 
 
 // TypeScript cannot relate `api.endpoints[name]` to `ArgsOf<Name>` for a generic name, hence the casts.
 
-/** Fetches once, with no subscription. It rejects with an ApiError. */
+/** Fetches once. It rejects with an ApiError. */
 export function fetchQuery<Name extends QueryName>(name: Name, args: ArgsOf<Name>): AppThunk<Promise<ResultOf<Name>>> {
   const endpoint = api.endpoints[name] as unknown as AnyQuery;
-  return (dispatch) =>
-    dispatch(endpoint.initiate(args, { subscribe: false, forceRefetch: true })).unwrap() as Promise<ResultOf<Name>>;
+  return async (dispatch) => {
+    // The subscription keeps a change event from evicting the response before it is read.
+    const request = dispatch(endpoint.initiate(args, { forceRefetch: true }));
+    try {
+      return (await request.unwrap()) as ResultOf<Name>;
+    } finally {
+      request.unsubscribe();
+    }
+  };
 }
 
 /** Sends a write outside a component. It rejects with an ApiError. */

@@ -30,9 +30,10 @@ export function startSession(credentials: Credentials): AppThunk<Promise<void>> 
 
 /** Returns to Sign-in. Drafts and the queue stay on the phone for the same account's next session. */
 export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch, getState, { services }) => {
     dispatch(sessionEnded(reason));
-    dispatch(baseApi.util.resetApiState());
+    // The reset aborts requests, so it waits until the one that was refused has delivered its own error.
+    setTimeout(() => getState().session.credentials || dispatch(baseApi.util.resetApiState()));
     await Promise.all([services.credentialStorage.clear(), reason !== 'expired' && clearCaches()]);
   };
 }

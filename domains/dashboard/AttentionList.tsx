@@ -11,8 +11,8 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import type { Dashboard } from '@/core/api/generated/endpoints';
 import { pluralize } from '@/core/format/text';
-import { useToday } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import type { Tone } from '@/tokens/colors';
 
 import { describeEarliestLeave, describeFirstDueTask } from './descriptions';

@@ -7,8 +7,8 @@ import { Touchable } from '@/components/base/Touchable';
 import { IconButton } from '@/components/controls/IconButton';
 import { LargeHeader } from '@/components/layout/Header';
 import { formatDate } from '@/core/format/dates';
-import { useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { sizes } from '@/tokens/layout';
 
 export function DashboardHeader({ unreadCount }: { unreadCount: number }) {

@@ -4,15 +4,14 @@ import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { ScrollScreen } from '@/components/layout/Screen';
 import type { Dashboard } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
-import { useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { TodayClasses } from '@/domains/attendance/TodayClasses';
 
 import { AttentionList } from './AttentionList';
 import { DashboardHeader } from './DashboardHeader';
 import { AttendanceHero, LeaveHero } from './HeroCards';
 import { SetupChecklist } from './SetupChecklist';
-import { isSetupComplete } from './setupSteps';
 import { Shortcuts } from './Shortcuts';
 import {
   AdmissionsCard,
@@ -24,6 +23,7 @@ import {
   TeamWorksheetsCard,
   WorksheetCard,
 } from './StatCards';
+import { isSetupComplete } from './setupSteps';
 
 export function DashboardScreen() {
   const resource = useResource('getDashboard', undefined);

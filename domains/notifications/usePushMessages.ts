@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 
 import { useToast } from '@/components/overlays/Toast';
 import { fetchQuery, sendMutation } from '@/core/api/requests';
-import type { PushMessage } from '@/core/device/services';
 import { useServices } from '@/core/device/ServicesContext';
+import type { PushMessage } from '@/core/device/services';
 import { useAppDispatch } from '@/core/store/hooks';
 
 /** Registers this installation and shows each push message as a toast that opens its record. */

@@ -3,8 +3,8 @@ import type { Resource } from '@/core/api/resource';
 import { useResource } from '@/core/api/useResource';
 import { formatShortDate } from '@/core/format/dates';
 import { joinDetails, roleLabels } from '@/core/format/text';
-import { useToday } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 
 const RESULTS_PER_GROUP = 8;
 
