@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { SuggestionChips } from '@/components/forms/SuggestionChips';
+import { SuggestionField } from '@/components/forms/SuggestionField';
 import { TextField } from '@/components/forms/TextField';
 import { goBack } from '@/components/layout/Header';
 import { PendingScreen } from '@/components/layout/PendingScreen';
@@ -81,11 +81,11 @@ function SectionForm({ title, ...formOptions }: Props) {
   return (
     <FormScreen form={form} title={title} subtitle={course && `${course} ${year} ${name}`} submitLabel="Save section">
       <DepartmentField form={form} name="departmentId" label="Department" />
-      <TextField form={form} name="course" label="Course" kind="name" placeholder="B.Sc Physics" next="name" />
-      <SuggestionChips
-        suggestions={departmentSections.map((section) => section.course)}
-        value={course}
-        onSelect={(suggestion) => form.setValue('course', suggestion, { shouldDirty: true, shouldValidate: true })}
+      <SuggestionField
+        form={form}
+        name="course"
+        label="Course"
+        suggestions={[...new Set(departmentSections.map((section) => section.course))]}
       />
       <ChoiceField
         form={form}

@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,9 +11,8 @@ import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { useAction } from '@/components/feedback/useAction';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { SelectField } from '@/components/forms/SelectField';
-import { SuggestionChips } from '@/components/forms/SuggestionChips';
+import { SuggestionField } from '@/components/forms/SuggestionField';
 import { SwitchField } from '@/components/forms/SwitchField';
-import { TextField } from '@/components/forms/TextField';
 import type { StaffList, TimetableSlot } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
 import { pluralize } from '@/core/format/text';
@@ -74,11 +74,19 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
     return saveTimetable((week) => removeSlot(week, weekday, period));
   }, timetableErrorMessages);
 
-  function selectSubject(suggestion: string) {
-    const usualTeacherId = slots.find((slot) => slot.subject === suggestion && slot.facultyCanTeach)?.facultyId;
-    form.setValue('subject', suggestion, { shouldDirty: true, shouldValidate: true });
-    if (usualTeacherId) form.setValue('facultyId', usualTeacherId, { shouldDirty: true, shouldValidate: true });
-  }
+  // Choosing a subject that the section already has also chooses its teacher.
+  const { subscribe, setValue } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name, values }) {
+          const usualSlot = slots.find((slot) => slot.subject === values.subject && slot.facultyCanTeach);
+          if (name === 'subject' && usualSlot) setValue('facultyId', usualSlot.facultyId, { shouldValidate: true });
+        },
+      }),
+    [setValue, slots, subscribe],
+  );
 
   return (
     <FormSheet
@@ -87,11 +95,11 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
       submitLabel="Save period"
       onClose={onClose}
     >
-      <TextField form={form} name="subject" label="Subject" kind="name" />
-      <SuggestionChips
-        suggestions={slots.map((slot) => slot.subject).sort()}
-        value={subject}
-        onSelect={selectSubject}
+      <SuggestionField
+        form={form}
+        name="subject"
+        label="Subject"
+        suggestions={[...new Set(slots.map((slot) => slot.subject))].sort()}
       />
       <SelectField
         form={form}

@@ -1,0 +1,1 @@
+export { MarkSheetScreen as default } from '@/domains/marks/MarkSheetScreen';

@@ -1,0 +1,1 @@
+export { RolloverScreen as default } from '@/domains/rollover/RolloverScreen';

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/base/AppText';
+import { InputBox, type InputBoxProps } from '@/components/controls/InputBox';
+import { spacing } from '@/tokens/layout';
+import { typography } from '@/tokens/typography';
+
+import { ListRow } from './ListRow';
+
+type Props = InputBoxProps & {
+  title: string;
+  subtitle?: ReactNode;
+  error?: string;
+  inputWidth: number;
+  /** Focuses the next row's input. Omit it for the last row. */
+  onNext?: () => void;
+};
+
+/** A row of a ListGroup with a short number to type, for filling a list from the keyboard. */
+export function InputRow({ title, subtitle, error, inputWidth, onNext, ...inputProps }: Props) {
+  return (
+    <ListRow
+      title={title}
+      subtitle={
+        error ? (
+          <AppText role="alert" variant="captionStrong" color="danger">
+            {error}
+          </AppText>
+        ) : (
+          subtitle
+        )
+      }
+      trailing={
+        <View style={{ width: inputWidth, marginVertical: -spacing.xs }}>
+          <InputBox
+            aria-label={title}
+            hasError={!!error}
+            keyboardType="decimal-pad"
+            selectTextOnFocus
+            returnKeyType={onNext ? 'next' : 'done'}
+            submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
+            onSubmitEditing={onNext}
+            style={{ textAlign: 'right', fontFamily: typography.bodyStrong.fontFamily }}
+            {...inputProps}
+          />
+        </View>
+      }
+    />
+  );
+}

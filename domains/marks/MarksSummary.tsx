@@ -1,0 +1,53 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+
+import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
+import { Column, Row } from '@/components/base/Stack';
+import { PercentageChart } from '@/components/charts/PercentageChart';
+import { ProgressRing } from '@/components/meters/ProgressRing';
+import type { ExamTotal } from '@/core/api/generated/endpoints';
+import { formatPercentage } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+
+import { selectMarkColor } from './markRules';
+
+/** The latest exam against the one before it, and the trend across all. `exams` are oldest first. */
+export function MarksSummary({ exams }: { exams: ExamTotal[] }) {
+  const { formatNumber } = useFormat();
+  const [latest, previous] = [exams.at(-1), exams.at(-2)];
+  if (!latest) return null;
+  return (
+    <Card>
+      <Row gap="card">
+        <ProgressRing
+          percentage={latest.percentage}
+          label={formatPercentage(latest.percentage)}
+          color={selectMarkColor(latest.percentage)}
+        />
+        <Column gap="xs" grow>
+          {previous && <ChangeBadge points={latest.percentage - previous.percentage} />}
+          <AppText variant="bodyStrong">{`${formatNumber(latest.marks)} of ${formatNumber(latest.maxMarks)} marks`}</AppText>
+          <AppText variant="caption" color="muted">{`Latest exam: ${latest.exam}, ${latest.term}`}</AppText>
+        </Column>
+      </Row>
+      {previous && (
+        <PercentageChart
+          title="Total by exam"
+          points={exams.map((exam, index) => ({ key: String(index), label: exam.exam, value: exam.percentage }))}
+        />
+      )}
+    </Card>
+  );
+}
+
+function ChangeBadge({ points }: { points: number }) {
+  const distance = `${Math.abs(points).toFixed(1)} points`;
+  if (points === 0) return <Badge label="No change" />;
+  return points > 0 ? (
+    <Badge tone="success" icon={TrendingUp} label={`Up ${distance}`} />
+  ) : (
+    <Badge tone="warning" icon={TrendingDown} label={`Down ${distance}`} />
+  );
+}

@@ -1,0 +1,124 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+
+import { AppText } from '@/components/base/AppText';
+import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
+import { Column, Row } from '@/components/base/Stack';
+import { BarChart } from '@/components/charts/BarChart';
+import { HorizontalBars } from '@/components/charts/HorizontalBars';
+import { ProgressRing } from '@/components/meters/ProgressRing';
+import { Sheet } from '@/components/overlays/Sheet';
+import type { ResultsReport, ResultSummary, SectionResult } from '@/core/api/generated/endpoints';
+import { formatPercentage, joinDetails, pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+
+import { LOW_PERCENTAGE, selectMarkColor } from './markRules';
+import { bandLabels, listWeakestSubjects } from './resultRows';
+
+const WEAKEST_SUBJECT_COUNT = 5;
+
+function createBar(label: string, { percentage }: ResultSummary) {
+  return {
+    key: label,
+    label,
+    value: percentage ?? 0,
+    valueText: formatPercentage(percentage),
+    color: selectMarkColor(percentage),
+  };
+}
+
+function describeLowMarks({ bandCounts: [lowCount] }: ResultSummary) {
+  return lowCount ? `${pluralize(lowCount, 'mark')} under ${LOW_PERCENTAGE}%` : undefined;
+}
+
+function ResultCard({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Card>
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {children}
+    </Card>
+  );
+}
+
+function SubjectBars({ section }: { section: SectionResult }) {
+  const bars = section.subjects.map(({ subject, summary }) => ({
+    ...createBar(subject, summary),
+    detail: joinDetails(
+      `${formatPercentage(summary.lowestPercentage)} to ${formatPercentage(summary.highestPercentage)}`,
+      describeLowMarks(summary),
+    ),
+  }));
+  return <HorizontalBars maximum={100} bars={bars} />;
+}
+
+export function ResultsView({ report: { summary, items } }: { report: ResultsReport }) {
+  const { formatNumber } = useFormat();
+  const [openSection, setOpenSection] = useState<SectionResult>();
+  const onlySection = items.length === 1 ? items[0] : undefined;
+  const lowMarksText = describeLowMarks(summary);
+  return (
+    <>
+      <Card>
+        <Row gap="card">
+          <ProgressRing
+            percentage={summary.percentage}
+            label={formatPercentage(summary.percentage)}
+            color={selectMarkColor(summary.percentage)}
+          />
+          <Column gap="xs" grow>
+            {lowMarksText && <Badge tone="warning" icon={TriangleAlert} label={lowMarksText} />}
+            <AppText variant="bodyStrong">Average result</AppText>
+            <AppText variant="caption" color="muted">
+              {`From ${formatNumber(summary.markCount)} ${summary.markCount === 1 ? 'mark' : 'marks'} in ${onlySection?.sectionLabel ?? `${items.length} sections`}`}
+            </AppText>
+          </Column>
+        </Row>
+      </Card>
+      {onlySection ? (
+        <ResultCard title="By subject">
+          <SubjectBars section={onlySection} />
+        </ResultCard>
+      ) : (
+        <>
+          <ResultCard title="By section, lowest first">
+            <HorizontalBars
+              maximum={100}
+              bars={items.map((section) => ({
+                ...createBar(section.sectionLabel, section.summary),
+                onPress: () => setOpenSection(section),
+              }))}
+            />
+          </ResultCard>
+          <ResultCard title="Weakest subjects">
+            <HorizontalBars
+              maximum={100}
+              bars={listWeakestSubjects(items, WEAKEST_SUBJECT_COUNT).map(
+                ({ section, subject, summary: subjectSummary }) => ({
+                  ...createBar(subject, subjectSummary),
+                  key: `${section.sectionId} ${subject}`,
+                  detail: joinDetails(section.sectionLabel, describeLowMarks(subjectSummary)),
+                  onPress: () => setOpenSection(section),
+                }),
+              )}
+            />
+          </ResultCard>
+        </>
+      )}
+      <ResultCard title="Marks by percentage scored">
+        <BarChart
+          title="Marks by percentage scored"
+          formatValue={formatNumber}
+          points={bandLabels.map((label, index) => ({ key: label, label, value: summary.bandCounts[index] ?? 0 }))}
+        />
+      </ResultCard>
+      {openSection && (
+        <Sheet title={openSection.sectionLabel} onClose={() => setOpenSection(undefined)}>
+          <SubjectBars section={openSection} />
+        </Sheet>
+      )}
+    </>
+  );
+}

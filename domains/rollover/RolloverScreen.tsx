@@ -1,0 +1,52 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { goBack, NavigationHeader } from '@/components/layout/Header';
+import { PendingScreen } from '@/components/layout/PendingScreen';
+import { ScrollScreen } from '@/components/layout/Screen';
+import type { RolloverResult } from '@/core/api/generated/endpoints';
+import { useResource } from '@/core/api/useResource';
+import { formatDate } from '@/core/format/dates';
+import { useToday } from '@/core/session/clock';
+
+import { RolloverCounts } from './RolloverSummary';
+import { ROLLOVER_TITLE, RolloverWizard } from './RolloverWizard';
+
+export function RolloverScreen() {
+  const today = useToday();
+  const planResource = useResource('getRolloverPlan', undefined);
+  const [result, setResult] = useState<RolloverResult>();
+  const plan = planResource.data;
+  if (result)
+    return (
+      <StartedYear
+        title={`${result.academicYear} is set up`}
+        message="Students are in their new sections. You can now admit this year’s first-year students."
+      >
+        <RolloverCounts result={result} />
+      </StartedYear>
+    );
+  if (!plan) return <PendingScreen title={ROLLOVER_TITLE} resource={planResource} subject="the plan for next year" />;
+  if (today < plan.fromStartDate)
+    return (
+      <StartedYear
+        title={`${plan.fromAcademicYear} is set up`}
+        message={`It begins on ${formatDate(plan.fromStartDate)}. Come back when it nears its end.`}
+      />
+    );
+  return <RolloverWizard key={plan.fromAcademicYear} plan={plan} onFinished={setResult} />;
+}
+
+function StartedYear({ title, message, children }: { title: string; message: string; children?: ReactNode }) {
+  return (
+    <ScrollScreen
+      header={<NavigationHeader closes title={ROLLOVER_TITLE} />}
+      footer={<Button label="Done" onPress={goBack} />}
+    >
+      <EmptyState icon={CalendarCheck} title={title} message={message} />
+      {children}
+    </ScrollScreen>
+  );
+}
