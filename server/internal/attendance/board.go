@@ -45,10 +45,7 @@ func (h Handler) GetAttendanceBoard(ctx context.Context, request api.GetAttendan
 	batch := &pgx.Batch{}
 	batch.Queue(`SELECT min(name) FROM holidays WHERE institution_id = $1 AND $2 BETWEEN from_date AND to_date`, actor.InstitutionID, board.Date).
 		QueryRow(func(row pgx.Row) error { return row.Scan(&board.HolidayName) })
-	batch.Queue(selectDaySummary, actor.InstitutionID, board.Date, formatWallClock(actor.Now)).Query(func(rows pgx.Rows) (err error) {
-		board.Summary, err = pgx.CollectOneRow(rows, pgx.RowToStructByName[api.AttendanceDaySummary])
-		return err
-	})
+	batch.Queue(selectDaySummary, actor.InstitutionID, board.Date, formatWallClock(actor.Now)).Query(database.ScanOneInto(&board.Summary))
 	var rows []boardRow
 	batch.Queue(withDayClasses+`
 		SELECT section_id, label, sections.department_id, period, state, subject, coalesce(staff.name, '') AS faculty_name,
@@ -60,7 +57,7 @@ func (h Handler) GetAttendanceBoard(ctx context.Context, request api.GetAttendan
 		LEFT JOIN staff ON staff.institution_id = $1 AND staff.id = faculty_id
 		WINDOW section AS (PARTITION BY section_id)
 		ORDER BY label COLLATE "C", section_id, period`, actor.InstitutionID, board.Date, formatWallClock(actor.Now),
-	).Query(collectInto(&rows))
+	).Query(database.ScanAllInto(&rows))
 	err := h.DB.SendBatch(ctx, batch).Close()
 	board.Sections = groupBySection(rows)
 	return api.GetAttendanceBoard200JSONResponse(board), err

@@ -63,10 +63,10 @@ func (h Handler) GetAttendancePrefetch(ctx context.Context, _ api.GetAttendanceP
 	batch.Queue(`
 		SELECT period, to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time
 		FROM period_times WHERE institution_id = $1 ORDER BY period`, actor.InstitutionID,
-	).Query(collectInto(&prefetch.PeriodTimes))
+	).Query(database.ScanAllInto(&prefetch.PeriodTimes))
 	batch.Queue(`SELECT name, from_date, to_date FROM holidays WHERE institution_id = $1 AND to_date >= $2 ORDER BY from_date`,
 		actor.InstitutionID, prefetch.FromDate,
-	).Query(collectInto(&prefetch.Holidays))
+	).Query(database.ScanAllInto(&prefetch.Holidays))
 	batch.Queue(`
 		SELECT sections.id, label, (
 			SELECT coalesce(json_agg(json_build_object(
@@ -83,7 +83,7 @@ func (h Handler) GetAttendancePrefetch(ctx context.Context, _ api.GetAttendanceP
 		FROM section_faculty AS assigned
 		JOIN sections ON sections.institution_id = $1 AND sections.id = assigned.section_id
 		WHERE assigned.institution_id = $1 AND staff_id = $2 ORDER BY label`, actor.InstitutionID, actor.ID, prefetch.FromDate,
-	).Query(collectInto(&prefetch.Sections))
+	).Query(database.ScanAllInto(&prefetch.Sections))
 	err := h.DB.SendBatch(ctx, batch).Close()
 	return api.GetAttendancePrefetch200JSONResponse(prefetch), err
 }

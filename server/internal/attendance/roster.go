@@ -33,17 +33,9 @@ func (h Handler) GetRoster(ctx context.Context, request api.GetRosterRequestObje
 	batch.Queue(`
 		SELECT students.id, name, admission_no FROM list_roster($1, $2, $3) AS members`+joinStudent+`
 		ORDER BY sort_name, students.id`, actor.InstitutionID, request.ID, date,
-	).Query(collectInto(&roster.Items))
+	).Query(database.ScanAllInto(&roster.Items))
 	err := h.DB.SendBatch(ctx, batch).Close()
 	return api.GetRoster200JSONResponse(roster), err
-}
-
-// collectInto returns a batch callback that scans rows by column name.
-func collectInto[T any](target *[]T) func(pgx.Rows) error {
-	return func(rows pgx.Rows) (err error) {
-		*target, err = pgx.CollectRows(rows, pgx.RowToStructByNameLax[T])
-		return err
-	}
 }
 
 // checkCanMark refuses a caller who may not mark the section, and any of studentIDs who is not on its
