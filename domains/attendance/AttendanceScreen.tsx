@@ -18,14 +18,14 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { useResource } from '@/core/api/useResource';
 import { formatDate, formatRelativeDate } from '@/core/format/dates';
-import { useToday } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
 
 import { ClassRow, renderClassRows } from './ClassRow';
-import { convertItemToClass } from './dayClasses';
 import { NoClasses } from './NoClasses';
 import { RefusedSubmits } from './RefusedSubmits';
+import { convertItemToClass } from './dayClasses';
 import { selectSubmitItems } from './submits';
 import { useDateButton } from './useDateButton';
 import { useDayClasses } from './useDayClasses';

@@ -4,9 +4,11 @@ import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
 import { ListRow } from '@/components/lists/ListRow';
 import { joinDetails, pluralize } from '@/core/format/text';
+import { useAppSelector } from '@/core/store/hooks';
 
-import { openClassScreen } from './classSlot';
+import { formatSlotKey, openClassScreen } from './classSlot';
 import { type ClassState, type DayClass, getClassSlot } from './dayClasses';
+import { selectDraft } from './drafts';
 
 const badgesByState = {
   marked: { label: 'Marked', tone: 'success', icon: Check },
@@ -28,20 +30,23 @@ export function PeriodTile({ period, state }: { period: number | null; state: Cl
 }
 
 function describeClass({ state, startTime, studentCount, presentCount, lateCount }: DayClass) {
-  if (state !== 'unmarked') return `${presentCount + lateCount} of ${studentCount}`;
+  if (state !== 'unmarked') return `${presentCount + lateCount}\u00A0of\u00A0${studentCount}`;
   return startTime ?? pluralize(studentCount, 'student');
 }
 
 /** `dateLabel` is for a list that mixes dates. */
 export function ClassRow({ dayClass, dateLabel }: { dayClass: DayClass; dateLabel?: string }) {
   const { subject, sectionLabel, period, state } = dayClass;
+  const slot = getClassSlot(dayClass);
+  const hasDraft = useAppSelector((rootState) => selectDraft(rootState, formatSlotKey(slot)) !== undefined);
+  const stateBadge = state === 'unmarked' ? undefined : <ClassStateBadge state={state} />;
   return (
     <ListRow
       title={subject || sectionLabel}
       subtitle={joinDetails(dateLabel, subject && sectionLabel, describeClass(dayClass))}
       leading={<PeriodTile period={period} state={state} />}
-      trailing={state === 'unmarked' ? undefined : <ClassStateBadge state={state} />}
-      onPress={() => openClassScreen(getClassSlot(dayClass))}
+      trailing={hasDraft && state !== 'refused' ? <Badge tone="primary" label="Draft" /> : stateBadge}
+      onPress={() => openClassScreen(slot)}
     />
   );
 }

@@ -9,14 +9,14 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import type { AttendanceClass } from '@/core/api/generated/endpoints';
 import { joinDetails, pluralize } from '@/core/format/text';
-import { useClock } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useClock } from '@/core/session/clock';
 
 import { renderClassRows } from './ClassRow';
-import { openClassScreen } from './classSlot';
-import { findHighlight, getClassSlot, type Highlight } from './dayClasses';
 import { NoClasses } from './NoClasses';
 import { RefusedSubmits } from './RefusedSubmits';
+import { openClassScreen } from './classSlot';
+import { findHighlight, getClassSlot, type Highlight } from './dayClasses';
 import { useDayClasses } from './useDayClasses';
 
 const labelsByTiming = { now: 'NOW', overdue: 'NOT MARKED', next: 'NEXT', anytime: 'TODAY' };

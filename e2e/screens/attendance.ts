@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import type { AttendanceClassList } from '@/core/api/generated/endpoints';
-
 import { API_URL, TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { AttendanceClassList, AttendanceCorrectionList } from '@/core/api/generated/endpoints';
 
 function findClassPath(classIndex: number, date = TODAY) {
   return async (api: HttpClient) => {
@@ -15,6 +14,12 @@ function findClassPath(classIndex: number, date = TODAY) {
 
 const findMarkedPath = findClassPath(0);
 const findUnmarkedPath = findClassPath(1);
+
+async function findEditedPath(api: HttpClient) {
+  const { items } = await api.get<AttendanceCorrectionList>('/attendance-corrections');
+  const applied = items.find(({ status }) => status === 'applied');
+  return `/attendance/mark?sectionId=${applied?.sectionId}&date=${applied?.date}&period=${applied?.period}`;
+}
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first().click();
@@ -67,7 +72,7 @@ export const scenes: Scene[] = [
     storage: { 'rostra.dev.location': 'undetermined' },
   },
   { name: 'compare', role: 'faculty', path: findMarkedPath, steps: submitChanges },
-  { name: 'history', role: 'faculty', path: findMarkedPath, steps: (page) => pressButton(page, 'History') },
+  { name: 'history', role: 'faculty', path: findEditedPath, steps: (page) => pressButton(page, 'History') },
   { name: 'correction-request', role: 'faculty', path: findClassPath(0, '2026-10-14'), steps: requestCorrection },
   { name: 'corrections', role: 'admin', path: '/attendance/corrections' },
   { name: 'board', role: 'management', path: '/attendance/board' },

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ChooseClassScreen } from '@/domains/attendance/mark/ChooseClassScreen';
-import { markParamsSchema } from '@/domains/attendance/mark/markParams';
 import { MarkScreen } from '@/domains/attendance/mark/MarkScreen';
+import { markParamsSchema } from '@/domains/attendance/mark/markParams';
 
 export default function MarkRoute() {
   const { sectionId, date, period } = markParamsSchema.parse(useLocalSearchParams());

@@ -4,6 +4,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 
+import { formatPeriods } from '../classSlot';
 import { useContactLinks } from '@/components/controls/ContactActions';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -14,8 +15,6 @@ import { usePagedResource } from '@/core/api/usePagedResource';
 import { formatDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useMe } from '@/core/session/MeContext';
-
-import { formatPeriods } from '../classSlot';
 
 function AbsenteeRow({ absentee, date }: { absentee: Absentee; date: string }) {
   const { studentId, name, sectionLabel, guardianName, guardianPhone, absentPeriods } = absentee;

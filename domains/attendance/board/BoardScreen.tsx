@@ -5,6 +5,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 
+import { useDateButton } from '../useDateButton';
 import { Badge } from '@/components/base/Badge';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { FilterChip } from '@/components/controls/FilterChip';
@@ -16,17 +17,15 @@ import { PagedList } from '@/components/lists/PagedList';
 import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';
 import { pluralize } from '@/core/format/text';
-import { useClock } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useClock } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
-
-import { useDateButton } from '../useDateButton';
 
 import { AbsenteeList } from './AbsenteeList';
 import { BoardSectionRow } from './BoardSectionRow';
 import { BoardSummary } from './BoardSummary';
-import { isWaiting } from './boardText';
 import { SectionClassesSheet } from './SectionClassesSheet';
+import { isWaiting } from './boardText';
 import { useBoard } from './useBoard';
 
 type BoardView = 'all' | 'waiting' | 'absentees';

@@ -1,3 +1,4 @@
+import { getStatusStyle } from '../statusStyles';
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Column, Row } from '@/components/base/Stack';
@@ -6,8 +7,6 @@ import { ProgressRing } from '@/components/meters/ProgressRing';
 import type { AttendanceDaySummary } from '@/core/api/generated/endpoints';
 import { formatPercentage } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
-
-import { getStatusStyle } from '../statusStyles';
 
 export function BoardSummary({ summary }: { summary: AttendanceDaySummary }) {
   const { formatNumber } = useFormat();

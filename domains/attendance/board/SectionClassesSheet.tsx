@@ -1,12 +1,11 @@
+import { ClassStateBadge, PeriodTile } from '../ClassRow';
+import { openClassScreen } from '../classSlot';
 import { Badge } from '@/components/base/Badge';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { BoardSection } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
-
-import { ClassStateBadge, PeriodTile } from '../ClassRow';
-import { openClassScreen } from '../classSlot';
 
 const badgesByState = {
   marked: <ClassStateBadge state="marked" />,

@@ -1,7 +1,6 @@
+import { formatPeriods } from '../classSlot';
 import type { BoardSection } from '@/core/api/generated/endpoints';
 import { formatPercentage, joinDetails } from '@/core/format/text';
-
-import { formatPeriods } from '../classSlot';
 
 export function isWaiting({ classes }: BoardSection) {
   return classes.some(({ state }) => state === 'waiting');

@@ -1,3 +1,5 @@
+import { ChangeList } from '../ChangeList';
+import { openClassScreen } from '../classSlot';
 import { AppText } from '@/components/base/AppText';
 import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
@@ -9,11 +11,8 @@ import { Notice } from '@/components/feedback/Notice';
 import type { AttendanceCorrection } from '@/core/api/generated/endpoints';
 import { formatRelativeDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
-import { useToday } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
-
-import { ChangeList } from '../ChangeList';
-import { openClassScreen } from '../classSlot';
+import { useToday } from '@/core/session/clock';
 
 const badgesByStatus = {
   pending: { label: 'Pending', tone: 'warning' },

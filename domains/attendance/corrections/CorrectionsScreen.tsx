@@ -2,6 +2,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState } from 'react';
 import { z } from 'zod';
 
+import { attendanceErrorMessages } from '../refusals';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useAction } from '@/components/feedback/useAction';
@@ -18,8 +19,6 @@ import { createOptionalText } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useCan } from '@/core/session/MeContext';
 import { useAppDispatch } from '@/core/store/hooks';
-
-import { attendanceErrorMessages } from '../refusals';
 
 import { CorrectionCard } from './CorrectionCard';
 

@@ -3,6 +3,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
+import { ClassStateBadge, PeriodTile } from '../ClassRow';
+import { formatSlotKey, openClassScreen, PERIODS } from '../classSlot';
+import { convertItemToClass } from '../dayClasses';
+import { selectPrefetch } from '../prefetch';
+import { selectSubmitItems } from '../submits';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
@@ -17,15 +22,8 @@ import { DatePickerSheet } from '@/components/overlays/DatePickerSheet';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
 import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';
-import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
-
-import { ClassStateBadge, PeriodTile } from '../ClassRow';
-import { formatSlotKey, openClassScreen, PERIODS } from '../classSlot';
-import { convertItemToClass } from '../dayClasses';
-import { selectPrefetch } from '../prefetch';
-import { selectSubmitItems } from '../submits';
 
 import { useSectionDay } from './useSectionDay';
 
@@ -47,7 +45,7 @@ function PeriodList({ sectionId, date }: { sectionId: string; date: string }) {
           <ListRow
             key={period}
             title={`Period ${period}`}
-            subtitle={joinDetails(subject || 'Not on the timetable', saved?.markedByName)}
+            subtitle={subject || 'Not on the timetable'}
             leading={<PeriodTile period={period} state={state} />}
             trailing={state === 'unmarked' ? undefined : <ClassStateBadge state={state} />}
             onPress={() => openClassScreen(slot)}

@@ -1,6 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { discardMarks, type OpenClass, rebaseDraft, selectUnsentDraft, submitDraft } from '../drafts';
+import { convertToMarks, listChanges } from '../marks';
+import { describeRefusal } from '../refusals';
+import { getStatusStyle } from '../statusStyles';
+import type { SubmitItem } from '../submits';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Column, Row } from '@/components/base/Stack';
@@ -15,12 +20,6 @@ import { pluralize } from '@/core/format/text';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 import { radii, sizes, spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
-
-import { discardMarks, type OpenClass, rebaseDraft, selectUnsentDraft, submitDraft } from '../drafts';
-import { convertToMarks, listChanges } from '../marks';
-import { describeRefusal } from '../refusals';
-import { getStatusStyle } from '../statusStyles';
-import type { SubmitItem } from '../submits';
 
 type ChoiceProps = { source: string; status: AttendanceStatus | null; isSelected: boolean; onPress: () => void };
 

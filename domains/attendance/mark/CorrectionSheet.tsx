@@ -1,6 +1,10 @@
 import { shallowEqual } from 'react-redux';
 import { z } from 'zod';
 
+import { ChangeList } from '../ChangeList';
+import { discardMarks, type OpenClass, selectMarks } from '../drafts';
+import { listChanges } from '../marks';
+import { attendanceErrorMessages } from '../refusals';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/forms/TextField';
 import { useToast } from '@/components/overlays/Toast';
@@ -9,11 +13,6 @@ import { sendMutation } from '@/core/api/requests';
 import { createRequiredText } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
-
-import { ChangeList } from '../ChangeList';
-import { discardMarks, type OpenClass, selectMarks } from '../drafts';
-import { listChanges } from '../marks';
-import { attendanceErrorMessages } from '../refusals';
 
 const REASON_MAX_LENGTH = 500;
 const correctionSchema = z.object({ reason: createRequiredText('Say why the marks should change', REASON_MAX_LENGTH) });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ChangeList } from '../ChangeList';
 import { AppText } from '@/components/base/AppText';
 import { Column } from '@/components/base/Stack';
 import { ResourceView } from '@/components/feedback/ResourceView';
@@ -11,8 +12,6 @@ import { useResource } from '@/core/api/useResource';
 import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { spacing } from '@/tokens/layout';
-
-import { ChangeList } from '../ChangeList';
 
 import { describeLocation, formatCoordinates } from './location';
 

@@ -2,6 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useState } from 'react';
 
+import type { ClassSlot } from '../classSlot';
+import { isConflict, selectSubmitItem } from '../submits';
 import { IconButton } from '@/components/controls/IconButton';
 import { SearchField } from '@/components/controls/SearchField';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
@@ -13,9 +15,6 @@ import { formatRelativeDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
-
-import type { ClassSlot } from '../classSlot';
-import { isConflict, selectSubmitItem } from '../submits';
 
 import { CompareView } from './CompareView';
 import { HistorySheet } from './HistorySheet';
@@ -43,7 +42,7 @@ function ClassView({ slot, slotLabel, roster, rosterResource, sessions }: Props)
   const submit = useSubmitClass(openClass, () => setOpenSheet('result'));
   if (openSheet === 'result' && item?.refusal) setOpenSheet(null);
 
-  const headerText = { title: openClass.sectionLabel, subtitle: joinDetails(slotLabel, openClass.subject) };
+  const headerText = { title: openClass.sectionLabel, subtitle: `${slotLabel}\n${openClass.subject}`.trim() };
   if (item && isConflict(item) && saved) {
     const header = <NavigationHeader {...headerText} />;
     return (

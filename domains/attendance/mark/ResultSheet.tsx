@@ -1,5 +1,8 @@
 import { shallowEqual } from 'react-redux';
 
+import { type OpenClass, selectMarks } from '../drafts';
+import { getStatusStyle } from '../statusStyles';
+import { selectSubmitItem } from '../submits';
 import { AppText } from '@/components/base/AppText';
 import { Column } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
@@ -8,12 +11,8 @@ import { runAfterDismissal, Sheet } from '@/components/overlays/Sheet';
 import { useAppSelector } from '@/core/store/hooks';
 import type { RootState } from '@/core/store/store';
 
-import { type OpenClass, selectMarks } from '../drafts';
-import { getStatusStyle } from '../statusStyles';
-import { selectSubmitItem } from '../submits';
-
-import { describeLocation } from './location';
 import { RosterCounters } from './RosterCounters';
+import { describeLocation } from './location';
 
 const textsByStage = {
   locating: { title: 'Marks stored', message: 'Getting your location. You can leave this screen.' },

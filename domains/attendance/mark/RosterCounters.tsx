@@ -1,12 +1,11 @@
 import { shallowEqual } from 'react-redux';
 
-import { Row } from '@/components/base/Stack';
-import { CountTile } from '@/components/meters/CountTile';
-import { useAppSelector } from '@/core/store/hooks';
-
 import { type OpenClass, selectMarks } from '../drafts';
 import { countStatuses, STATUSES } from '../marks';
 import { getStatusStyle } from '../statusStyles';
+import { Row } from '@/components/base/Stack';
+import { CountTile } from '@/components/meters/CountTile';
+import { useAppSelector } from '@/core/store/hooks';
 
 export function RosterCounters({ openClass }: { openClass: OpenClass }) {
   const counts = useAppSelector((state) => countStatuses(selectMarks(state, openClass)), shallowEqual);

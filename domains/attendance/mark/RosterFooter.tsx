@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
+import { type OpenClass, selectDraft } from '../drafts';
+import { selectSubmitItem } from '../submits';
 import { AppText } from '@/components/base/AppText';
 import { Button } from '@/components/controls/Button';
 import { useMe } from '@/core/session/MeContext';
 import { useAppSelector } from '@/core/store/hooks';
-
-import { type OpenClass, selectDraft } from '../drafts';
-import { selectSubmitItem } from '../submits';
 
 import { CorrectionSheet } from './CorrectionSheet';
 

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useCallback, useMemo } from 'react';
 
+import { cycleMark, type OpenClass } from '../drafts';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { useContentInsets } from '@/components/layout/Screen';
 import { type Refreshable, useRefreshControl } from '@/components/layout/useRefreshControl';
@@ -10,8 +11,6 @@ import { useToast } from '@/components/overlays/Toast';
 import { useServices } from '@/core/device/ServicesContext';
 import { matchesQuery } from '@/core/format/text';
 import { useAppDispatch } from '@/core/store/hooks';
-
-import { cycleMark, type OpenClass } from '../drafts';
 
 import { RosterRow } from './RosterRow';
 

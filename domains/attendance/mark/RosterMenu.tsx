@@ -6,17 +6,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useStore } from 'react-redux';
 
+import { changeMarks, type OpenClass, selectDraft, selectMarks } from '../drafts';
+import { convertToMarks, markAll, type Marks, pickMarks } from '../marks';
+import { useDiscardMarks } from '../refusals';
+import { selectSubmitItem, selectSubmitItems, type SubmitItem } from '../submits';
 import { useAction } from '@/components/feedback/useAction';
 import { ActionMenu } from '@/components/overlays/ActionMenu';
 import { useToast } from '@/components/overlays/Toast';
 import type { AttendanceSession } from '@/core/api/generated/endpoints';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 import type { RootState } from '@/core/store/store';
-
-import { changeMarks, type OpenClass, selectDraft, selectMarks } from '../drafts';
-import { convertToMarks, markAll, type Marks, pickMarks } from '../marks';
-import { useDiscardMarks } from '../refusals';
-import { selectSubmitItem, selectSubmitItems, type SubmitItem } from '../submits';
 
 /** Returns the marks of the section's latest earlier period of the day, saved or still queued. */
 function findPreviousPeriod({ slot }: OpenClass, sessions: AttendanceSession[], items: SubmitItem[]) {

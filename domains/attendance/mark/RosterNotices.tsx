@@ -4,6 +4,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import { type ComponentProps } from 'react';
 import { View } from 'react-native';
 
+import { type OpenClass, selectDraft } from '../drafts';
+import { describeRefusal } from '../refusals';
+import { selectSubmitItem } from '../submits';
 import { Notice } from '@/components/feedback/Notice';
 import type { ApiError } from '@/core/api/errors';
 import { useResource } from '@/core/api/useResource';
@@ -12,10 +15,6 @@ import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
 import { spacing } from '@/tokens/layout';
-
-import { type OpenClass, selectDraft } from '../drafts';
-import { describeRefusal } from '../refusals';
-import { selectSubmitItem } from '../submits';
 
 import { describeLocation } from './location';
 
@@ -35,8 +34,7 @@ function useStateNotice({ openClass, onShowHistory }: Props): NoticeProps | unde
   });
 
   if (item?.refusal) return { tone: 'danger', message: `Not saved. ${describeRefusal(item, saved)}` };
-  if (item)
-    return { tone: 'warning', icon: CloudUpload, message: 'Pending sync. These marks are stored on this phone.' };
+  if (item) return { tone: 'warning', icon: CloudUpload, message: 'Pending sync. Stored on this phone.' };
   if (saved && isDraftOutdated) {
     const name = saved.editedByName ?? saved.markedByName;
     return {

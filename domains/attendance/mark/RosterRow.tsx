@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { type OpenClass, selectStatus } from '../drafts';
+import { getStatusStyle } from '../statusStyles';
 import { AppText } from '@/components/base/AppText';
 import { Avatar } from '@/components/base/Avatar';
 import { Icon } from '@/components/base/Icon';
@@ -10,9 +12,6 @@ import type { RosterStudent } from '@/core/api/generated/endpoints';
 import { useAppSelector } from '@/core/store/hooks';
 import { radii, spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
-
-import { type OpenClass, selectStatus } from '../drafts';
-import { getStatusStyle } from '../statusStyles';
 
 type Props = { openClass: OpenClass; student: RosterStudent; onCycle: (studentId: string) => void };
 

@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 
-import type { AttendanceSession, Roster, RosterStudent } from '@/core/api/generated/endpoints';
-import { useToday } from '@/core/session/clock';
-import { useMe } from '@/core/session/MeContext';
-import { useAppSelector } from '@/core/store/hooks';
-
 import { type ClassSlot, formatSlotKey } from '../classSlot';
 import { type OpenClass, selectUnsentDraft } from '../drafts';
 import { convertToMarks, markAll } from '../marks';
 import { selectSubmitResponse } from '../submits';
+import type { AttendanceSession, Roster, RosterStudent } from '@/core/api/generated/endpoints';
+import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
+import { useAppSelector } from '@/core/store/hooks';
 
 /** A student who has an entry stays listed after leaving the section. */
 function listStudents(roster: Roster, saved: AttendanceSession | undefined): RosterStudent[] {

@@ -1,13 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 
+import { deriveRoster, selectPrefetch } from '../prefetch';
 import { fetchQuery } from '@/core/api/requests';
 import { useResource } from '@/core/api/useResource';
 import { useIsForeground } from '@/core/device/useIsForeground';
 import { openEventStream } from '@/core/live/eventStream';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
-
-import { deriveRoster, selectPrefetch } from '../prefetch';
 
 /** A section's roster and live sessions on one date. The prefetched roster stands in until the server answers. */
 export function useSectionDay(sectionId: string, date: string) {

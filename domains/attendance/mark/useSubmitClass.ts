@@ -1,11 +1,10 @@
+import { type OpenClass, submitDraft } from '../drafts';
+import { releaseSubmit } from '../submits';
 import { useAction } from '@/components/feedback/useAction';
 import { useConfirm } from '@/components/overlays/ConfirmSheet';
 import { useServices } from '@/core/device/ServicesContext';
 import { usePreference } from '@/core/offline/useStoredValue';
 import { useAppDispatch } from '@/core/store/hooks';
-
-import { type OpenClass, submitDraft } from '../drafts';
-import { releaseSubmit } from '../submits';
 
 import { readPosition } from './location';
 

@@ -237,33 +237,3 @@ func withoutForeignKeys(ctx context.Context, tx pgx.Tx, table string, load func(
 	_, err = tx.Exec(ctx, fmt.Sprintf("ANALYZE %[1]s; ALTER TABLE %[1]s %[2]s", table, addClauses))
 	return err
 }
-
-// seedCorrections adds two pending requests and a declined one. The first and last are the Faculty login's.
-func seedCorrections(ctx context.Context, tx pgx.Tx, college *College) error {
-	for _, request := range []struct {
-		isLogins                bool
-		daysAgo                 int
-		reason, status, comment string
-	}{
-		{true, 2, "Was representing the college at the inter-college quiz.", "pending", ""},
-		{false, 3, "Came in after I took the roll and stayed for the whole class.", "pending", ""},
-		{true, 6, "Says the bus broke down on the way.", "declined", "The gate register has no entry for that day."},
-	} {
-		_, err := tx.Exec(ctx, `
-			INSERT INTO attendance_corrections (institution_id, id, session_id, requested_by, reason, changes, status, comment, created_at, reviewer_id, decided_at)
-			SELECT $1, $2, sessions.id, marked_by, $6, (
-					SELECT jsonb_build_array(jsonb_build_object('studentId', student_id, 'before', 'absent', 'after', 'present'))
-					FROM attendance_entries WHERE institution_id = $1 AND session_id = sessions.id AND status = 'absent' ORDER BY student_id LIMIT 1
-				), $7, $8, submitted_at + interval '1 day',
-				CASE WHEN $7 <> 'pending' THEN $9::uuid END, CASE WHEN $7 <> 'pending' THEN submitted_at + interval '26 hours' END
-			FROM attendance_sessions AS sessions
-			WHERE institution_id = $1 AND (marked_by = $3) = $4 AND date <= $5 AND absent_count > 0
-			ORDER BY date DESC, id LIMIT 1`,
-			college.ID, college.newID(), college.Faculty.ID, request.isLogins, college.Today.AddDays(-request.daysAgo),
-			request.reason, request.status, request.comment, college.Admin.ID)
-		if err != nil {
-			return err
-		}
-	}
-	return nil
-}

@@ -44,7 +44,8 @@ func listClasses(ctx context.Context, db database.Querier, actor session.Actor, 
 			UNION ALL
 			SELECT section_id, period, subject, NULL, 0, 0, 0, (SELECT count(*) FROM list_roster($1, unmarked.section_id, $2))
 			FROM list_unmarked_classes($1, $2) AS unmarked
-			WHERE faculty_id = $3 OR (period IS NULL AND section_id = ANY (ARRAY(TABLE unscheduled_sections)))
+			WHERE (faculty_id = $3 OR period IS NULL)
+				AND section_id = ANY (ARRAY(SELECT section_id FROM section_faculty WHERE institution_id = $1 AND staff_id = $3))
 		)
 		SELECT classes.*, $2::date AS date, label AS section_label,
 			to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time
