@@ -6,7 +6,7 @@ import type { AuditEntry } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 import type { useFormat } from '@/core/format/useFormat';
 
-import { ChangeText } from './ChangeText';
+import { ChangePreview } from './ChangePreview';
 import { describeChange, describeIdentifier, describeRecord } from './describeEntry';
 import { type AuditedTopic, topicStyles } from './topics';
 
@@ -18,19 +18,25 @@ export function AuditEntryRow({ entry, format, onPress }: Props) {
   const { icon, tone } = topicStyles[entry.topic as AuditedTopic];
   // The row previews replaced values; a new record's fields are in the entry's sheet.
   const edits = entry.changes.filter(({ before }) => before !== '');
+  const initialAmount = entry.changes.find(({ field, before }) => field === 'amount' && before === '');
   return (
     <Touchable onPress={onPress}>
       <Row align="flex-start" style={{ padding: 14 }}>
         <IconTile icon={icon} tone={tone} />
         <Column gap="xs" grow>
           <Column gap="none">
-            <AppText variant="bodyStrong">{describeIdentifier(entry.action)}</AppText>
+            <Row spread gap="sm">
+              <AppText variant="bodyStrong">{describeIdentifier(entry.action)}</AppText>
+              {initialAmount && (
+                <AppText variant="bodyStrong">{describeChange(initialAmount, format.formatMoney).after}</AppText>
+              )}
+            </Row>
             <AppText variant="caption" numberOfLines={2}>
               {describeRecord(entry)}
             </AppText>
           </Column>
           {edits.slice(0, MAX_PREVIEW_COUNT).map((change) => (
-            <ChangeText key={change.field} change={describeChange(change, format.formatMoney)} numberOfLines={2} />
+            <ChangePreview key={change.field} {...describeChange(change, format.formatMoney)} />
           ))}
           <AppText variant="caption" color="muted">
             {joinDetails(

@@ -36,7 +36,7 @@ export function DepartmentsField({ form }: Props) {
         name="typedDepartment"
         label="Departments"
         kind="name"
-        placeholder="Physics"
+        placeholder="e.g. Physics"
         hint="Add them one at a time. You can add more later."
         maxLength={120}
         submitBehavior="submit"

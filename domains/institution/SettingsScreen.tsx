@@ -1,5 +1,4 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useState } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { DateField } from '@/components/forms/DateField';
@@ -32,17 +31,15 @@ export function SettingsScreen() {
 function SettingsForm() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  // The version stays the one that the form opened with, so a colleague's later change is not overwritten.
-  const [institution] = useState(useMe().institution);
+  const { institution } = useMe();
   const form = useAppForm({
     schema: settingsSchema,
+    draftKey: 'institutionSettings',
     defaultValues: { ...institution, attendanceTarget: String(institution.attendanceTarget) },
     errorMessages: institutionMessages,
     errorFields: { academic_year_overlap: 'academicYearStart', academic_years_pkey: 'academicYear' },
-    async onSubmit(values) {
-      await dispatch(
-        sendMutation('updateInstitution', { institutionEdit: { ...values, version: institution.version } }),
-      );
+    async onSubmit(institutionEdit) {
+      await dispatch(sendMutation('updateInstitution', { institutionEdit }));
       showToast({ message: 'Settings saved' });
       goBack();
     },

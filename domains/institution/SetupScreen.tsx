@@ -81,7 +81,7 @@ export function SetupScreen() {
         name="name"
         label="Institution name"
         kind="name"
-        placeholder="Lakeside College"
+        placeholder="e.g. Lakeside College"
         next="typedDepartment"
       />
       <DepartmentsField form={form} />

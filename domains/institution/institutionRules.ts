@@ -45,6 +45,7 @@ export const setupSchema = z
 export const settingsSchema = z
   .object({
     ...sharedFields,
+    version: z.number(),
     academicYearStart: z.string(),
     academicYearEnd: z.string(),
     attendanceTarget: z

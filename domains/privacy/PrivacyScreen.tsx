@@ -72,7 +72,7 @@ export function PrivacyScreen() {
         {canExport && (
           <ListRow
             title="Export all data"
-            subtitle="Every record, as spreadsheets in one ZIP"
+            subtitle="Spreadsheets in one ZIP file"
             leading={<IconTile icon={Download} />}
             onPress={() => setSheet('export')}
           />

@@ -17,7 +17,7 @@ func seedAuditLog(ctx context.Context, tx pgx.Tx, college *College) error {
 		FROM (
 			SELECT @admin::uuid, 'students', 'student.admitted', id, name, id, '{}'::jsonb,
 				jsonb_build_object('admissionNo', admission_no, 'admissionDate', admission_date, 'guardianName', guardian_name),
-				(admission_date + time '10:15') AT TIME ZONE @timeZone
+				(admission_date + time '08:15' + get_byte(uuid_send(id), 0) * interval '10 seconds') AT TIME ZONE @timeZone
 			FROM students WHERE institution_id = @institution
 			UNION ALL
 			(SELECT @admin, 'students', 'student.updated', id, name, id,
