@@ -11,8 +11,8 @@ test('acceptance 1: a new user signs up, completes setup and is Management', asy
 
   await setUpCollege(page, createUniqueEmail(), NEW_PASSWORD);
 
-  await expect(page.getByText('No receipts yet')).toBeVisible();
-  await expect(page.getByText('No enquiries yet')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Collected today.*No receipts yet/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Follow-ups today 0/ })).toBeVisible();
   await page.getByRole('button', { name: 'Profile' }).click();
   await expect(page.getByText('Management', { exact: true })).toBeVisible();
 });
