@@ -14,16 +14,16 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
 
 import { LeavePreview } from './LeavePreview';
-import { leaveSchema, normalizeDates } from './leaveRules';
+import { findNextWeekday, leaveSchema, normalizeDates } from './leaveRules';
 import { leaveErrorMessages, typeLabels } from './leaveText';
 
 export function ApplyForLeaveScreen() {
-  const today = useToday();
+  const firstDate = findNextWeekday(useToday());
   const showToast = useToast();
   const [createLeaveRequest] = useCreateLeaveRequestMutation();
   const form = useAppForm({
     schema: leaveSchema,
-    defaultValues: { type: 'casual', fromDate: today, toDate: today, halfDay: false, reason: '' },
+    defaultValues: { type: 'casual', fromDate: firstDate, toDate: firstDate, halfDay: false, reason: '' },
     draftKey: 'leave/new',
     errorMessages: leaveErrorMessages,
     async onSubmit(values, id) {

@@ -22,13 +22,20 @@ import { LeaveStatusBadge } from './LeaveRow';
 import { isWeekday, listRequestsOn } from './leaveRules';
 import { summarizeRequest, typeLabels } from './leaveText';
 
+const AWAY_MARK = '●';
+const PENDING_MARK = '○';
+const MAX_MARK_COUNT = 3;
+
 function presentDay(requests: LeaveRequest[]): DayState | undefined {
   const awayCount = requests.filter((request) => request.status === 'approved').length;
   const pendingCount = requests.length - awayCount;
   if (requests.length === 0) return undefined;
   return {
     tone: pendingCount > 0 ? 'warning' : 'primary',
-    mark: [awayCount > 0 && String(awayCount), pendingCount > 0 && `+${pendingCount}`].filter(Boolean).join(''),
+    mark:
+      requests.length > MAX_MARK_COUNT
+        ? `${requests.length}${AWAY_MARK}`
+        : AWAY_MARK.repeat(awayCount) + PENDING_MARK.repeat(pendingCount),
     description: joinDetails(`${awayCount} away`, pendingCount > 0 && `${pendingCount} pending`),
   };
 }
@@ -54,8 +61,8 @@ export function AwayCalendar() {
               getDayState={(day) => presentDay(listRequestsOn(day, requests))}
             />
             <Row gap="sm" wrap>
-              <Badge tone="primary" label="2 = away" />
-              <Badge tone="warning" label="+1 = waiting for a decision" />
+              <Badge tone="primary" label={`${AWAY_MARK} Away`} />
+              <Badge tone="warning" label={`${PENDING_MARK} Waiting for a decision`} />
             </Row>
           </Card>
           <SectionHeader title={date === today ? 'Today' : formatDate(date, 'EEEE, d MMMM')} />

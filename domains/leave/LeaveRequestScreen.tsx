@@ -1,11 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
-import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useState } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Button } from '@/components/controls/Button';
-import { Notice } from '@/components/feedback/Notice';
 import { ResourceView } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { useAction } from '@/components/feedback/useAction';
@@ -26,8 +24,8 @@ import { useCan, useMe } from '@/core/session/MeContext';
 import { spacing } from '@/tokens/layout';
 
 import { DecisionButtons, DecisionSheet, type DecisionStatus } from './DecisionSheet';
-import { LeaveStatusBadge } from './LeaveRow';
-import { leaveErrorMessages, statusLabels, statusTones, summarizeRequest, typeLabels } from './leaveText';
+import { LeaveStatusBadge, ReviewerComment } from './LeaveRow';
+import { leaveErrorMessages, statusLabels, summarizeRequest, typeLabels } from './leaveText';
 import { ReviewDetails } from './ReviewDetails';
 
 const LONG_DATE = 'EEE, d MMM yyyy';
@@ -50,13 +48,7 @@ function RequestDetails({ request }: { request: LeaveRequest }) {
           {request.reason}
         </AppText>
       </Card>
-      {!!request.comment && (
-        <Notice
-          tone={statusTones[status]}
-          icon={MessageSquareText}
-          message={`${request.reviewerName}: “${request.comment}”`}
-        />
-      )}
+      {!!request.comment && <ReviewerComment request={request} />}
       <ListGroup>
         <DetailRow label={fromDate === toDate ? 'Date' : 'First day'} value={formatDate(fromDate, LONG_DATE)} />
         {fromDate !== toDate && <DetailRow label="Last day" value={formatDate(toDate, LONG_DATE)} />}

@@ -1,14 +1,19 @@
 import { router } from 'expo-router';
 import CalendarMinus from 'lucide-react-native/icons/calendar-minus';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Sun from 'lucide-react-native/icons/sun';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
+import { Touchable } from '@/components/base/Touchable';
+import { Notice } from '@/components/feedback/Notice';
 import { ListRow } from '@/components/lists/ListRow';
 import type { LeaveRequest, LeaveStatus } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
+import { spacing } from '@/tokens/layout';
 
 import { statusLabels, statusTones, summarizeRequest, typeLabels, typeTones } from './leaveText';
 
@@ -18,17 +23,27 @@ export function LeaveStatusBadge({ status }: { status: LeaveStatus }) {
   return <Badge label={statusLabels[status]} tone={statusTones[status]} />;
 }
 
+export function ReviewerComment({ request: { reviewerName, comment } }: { request: LeaveRequest }) {
+  return <Notice icon={MessageSquareText} message={`${reviewerName}: “${comment}”`} />;
+}
+
 /** One of a member's own requests, with the reviewer's comment. */
 export function LeaveRow({ request }: { request: LeaveRequest }) {
   const today = useToday();
-  const { id, type, reason, comment, reviewerName, status } = request;
+  const { id, type, reason, comment, status } = request;
   return (
-    <ListRow
-      title={summarizeRequest(request, today)}
-      subtitle={joinDetails(typeLabels[type], reason) + (comment && `\n${reviewerName}: “${comment}”`)}
-      leading={<IconTile icon={iconsByType[type]} tone={typeTones[type]} />}
-      trailing={<LeaveStatusBadge status={status} />}
-      onPress={() => router.push(`/leave/${id}`)}
-    />
+    <Touchable onPress={() => router.push(`/leave/${id}`)}>
+      <ListRow
+        title={summarizeRequest(request, today)}
+        subtitle={joinDetails(typeLabels[type], reason)}
+        leading={<IconTile icon={iconsByType[type]} tone={typeTones[type]} />}
+        trailing={<LeaveStatusBadge status={status} />}
+      />
+      {!!comment && (
+        <View style={{ paddingHorizontal: 14, paddingBottom: spacing.gap }}>
+          <ReviewerComment request={request} />
+        </View>
+      )}
+    </Touchable>
   );
 }

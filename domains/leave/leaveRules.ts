@@ -1,16 +1,22 @@
 import { z } from 'zod';
 
 import type { LeaveBalance, LeaveBalanceList, LeaveCharge, LeaveRequest } from '@/core/api/generated/endpoints';
-import { countDaysBetween, getIsoWeekday, listDates } from '@/core/format/dates';
+import { countDaysBetween, getIsoWeekday, listDates, shiftDays } from '@/core/format/dates';
 import { createRequiredText } from '@/core/forms/fieldSchemas';
 
 const FRIDAY = 5;
+const SUNDAY = 7;
 const MAX_SPAN_DAYS = 366;
 
 export type LeaveDates = Pick<LeaveRequest, 'fromDate' | 'toDate' | 'halfDay'>;
 
 export function isWeekday(date: string) {
   return getIsoWeekday(date) <= FRIDAY;
+}
+
+/** `date` itself, or the Monday after a weekend date. */
+export function findNextWeekday(date: string) {
+  return isWeekday(date) ? date : shiftDays(date, SUNDAY + 1 - getIsoWeekday(date));
 }
 
 function listWeekdays({ fromDate, toDate }: LeaveDates) {

@@ -59,10 +59,9 @@ export function describeShortfall({ year, days, balance }: LeaveCharge) {
   return `Needs ${pluralize(days, 'day')} in ${year}, and the balance is ${balance}`;
 }
 
-export function describeAffectedClasses({ affectedSlots, request }: LeaveReview) {
+export function describeAffectedClasses({ affectedSlots }: LeaveReview) {
   const classCount = affectedSlots.reduce((total, slot) => total + slot.classCount, 0);
-  const period = request.fromDate === request.toDate ? 'that day' : 'on these days';
-  return classCount > 0 && `${pluralize(classCount, 'class', 'classes')} ${period}`;
+  return classCount > 0 && `${pluralize(classCount, 'class', 'classes')} affected`;
 }
 
 export function describeColleagues(colleagues: ColleagueLeave[], today: string) {

@@ -15,7 +15,7 @@ import { Button } from '@/components/controls/Button';
 import { ResourceView } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import type { TaskEvent } from '@/core/api/generated/endpoints';
-import { usePagedResource } from '@/core/api/usePagedResource';
+import type { PagedResource } from '@/core/api/usePagedResource';
 import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import type { Tone } from '@/tokens/colors';
@@ -42,8 +42,7 @@ function presentEvent({ kind, progress, assigneeName }: TaskEvent): { title: str
   }
 }
 
-export function TaskHistory({ taskId }: { taskId: string }) {
-  const events = usePagedResource('listTaskEvents', { id: taskId });
+export function TaskHistory({ events }: { events: PagedResource<TaskEvent> }) {
   const { formatInstant } = useFormat();
   // Every history starts with its assignment.
   const hasEarlierEvents = events.items.at(-1)?.kind !== 'assigned';

@@ -18,6 +18,7 @@ import { ActionMenu } from '@/components/overlays/ActionMenu';
 import { useToast } from '@/components/overlays/Toast';
 import { type Task, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
+import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { useMe } from '@/core/session/MeContext';
 
@@ -54,8 +55,14 @@ function LoadedTaskScreen({ task, resource }: { task: Task; resource: Resource<T
   const staffId = useMe().staff.id;
   const [sheetPurpose, setSheetPurpose] = useState<'note' | 'cancellation'>();
   const { progress, setProgress, save } = useProgressEditor(task);
+  const events = usePagedResource('listTaskEvents', { id: task.id });
   const canReport = task.status !== 'cancelled' && task.assigneeId === staffId;
   const canEdit = task.status !== 'cancelled' && task.assignerId === staffId;
+
+  function refresh() {
+    resource.refresh();
+    events.refresh();
+  }
 
   function renderFooter() {
     if (!canReport) return null;
@@ -93,7 +100,7 @@ function LoadedTaskScreen({ task, resource }: { task: Task; resource: Resource<T
   return (
     <ScrollScreen
       header={<NavigationHeader title="Task" actions={menu} />}
-      refreshes={resource}
+      refreshes={{ ...resource, refresh }}
       footer={renderFooter()}
     >
       <OfflineNotice resource={resource} />
@@ -116,7 +123,7 @@ function LoadedTaskScreen({ task, resource }: { task: Task; resource: Resource<T
         title="History"
         action={canReport || canEdit ? { label: 'Add note', onPress: () => setSheetPurpose('note') } : undefined}
       />
-      <TaskHistory taskId={task.id} />
+      <TaskHistory events={events} />
       {sheetPurpose && (
         <TaskNoteSheet taskId={task.id} purpose={sheetPurpose} onClose={() => setSheetPurpose(undefined)} />
       )}

@@ -11,13 +11,16 @@ import { Column, Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
 import { IconButton } from '@/components/controls/IconButton';
 import { ListGroup } from '@/components/lists/ListGroup';
+import { joinDetails } from '@/core/format/text';
 import { spacing } from '@/tokens/layout';
 
 import { type DraftEntry, formatHours } from './worksheetRules';
 
 type Props = { entries: DraftEntry[]; onEdit?: (index: number) => void; onRemove?: (index: number) => void };
 
-function EntryContent({ entry }: { entry: DraftEntry }) {
+/** An editable row has a remove button in place of the badge, so its hours move to the caption. */
+function EntryContent({ entry, isEditable }: { entry: DraftEntry; isEditable?: boolean }) {
+  const caption = joinDetails(isEditable && formatHours(entry.hours), entry.taskTitle);
   return (
     <>
       <IconTile
@@ -26,13 +29,13 @@ function EntryContent({ entry }: { entry: DraftEntry }) {
       />
       <Column gap="none" grow>
         <AppText variant="bodyStrong">{entry.activity}</AppText>
-        {!!entry.taskTitle && (
+        {!!caption && (
           <AppText variant="caption" color="muted">
-            {entry.taskTitle}
+            {caption}
           </AppText>
         )}
       </Column>
-      <Badge label={formatHours(entry.hours)} />
+      {!isEditable && <Badge label={formatHours(entry.hours)} />}
     </>
   );
 }
@@ -45,7 +48,7 @@ export function EntryList({ entries, onEdit, onRemove }: Props) {
         <Row key={index} gap="none">
           {onEdit ? (
             <Touchable style={[styles.entry, styles.editable]} onPress={() => onEdit(index)}>
-              <EntryContent entry={entry} />
+              <EntryContent isEditable entry={entry} />
             </Touchable>
           ) : (
             <View accessible style={styles.entry}>

@@ -52,7 +52,7 @@ export function EntrySheet({ day: { date, entries }, index, onClose }: Props) {
       hours: entry ? String(entry.hours) : '',
       taskId: entry?.taskId ?? '',
     },
-    draftKey: `worksheetEntry/${date}/${entry ? index : 'new'}`,
+    draftKey: `worksheetEntry/${date}/${entry ? `${index}/${entry.activity}` : 'new'}`,
     async onSubmit({ activity, hours, taskId }) {
       const task = taskOptions.find((option) => option.value === taskId);
       const savedEntry = { ...entry, activity, hours, taskId: task?.value ?? null, taskTitle: task?.label ?? null };

@@ -24,5 +24,11 @@ export const scenes: Scene[] = [
     path: async (api) => `/worksheets/${(await api.get<WorksheetList>('/worksheets')).items[0]?.id}`,
   },
   { name: 'team', role: 'hr', path: '/worksheets/team' },
+  {
+    name: 'team-yesterday',
+    role: 'hr',
+    path: '/worksheets/team',
+    steps: (page) => page.getByRole('button', { name: 'Previous day' }).click(),
+  },
   { name: 'report', role: 'management', path: '/worksheets/report' },
 ];

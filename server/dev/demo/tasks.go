@@ -88,6 +88,10 @@ func seedTasks(ctx context.Context, tx pgx.Tx, college *College) error {
 				}
 				shiftDays := college.random.IntN(4)
 				plan.DueInDays, plan.AgeDays = plan.DueInDays-shiftDays, plan.AgeDays+shiftDays
+				plan.Priority = pickRandom(college, taskPlans).Priority
+			}
+			if assignee != college.Faculty && plan.Status == api.TaskStatusInProgress {
+				plan.Progress = 25 + 5*college.random.IntN(14)
 			}
 			assigner := college.Management
 			if assignee == college.Management || (index%3 == 2 && assignee != college.HR) {
