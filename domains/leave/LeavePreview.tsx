@@ -8,8 +8,8 @@ import { Notice } from '@/components/feedback/Notice';
 import type { LeaveType } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { pluralize } from '@/core/format/text';
-import { useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 
 import { countLeaveDays, findDatesError, findShortfall, type LeaveDates, listCharges } from './leaveRules';
 import { describeCharges, describeShortfall } from './leaveText';

@@ -19,14 +19,14 @@ import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';
 import { joinDetails, roleLabels } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
-import { useToday } from '@/core/session/clock';
 import { useCan, useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { spacing } from '@/tokens/layout';
 
 import { DecisionButtons, DecisionSheet, type DecisionStatus } from './DecisionSheet';
 import { LeaveStatusBadge, ReviewerComment } from './LeaveRow';
-import { leaveErrorMessages, statusLabels, summarizeRequest, typeLabels } from './leaveText';
 import { ReviewDetails } from './ReviewDetails';
+import { leaveErrorMessages, statusLabels, summarizeRequest, typeLabels } from './leaveText';
 
 const LONG_DATE = 'EEE, d MMM yyyy';
 

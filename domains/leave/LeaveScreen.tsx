@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 
 import { IconButton } from '@/components/controls/IconButton';
-import { listOptions } from '@/components/controls/options';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { listOptions } from '@/components/controls/options';
 import { LargeHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { usePagedResource } from '@/core/api/usePagedResource';

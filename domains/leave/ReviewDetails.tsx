@@ -13,8 +13,8 @@ import { useToday } from '@/core/session/clock';
 import { getWeekdayName } from '@/domains/timetable/week';
 
 import { LeaveStatusBadge } from './LeaveRow';
-import { formatLeaveDates } from './leaveText';
 import { BalanceNotice } from './ReviewCard';
+import { formatLeaveDates } from './leaveText';
 
 export function ReviewDetails({ review }: { review: LeaveReview }) {
   const today = useToday();

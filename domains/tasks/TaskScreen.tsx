@@ -25,8 +25,8 @@ import { useMe } from '@/core/session/MeContext';
 import { ProgressSlider } from './ProgressSlider';
 import { TaskHistory } from './TaskHistory';
 import { TaskNoteSheet } from './TaskNoteSheet';
-import { COMPLETE_PROGRESS, deriveProgress, deriveStatus, isUnfinished } from './taskRules';
 import { TaskDetails, TaskSummary } from './TaskSummary';
+import { COMPLETE_PROGRESS, deriveProgress, deriveStatus, isUnfinished } from './taskRules';
 import { statusLabels, taskErrorMessages } from './taskText';
 
 const statusOptions = (['open', 'in_progress', 'done'] as const).map((value) => ({

@@ -9,8 +9,8 @@ import { DetailRow } from '@/components/lists/DetailRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import type { Task } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
-import { useToday } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 
 import { TaskRing } from './TaskRow';
 import { isOverdue, isUnfinished } from './taskRules';

@@ -9,9 +9,9 @@ import { useState } from 'react';
 
 import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
-import { listOptions } from '@/components/controls/options';
 import { SearchField } from '@/components/controls/SearchField';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { listOptions } from '@/components/controls/options';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { LargeHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { UnsentDayNotices } from './UnsentDayNotices';
+import { WorksheetSummary } from './WorksheetSummary';
 import { useWorksheetSources } from './useWorksheetSources';
 import { resolveWorksheetDay } from './worksheetDay';
-import { WorksheetSummary } from './WorksheetSummary';
 
 export function TodayWorksheetCard() {
   const { sources, recent } = useWorksheetSources();

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { LeaveRequest, LeaveRequestList } from '@/core/api/generated/endpoints';
 
 import type { College } from '../support/college';
 import { expect, test } from '../support/fixtures';
 import { pickDate } from '../support/pickDate';
+import type { LeaveRequest, LeaveRequestList } from '@/core/api/generated/endpoints';
 
 function requestLeave(college: College, fromDate: string, toDate: string) {
   return college.faculty.api.post<LeaveRequest>('/leave-requests', {

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { Task } from '@/core/api/generated/endpoints';
 
 import type { College } from '../support/college';
 import { expect, test } from '../support/fixtures';
 import { pickDate } from '../support/pickDate';
+import type { Task } from '@/core/api/generated/endpoints';
 
 function assignTask(college: College) {
   return college.hr.api.post<Task>('/tasks', {

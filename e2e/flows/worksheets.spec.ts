@@ -2,11 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import type { WorksheetList } from '@/core/api/generated/endpoints';
 
 import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import type { WorksheetList } from '@/core/api/generated/endpoints';
 
 async function addEntry(page: Page, activity: string, hours: string) {
   await page.getByRole('button', { name: 'Add entry' }).click();

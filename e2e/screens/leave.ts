@@ -1,6 +1,6 @@
+import type { Scene } from '../support/scene';
 import type { LeaveQueue, LeaveRequestList } from '@/core/api/generated/endpoints';
 
-import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
   { name: 'requests', role: 'hr', path: '/leave' },

@@ -1,7 +1,7 @@
-import type { Me, TaskList } from '@/core/api/generated/endpoints';
 
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { Me, TaskList } from '@/core/api/generated/endpoints';
 
 async function findTaskPath(api: HttpClient, relation: 'assigneeId' | 'assignerId') {
   const { staff } = await api.get<Me>('/me');

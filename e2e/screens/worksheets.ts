@@ -1,6 +1,6 @@
+import type { Scene } from '../support/scene';
 import type { WorksheetList } from '@/core/api/generated/endpoints';
 
-import type { Scene } from '../support/scene';
 
 export const scenes: Scene[] = [
   { name: 'today', role: 'admin', path: '/worksheet' },
