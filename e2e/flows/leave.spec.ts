@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import type { College } from '../support/college';
 import { expect, test } from '../support/fixtures';
-import { pickDate } from '../support/pickDate';
+import { pickDate } from '../support/pickers';
 import type { LeaveRequest, LeaveRequestList } from '@/core/api/generated/endpoints';
 
 function requestLeave(college: College, fromDate: string, toDate: string) {

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
-
 import type { College } from '../support/college';
 import { expect, test } from '../support/fixtures';
-import { pickDate } from '../support/pickDate';
+import { pickDate, pickOption } from '../support/pickers';
 import type { Task } from '@/core/api/generated/endpoints';
 
 function assignTask(college: College) {
@@ -48,8 +47,7 @@ test('a new task appears in the assignee’s open list', async ({ college, openA
   const page = await openApp(college.management, '/tasks/new');
 
   await page.getByRole('textbox', { name: 'Title' }).fill('Lab audit');
-  await page.getByRole('button', { name: /^Assignee/ }).click();
-  await page.getByRole('radio', { name: /Nikhil Das/ }).click();
+  await pickOption(page, 'Assignee', 'Nikhil Das');
   await pickDate(page, 'Due date', '2026-10-16');
   await page.getByRole('button', { name: 'Assign task' }).click();
 
@@ -84,8 +82,7 @@ test('a deactivated member’s open tasks are reassigned from their profile', as
   const page = await openApp(college.management, `/staff/${college.faculty.id}`);
 
   await page.getByRole('button', { name: 'Reassign', exact: true }).click();
-  await page.getByRole('button', { name: /^New assignee/ }).click();
-  await page.getByRole('radio', { name: /Leela Pillai/ }).click();
+  await pickOption(page, 'New assignee', 'Leela Pillai');
   await page.getByRole('button', { name: 'Reassign tasks' }).click();
 
   await expect(page.getByText('1 task reassigned')).toBeVisible();
