@@ -4,8 +4,8 @@ import { FilterChip } from '@/components/controls/FilterChip';
 import { getMonthToDate } from '@/components/controls/rangePresets';
 import { useResource } from '@/core/api/useResource';
 import { type DateRange, formatDateRange } from '@/core/format/dates';
-import { useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { describePosition } from '@/domains/staff/staffRules';
 
 import { type AuditedTopic, listTopicOptions } from './topics';

@@ -10,6 +10,8 @@ const wordingByIdentifier: Record<string, string> = {
   admissionNo: 'Admission number',
   receiptNo: 'Receipt number',
   maxMarks: 'Out of',
+  createdByName: 'Added by',
+  createdOn: 'Added on',
   numberLocale: 'Number format',
   nextFollowUp: 'Next follow-up',
   hr: 'HR',

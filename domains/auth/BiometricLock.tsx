@@ -11,9 +11,9 @@ import { useMe } from '@/core/session/MeContext';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 import { useColors } from '@/tokens/theme';
 
+import { WelcomeScreen } from './WelcomeScreen';
 import { useBiometricUnlock } from './useBiometricUnlock';
 import { signOut } from './useSignOut';
-import { WelcomeScreen } from './WelcomeScreen';
 
 /** Pickers, the share sheet and the unlock prompt also send the app to the background. */
 const GRACE_PERIOD_MS = 60_000;

@@ -13,8 +13,8 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { startSession } from '@/core/session/sessionLifecycle';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 
-import { credentialMessages, currentPasswordSchema } from './credentialRules';
 import { WelcomeScreen } from './WelcomeScreen';
+import { credentialMessages, currentPasswordSchema } from './credentialRules';
 
 const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
 

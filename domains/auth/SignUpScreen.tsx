@@ -13,10 +13,10 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { startSession } from '@/core/session/sessionLifecycle';
 import { useAppDispatch } from '@/core/store/hooks';
 
-import { credentialMessages, NEW_PASSWORD_HINT, newPasswordSchema } from './credentialRules';
 import { MailRequestForm } from './MailRequestForm';
 import { SignUpSteps } from './SignUpSteps';
 import { WelcomeScreen } from './WelcomeScreen';
+import { credentialMessages, NEW_PASSWORD_HINT, newPasswordSchema } from './credentialRules';
 
 const accountSchema = z.object({
   code: z

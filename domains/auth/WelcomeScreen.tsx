@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Logo } from '@/components/base/Logo';
@@ -8,6 +8,9 @@ import { FormScrollView } from '@/components/forms/FormScreen';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { sizes, spacing } from '@/tokens/layout';
+
+/** Below this height, space above the emblem would push the main button off the screen. */
+const MIN_SPACIOUS_HEIGHT = 700;
 
 type Props = {
   title: string;
@@ -20,8 +23,9 @@ type Props = {
 
 /** The frame of the screens that precede the Dashboard. */
 export function WelcomeScreen({ title, message, emblem = <Logo />, onBack, children }: Props) {
+  const topSpace = useWindowDimensions().height < MIN_SPACIOUS_HEIGHT ? 0 : sizes.touchTarget;
   return (
-    <Screen header={onBack ? <NavigationHeader onBack={onBack} /> : <View style={{ height: sizes.touchTarget }} />}>
+    <Screen header={onBack ? <NavigationHeader onBack={onBack} /> : <View style={{ height: topSpace }} />}>
       <FormScrollView>
         {emblem}
         <Column gap="xs" style={{ marginVertical: spacing.sm }}>

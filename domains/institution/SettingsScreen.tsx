@@ -13,8 +13,8 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { useCan, useMe } from '@/core/session/MeContext';
 import { useAppDispatch } from '@/core/store/hooks';
 
-import { institutionMessages, settingsSchema } from './institutionRules';
 import { RegionFields } from './RegionFields';
+import { institutionMessages, settingsSchema } from './institutionRules';
 
 const TITLE = 'Institution settings';
 

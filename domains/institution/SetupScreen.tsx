@@ -11,14 +11,14 @@ import { formatDate } from '@/core/format/dates';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useAppDispatch } from '@/core/store/hooks';
 import { SignUpSteps } from '@/domains/auth/SignUpSteps';
-import { useSignOut } from '@/domains/auth/useSignOut';
 import { WelcomeScreen } from '@/domains/auth/WelcomeScreen';
+import { useSignOut } from '@/domains/auth/useSignOut';
 import { CloseAccountSheet } from '@/domains/privacy/ClosureSheets';
 
 import { DepartmentsField } from './DepartmentsField';
+import { RegionFields } from './RegionFields';
 import { deriveAcademicYear, institutionMessages, setupSchema } from './institutionRules';
 import { readPhoneRegion } from './region';
-import { RegionFields } from './RegionFields';
 
 const DEFAULT_START_MONTH = 6;
 

@@ -4,8 +4,8 @@ import { isApiError } from '@/core/api/errors';
 import type { PasswordConfirmation } from '@/core/api/generated/endpoints';
 import { transferFile } from '@/core/api/requests';
 import { useServices } from '@/core/device/ServicesContext';
-import { useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { useAppDispatch } from '@/core/store/hooks';
 import { PasswordSheet } from '@/domains/auth/PasswordSheet';
 

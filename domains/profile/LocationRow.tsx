@@ -4,8 +4,8 @@ import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
 import { useAction } from '@/components/feedback/useAction';
 import { ListRow } from '@/components/lists/ListRow';
-import type { LocationPermission } from '@/core/device/services';
 import { useServices } from '@/core/device/ServicesContext';
+import type { LocationPermission } from '@/core/device/services';
 import type { Tone } from '@/tokens/colors';
 
 import { useDeviceStatus } from './useDeviceStatus';

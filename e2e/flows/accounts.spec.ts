@@ -1,8 +1,7 @@
-import type { Me } from '@/core/api/generated/endpoints';
-
 import { setPasswordFromMail, setUpCollege, submitSignIn } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import { createUniqueEmail, signIn } from '../support/members';
+import type { Me } from '@/core/api/generated/endpoints';
 
 const NEW_PASSWORD = 'three unrelated words';
 

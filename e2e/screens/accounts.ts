@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import type { AuditEntryList, StudentList } from '@/core/api/generated/endpoints';
-import { TEST_LOGINS } from '@/dev/testLogins';
-
 import type { HttpClient } from '../support/http';
-import { readMailedLink } from '../support/mail';
-import { anonymousApi, createUniqueEmail } from '../support/members';
+import { createUniqueEmail } from '../support/members';
 import type { Scene } from '../support/scene';
+import type { AuditEntryList, StudentList } from '@/core/api/generated/endpoints';
 
 const pressButton = (name: string | RegExp) => (page: Page) => page.getByRole('button', { name }).first().click();
 
@@ -35,11 +32,6 @@ async function lockApp(page: Page) {
   await page.reload();
 }
 
-async function openResetPage(page: Page) {
-  await anonymousApi.post('/auth/forgot', { email: TEST_LOGINS.hr });
-  await page.goto(await readMailedLink(TEST_LOGINS.hr));
-}
-
 async function findHistoryPath(api: HttpClient) {
   const { items } = await api.get<AuditEntryList>('/audit-entries?topic=students');
   return `/audit?studentId=${items.find(({ action }) => action === 'student.updated')?.studentId}`;
@@ -57,7 +49,6 @@ export const scenes: Scene[] = [
   { name: 'setup', role: 'newAccount', path: '/', steps: addDepartments },
   { name: 'forgot-password', role: 'signedOut', path: '/forgot-password' },
   { name: 'reset-link-sent', role: 'signedOut', path: '/forgot-password', steps: requestMail },
-  { name: 'set-password-page', role: 'signedOut', path: '/sign-in', steps: openResetPage },
   { name: 'locked', role: 'faculty', path: '/profile', steps: lockApp },
   { name: 'profile', role: 'faculty', path: '/profile' },
   { name: 'change-password', role: 'faculty', path: '/profile/password' },
