@@ -21,8 +21,11 @@ function getTitle({ header }: ImportColumn, index: number) {
   return header || `Column ${index + 1}`;
 }
 
-/** How each column was matched. `onChange` receives the new `columns` option. */
-export function ColumnList({ report, onChange }: { report: ImportReport; onChange: (columns: string) => void }) {
+type Props = { report: ImportReport; value: string; onChange: (value: string) => void };
+
+/** How each column was matched. `value` is the `columns` option, which is ahead of `report` while that reloads. */
+export function ColumnList({ report, value, onChange }: Props) {
+  const columnFields = value ? (value.split(',') as ImportField[]) : report.columns.map((column) => column.field);
   const [edited, setEdited] = useState<{ column: ImportColumn; index: number }>();
   const fields: ImportField[] = ['ignored', ...report.fields];
   return (
@@ -56,7 +59,7 @@ export function ColumnList({ report, onChange }: { report: ImportReport; onChang
           title={`What is in “${getTitle(edited.column, edited.index)}”?`}
           options={fields.map((field) => ({ value: field, label: fieldLabels[field] }))}
           selectedValues={[edited.column.field]}
-          onSelect={(field) => onChange(assignColumn(report, edited.index, field))}
+          onSelect={(field) => onChange(assignColumn(columnFields, edited.index, field).join(','))}
           onClose={() => setEdited(undefined)}
         />
       )}

@@ -1,9 +1,13 @@
+import { router } from 'expo-router';
+import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/base/AppText';
 import { Column, Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { Notice } from '@/components/feedback/Notice';
 import { PageSkeleton } from '@/components/feedback/Skeleton';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -19,11 +23,11 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { useAppDispatch } from '@/core/store/hooks';
 
 import { ColumnList } from './ColumnList';
-import type { ImportKind } from './importKinds';
-import { emptyOptions, hasOpenQuestion, optionsSchema } from './importOptions';
 import { ImportQuestions } from './ImportQuestions';
 import { PersonSample } from './PersonSample';
 import { RowErrorList } from './RowErrorList';
+import type { ImportKind } from './importKinds';
+import { emptyOptions, hasOpenQuestion, hasUnknownSection, optionsSchema } from './importOptions';
 import { uploadFile, usePreview } from './upload';
 import { fileErrorMessages } from './wording';
 
@@ -56,6 +60,12 @@ function RowCounts({ report }: { report: ImportReport }) {
   );
 }
 
+function PreviewFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  if (isApiError(error) && isTransientError(error))
+    return <ErrorState title="Couldn’t check the file" error={error} onRetry={onRetry} />;
+  return <EmptyState icon={FileX} title="This can’t be imported" message={describeError(error, fileErrorMessages)} />;
+}
+
 type Props = { kind: ImportKind; file: PickedFile; onPickFile: () => void; onImported: (report: ImportReport) => void };
 
 export function ImportPreview({ kind, file, onPickFile, onImported }: Props) {
@@ -83,7 +93,6 @@ export function ImportPreview({ kind, file, onPickFile, onImported }: Props) {
   const readyCount = isAnswered ? report.validCount : 0;
   const submitLabel = readyCount > 0 ? `${kind.verb} ${pluralize(readyCount, kind.noun)}` : kind.verb;
   const needsAnotherFile = !isLoading && (isAnswered ? readyCount === 0 : report === undefined);
-  const canRetry = isApiError(error) && isTransientError(error);
 
   return (
     <FormScreen
@@ -113,20 +122,24 @@ export function ImportPreview({ kind, file, onPickFile, onImported }: Props) {
       }
     >
       <Column>
-        {error !== undefined && (
-          <Notice
-            tone="danger"
-            message={describeError(error, fileErrorMessages)}
-            action={canRetry ? { label: 'Try again', onPress: retry } : undefined}
-          />
-        )}
+        {error !== undefined && <PreviewFailure error={error} onRetry={retry} />}
         {!report && isLoading && <PageSkeleton />}
         {report && (
           <>
             <RowCounts report={report} />
             <ImportQuestions form={form} options={options} report={report} />
             {isAnswered && <RowErrorList kind={kind} report={report} />}
-            <ColumnList report={report} onChange={(columns) => setValue('columns', columns, { shouldDirty: true })} />
+            {isAnswered && hasUnknownSection(report) && (
+              <Notice
+                message="Some rows name a section that you haven’t set up."
+                action={{ label: 'Sections', onPress: () => router.push('/sections') }}
+              />
+            )}
+            <ColumnList
+              report={report}
+              value={options.columns}
+              onChange={(columns) => setValue('columns', columns, { shouldDirty: true })}
+            />
             {isAnswered && (
               <PersonSample title="Already here" people={report.duplicateSample} totalCount={report.duplicateCount} />
             )}

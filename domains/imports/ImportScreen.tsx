@@ -17,13 +17,14 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { useToast } from '@/components/overlays/Toast';
 import type { ImportReport } from '@/core/api/generated/endpoints';
-import type { PickedFile } from '@/core/device/services';
+import { useResource } from '@/core/api/useResource';
 import { useServices } from '@/core/device/ServicesContext';
+import type { PickedFile } from '@/core/device/services';
 import { pluralize } from '@/core/format/text';
 
-import { type ImportKind, staffImport, studentImport } from './importKinds';
 import { ImportPreview } from './ImportPreview';
 import { RowErrorList } from './RowErrorList';
+import { type ImportKind, staffImport, studentImport } from './importKinds';
 import { MAX_FILE_BYTES } from './upload';
 import { TOO_LARGE_MESSAGE } from './wording';
 
@@ -78,6 +79,8 @@ function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport
 function ImportFlow({ kind }: { kind: ImportKind }) {
   const { documents } = useServices();
   const showToast = useToast();
+  // Loaded while the user picks a file, so that their arrival does not repeat the first upload.
+  useResource('listSections', undefined);
   // A corrected file can have the same name, so `pickCount` restarts the preview.
   const [picked, setPicked] = useState<{ file: PickedFile; pickCount: number }>();
   const [result, setResult] = useState<ImportReport>();

@@ -1,9 +1,7 @@
 import { assignColumn, needsFallback } from './importOptions';
 
 test('assigning a field takes it from the column that had it', () => {
-  const report = { columns: [{ field: 'name' }, { field: 'dob' }, { field: 'ignored' }] };
-
-  expect(assignColumn(report, 2, 'name')).toBe('ignored,dob,name');
+  expect(assignColumn(['name', 'dob', 'ignored'], 2, 'name')).toEqual(['ignored', 'dob', 'name']);
 });
 
 test.each([

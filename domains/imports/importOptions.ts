@@ -5,6 +5,7 @@ import type { ImportField, ImportReport } from '@/core/api/generated/endpoints';
 /** The query parameters of an import. An empty one is not sent. */
 export const optionsSchema = z.object({
   sheet: z.string(),
+  /** One ImportField per column, separated by commas. */
   columns: z.string(),
   dateOrder: z.string(),
   sectionId: z.string(),
@@ -23,14 +24,17 @@ export const emptyOptions: ImportOptions = {
   role: '',
 };
 
-/** The `columns` option with `field` on one column, and taken from any other column that had it. */
-export function assignColumn({ columns }: ImportReport, columnIndex: number, field: ImportField) {
-  return columns
-    .map((column, index) => {
-      if (index === columnIndex) return field;
-      return column.field === field ? 'ignored' : column.field;
-    })
-    .join(',');
+/** Returns the columns' fields with `field` at `columnIndex`, and taken from any other column that had it. */
+export function assignColumn(columnFields: ImportField[], columnIndex: number, field: ImportField): ImportField[] {
+  return columnFields.map((current, index) => {
+    if (index === columnIndex) return field;
+    return current === field ? 'ignored' : current;
+  });
+}
+
+/** Whether rows name a course, year or section that the college has not set up. */
+export function hasUnknownSection({ errors }: ImportReport) {
+  return errors.some((error) => ['unknown_course', 'unknown_year', 'unknown_section'].includes(error.code));
 }
 
 /** Whether the file, or some of its rows, would be helped by one value of `field` for all. */

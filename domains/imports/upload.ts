@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { ImportReport } from '@/core/api/generated/endpoints';
 import { transferFile } from '@/core/api/requests';
+import { useResource } from '@/core/api/useResource';
 import type { PickedFile } from '@/core/device/services';
 import { useAppDispatch } from '@/core/store/hooks';
 
@@ -31,7 +32,7 @@ export function uploadFile({ kind, file, options, dryRun }: Upload, onProgress: 
 
 type Outcome = { requestKey: string; report?: ImportReport; error?: unknown };
 
-/** Runs a dry run whenever `options` change. The last report stays until the next one arrives. */
+/** Runs a dry run whenever `options` or the college's sections change. The last report stays until the next one arrives. */
 export function usePreview(
   kind: ImportKind,
   file: PickedFile,
@@ -42,7 +43,8 @@ export function usePreview(
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<Outcome>();
   const optionsJson = JSON.stringify(options);
-  const requestKey = `${attempt}:${optionsJson}`;
+  const sectionLabels = useResource('listSections', undefined).data?.items.map((section) => section.label);
+  const requestKey = JSON.stringify([attempt, options, sectionLabels]);
 
   useEffect(() => {
     let isCurrent = true;

@@ -1,24 +1,45 @@
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
+import { Avatar } from '@/components/base/Avatar';
 import { Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
 import { ProgressBar } from '@/components/meters/ProgressBar';
 import { useToast } from '@/components/overlays/Toast';
 import { type Enquiry, type Section, useAdmitStudentMutation } from '@/core/api/generated/endpoints';
+import { formatDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
 
 import { CourseFields } from './CourseFields';
 import { DuplicateWarning } from './DuplicateWarning';
-import { findOfferedCourse } from './rules';
-import { admissionSchema } from './schemas';
 import { AdmissionDateField, GuardianFields, PersonalFields } from './StudentFields';
+import { findOfferedCourse } from './rules';
+import { type Admission, admissionSchema } from './schemas';
 import { STEP_COUNT, useAdmissionSteps } from './useAdmissionSteps';
 import { studentErrorMessages } from './wording';
+
+function AdmissionSummary({ details }: { details: Admission }) {
+  return (
+    <ListGroup>
+      <ListRow
+        title={details.name}
+        subtitle={joinDetails(details.dob && `Born ${formatDate(details.dob)}`, details.phone)}
+        leading={<Avatar name={details.name} />}
+      />
+      <ListRow
+        title={details.guardianName}
+        subtitle={joinDetails('Guardian', details.guardianPhone)}
+        leading={<Avatar name={details.guardianName} tone="neutral" />}
+      />
+    </ListGroup>
+  );
+}
 
 export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enquiry?: Enquiry }) {
   const showToast = useToast();
@@ -83,6 +104,7 @@ export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enqu
         <>
           <CourseFields form={form} sections={sections} />
           <AdmissionDateField form={form} hint="The student is on class rosters from this date." />
+          <AdmissionSummary details={form.getValues()} />
         </>
       )}
       {step.id !== 'personal' && !form.isSubmitted() && <DuplicateWarning details={form.getValues()} />}

@@ -3,8 +3,8 @@ import { Notice } from '@/components/feedback/Notice';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { useResource } from '@/core/api/useResource';
 
-import type { StudentDetails } from './schemas';
 import { StudentRow } from './StudentRow';
+import type { StudentDetails } from './schemas';
 
 /** Advises only, so it shows nothing while loading or offline. */
 export function DuplicateWarning({ details: { name, dob, phone } }: { details: StudentDetails }) {

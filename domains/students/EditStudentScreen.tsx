@@ -10,8 +10,8 @@ import { useResource } from '@/core/api/useResource';
 import { joinDetails } from '@/core/format/text';
 import { useAppForm } from '@/core/forms/useAppForm';
 
-import { editSchema } from './schemas';
 import { AdmissionDateField, GuardianFields, PersonalFields } from './StudentFields';
+import { editSchema } from './schemas';
 import { studentErrorMessages } from './wording';
 
 const TITLE = 'Edit student';

@@ -18,9 +18,9 @@ import type { Resource } from '@/core/api/resource';
 import { formatDate } from '@/core/format/dates';
 import { useCan } from '@/core/session/MeContext';
 
-import { listMissingDetails } from './rules';
 import { SectionHistory } from './SectionHistory';
-import { formatGender, statusLabels } from './wording';
+import { listMissingDetails } from './rules';
+import { formatGender } from './wording';
 
 const LONG_DATE = 'd MMMM yyyy';
 
@@ -85,9 +85,6 @@ export function PersonalTab({ student, memberships }: Props) {
       <ListGroup>
         <DetailRow label="Department" value={student.departmentName} />
         <DetailRow label="Admitted" value={formatDate(student.admissionDate, LONG_DATE)} />
-        {student.leftOn && (
-          <DetailRow label={statusLabels[student.status]} value={formatDate(student.leftOn, LONG_DATE)} />
-        )}
         {canReadEnquiry && student.enquiryId && (
           <ListRow
             title="Came from an enquiry"

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,8 +9,8 @@ import { Button } from '@/components/controls/Button';
 import { ChipRow } from '@/components/controls/Chip';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { IconButton } from '@/components/controls/IconButton';
-import { listOptions } from '@/components/controls/options';
 import { SearchField } from '@/components/controls/SearchField';
+import { listOptions } from '@/components/controls/options';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { useCsvExport } from '@/components/feedback/useCsvExport';
 import { LargeHeader } from '@/components/layout/Header';
@@ -22,13 +22,14 @@ import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { useFormat } from '@/core/format/useFormat';
 import { useSearchText } from '@/core/forms/useSearchText';
-import { useToday } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { useAppDispatch } from '@/core/store/hooks';
 import { DepartmentFilter } from '@/domains/sections/DepartmentFilter';
+import { SectionFilter } from '@/domains/sections/SectionFilter';
 
-import { buildStudentRows } from './exportRows';
 import { StudentRow } from './StudentRow';
+import { buildStudentRows } from './exportRows';
 import { statusLabels } from './wording';
 
 type Filters = Pick<ListStudentsArgs, 'departmentId' | 'year' | 'status'>;
@@ -38,6 +39,10 @@ const yearOptions = [1, 2, 3, 4, 5].map((year) => ({ value: year, label: `Year $
 
 function openImport() {
   router.push('/students/import');
+}
+
+function setSection(sectionId: string | undefined) {
+  router.setParams({ sectionId });
 }
 
 function NoStudents() {
@@ -69,11 +74,18 @@ export function StudentListScreen() {
   const canExport = useCan('exportStudents');
   const search = useSearchText();
   const [filters, setFilters] = useState(defaultFilters);
-  const args = { ...filters, q: search.query };
+  // A section's screen links here. Its filter replaces those for department and year.
+  const sectionId = useLocalSearchParams<{ sectionId?: string }>().sectionId || undefined;
+  const args = {
+    ...filters,
+    ...(sectionId && { sectionId, departmentId: undefined, year: undefined }),
+    q: search.query,
+  };
   const students = usePagedResource('listStudents', args);
   const sections = useResource('listSections', undefined).data?.items;
   const activeCount = sections?.reduce((sum, section) => sum + section.studentCount, 0);
-  const isFiltered = !!(args.q || args.departmentId || args.year) || (args.status ?? 'active') !== 'active';
+  const isFiltered =
+    !!(args.q || args.departmentId || args.year || sectionId) || (args.status ?? 'active') !== 'active';
 
   const exportList = useCsvExport(async (onProgress) => ({
     name: `students-${today}`,
@@ -83,6 +95,7 @@ export function StudentListScreen() {
   function clearFilters() {
     search.setText('');
     setFilters(defaultFilters);
+    setSection(undefined);
   }
 
   return (
@@ -111,17 +124,23 @@ export function StudentListScreen() {
         <>
           <SearchField placeholder="Name, admission number or phone" value={search.text} onChange={search.setText} />
           <ChipRow>
-            <DepartmentFilter
-              value={filters.departmentId}
-              onChange={(departmentId) => setFilters({ ...filters, departmentId })}
-            />
-            <FilterChip
-              label="Year"
-              allLabel="All years"
-              options={yearOptions}
-              value={filters.year}
-              onChange={(year) => setFilters({ ...filters, year })}
-            />
+            {sectionId ? (
+              <SectionFilter value={sectionId} onChange={setSection} />
+            ) : (
+              <>
+                <DepartmentFilter
+                  value={filters.departmentId}
+                  onChange={(departmentId) => setFilters({ ...filters, departmentId })}
+                />
+                <FilterChip
+                  label="Year"
+                  allLabel="All years"
+                  options={yearOptions}
+                  value={filters.year}
+                  onChange={(year) => setFilters({ ...filters, year })}
+                />
+              </>
+            )}
             <FilterChip
               label="Status"
               allLabel="Any status"

@@ -23,7 +23,11 @@ function AttendanceBadge({ percentage }: { percentage: number }) {
   );
 }
 
-type Props = { student: Omit<StudentSummary, 'attendancePercentage'> & Partial<StudentSummary> };
+type Props = {
+  student: Omit<StudentSummary, 'attendancePercentage'> & Partial<StudentSummary>;
+  /** Replaces opening the student's record. */
+  onPress?: () => void;
+};
 
 function renderBadge({ status, attendancePercentage }: Props['student']): ReactNode {
   if (status !== 'active') return <Badge label={statusLabels[status]} />;
@@ -31,7 +35,7 @@ function renderBadge({ status, attendancePercentage }: Props['student']): ReactN
   return attendancePercentage === null ? <Badge label="–" /> : <AttendanceBadge percentage={attendancePercentage} />;
 }
 
-export const StudentRow = memo(function StudentRow({ student }: Props) {
+export const StudentRow = memo(function StudentRow({ student, onPress }: Props) {
   return (
     <ListRow
       title={student.name}
@@ -45,7 +49,7 @@ export const StudentRow = memo(function StudentRow({ student }: Props) {
       }
       leading={<Avatar name={student.name} />}
       trailing={renderBadge(student)}
-      onPress={() => router.push(`/students/${student.id}`)}
+      onPress={onPress ?? (() => router.push(`/students/${student.id}`))}
     />
   );
 });

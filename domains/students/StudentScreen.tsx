@@ -1,16 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { Badge } from '@/components/base/Badge';
 import { Button } from '@/components/controls/Button';
-import { listOptions } from '@/components/controls/options';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { listOptions } from '@/components/controls/options';
+import { Notice } from '@/components/feedback/Notice';
 import { ResourceView } from '@/components/feedback/ResourceView';
 import { NavigationHeader } from '@/components/layout/Header';
 import { PersonHeader } from '@/components/layout/PersonHeader';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { api } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
+import { formatDate } from '@/core/format/dates';
 import { useCan } from '@/core/session/MeContext';
 import { useAppDispatch } from '@/core/store/hooks';
 import { StudentAttendanceTab } from '@/domains/attendanceReports/StudentAttendanceTab';
@@ -54,12 +55,10 @@ export function StudentScreen() {
       <ResourceView resource={record} subject="this student">
         {(student) => (
           <>
-            <PersonHeader
-              name={student.name}
-              subtitle={formatPlacement(student)}
-              code={student.admissionNo}
-              badge={student.status !== 'active' && <Badge label={statusLabels[student.status]} />}
-            />
+            <PersonHeader name={student.name} subtitle={formatPlacement(student)} code={student.admissionNo} />
+            {student.leftOn && (
+              <Notice message={`${statusLabels[student.status]} on ${formatDate(student.leftOn, 'd MMMM yyyy')}`} />
+            )}
             <SegmentedControl options={tabOptions} value={tab} onChange={(value) => router.setParams({ tab: value })} />
             {tab === 'personal' && <PersonalTab student={student} memberships={memberships} />}
             {tab === 'academic' && <StudentMarksTab student={student} />}

@@ -2,13 +2,13 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import type { StudentRecordList } from '@/core/api/generated/endpoints';
-
-import { admitStudent, type College, createCollege } from '../support/college';
+import { addSection, admitStudent, type College, createCollege } from '../support/college';
 import { expect, test } from '../support/fixtures';
 import { readMailedLink } from '../support/mail';
 import { createUniqueEmail } from '../support/members';
-import { pickCsvFile, pickDate, pickOption } from '../support/pickers';
+import { pickDate } from '../support/pickDate';
+import { pickCsvFile, pickOption } from '../support/pickers';
+import type { StudentRecordList } from '@/core/api/generated/endpoints';
 
 const registerWithBadDate = [
   'Student Name;D.O.B;Programme;Year;Sec;Date of Joining',
@@ -101,4 +101,14 @@ test('staff in a spreadsheet are mailed invitations', async ({ college, openApp 
   await page.getByRole('button', { name: 'Invite 1 staff member' }).click();
 
   expect(await readMailedLink(email)).toContain('/set-password');
+});
+
+test('the preview is checked again when a missing section is added', async ({ college, openApp }) => {
+  const page = await openApp(college.admin, '/students/import');
+  await pickCsvFile(page, 'Name,Course,Admission date\nTara Rao,B.Com,2026-07-01\n');
+  await expect(page.getByText('No section has the course “B.Com”')).toBeVisible();
+
+  await addSection(college, { course: 'B.Com' });
+
+  await expect(page.getByRole('button', { name: 'Import 1 student' })).toBeEnabled();
 });

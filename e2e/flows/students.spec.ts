@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { completeGuardianStep, completePersonalStep } from '../support/admission';
 import { addSection, admitStudent } from '../support/college';
 import { expect, test } from '../support/fixtures';
-import { pickDate, pickOption } from '../support/pickers';
+import { pickDate } from '../support/pickDate';
+import { pickOption } from '../support/pickers';
 
 async function selectAction(page: Page, name: string) {
   await page.getByRole('button', { name: 'More actions' }).click();
@@ -96,4 +97,17 @@ test('a withdrawn student can be readmitted', async ({ college, openApp }) => {
   await page.getByRole('button', { name: 'Readmit', exact: true }).click();
 
   await expect(page.getByText('From 15 Oct 2026')).toBeVisible();
+});
+
+test('a section link filters the list until it is cleared', async ({ college, openApp }) => {
+  const sectionId = await addSection(college, { name: 'B' });
+  await admitStudent(college, 'Aarav Shah');
+  await admitStudent(college, 'Diya Menon', { sectionId });
+  const page = await openApp(college.admin, `/students?sectionId=${sectionId}`);
+  await expect(page.getByRole('button', { name: 'Diya Menon' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Aarav Shah' })).toBeHidden();
+
+  await pickOption(page, 'Section', 'All sections');
+
+  await expect(page.getByRole('button', { name: 'Aarav Shah' })).toBeVisible();
 });

@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { EnquiryList, StudentList } from '@/core/api/generated/endpoints';
-
 import { completeGuardianStep, completePersonalStep } from '../support/admission';
 import type { HttpClient } from '../support/http';
 import { pickOption } from '../support/pickers';
 import type { Scene } from '../support/scene';
+import type { EnquiryList, StudentList } from '@/core/api/generated/endpoints';
 
 function findStudentPath(status: string, suffix = '') {
   return async (api: HttpClient) =>

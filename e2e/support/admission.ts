@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pickDate } from './pickers';
+import { pickDate } from './pickDate';
 
 /** Completes the admission form's first step. Without `contact`, the name and phone stay as prefilled. */
 export async function completePersonalStep(page: Page, contact?: { name: string; phone: string }) {

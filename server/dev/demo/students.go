@@ -75,6 +75,7 @@ func (c *College) newFormerStudents() []Student {
 
 func (c *College) newStudent(sectionID uuid.UUID, studyYear int) Student {
 	student := Student{person: c.newPerson(), ID: c.newID(), SectionID: sectionID, Phone: c.newPhone()}
+	student.FirstName = pickFirstName(student)
 	student.Name, student.AdmissionDate = student.getFullName(), c.pickAdmissionDate(studyYear)
 	return student
 }

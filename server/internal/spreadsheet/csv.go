@@ -43,7 +43,9 @@ func readCSV(content []byte, options Options) (Table, error) {
 	if errors.Is(err, csv.ErrBareQuote) {
 		table, err = buildTable(openCSV(text, delimiter, true), options)
 	}
-	if strings.ContainsRune(text, 0) && !slices.ContainsFunc(table.Header, options.IsKnownHeader) {
+	// Some exports leave a stray NUL in a value, so NULs disqualify a file only when they are dense or it has no known header.
+	nulCount := strings.Count(text, "\x00")
+	if nulCount > len(text)/10 || nulCount > 0 && !slices.ContainsFunc(table.Header, options.IsKnownHeader) {
 		return Table{}, newUnreadableError("it contains binary data")
 	}
 	if parseErr, ok := errors.AsType[*csv.ParseError](err); ok {

@@ -150,6 +150,7 @@ func TestRefusalsNameTheirCause(t *testing.T) {
 		{buildZip(t, 65<<20), "file_too_large"},
 		{buildZip(t, 10), "file_unreadable"},
 		{"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR", "file_unreadable"},
+		{"N\x00a\x00m\x00e\x00\n\x00A\x00", "file_unreadable"},
 		{"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", "file_legacy_workbook"},
 	} {
 		_, err := spreadsheet.Read([]byte(test.content), options)
