@@ -32,7 +32,6 @@ export function AmountField<Input extends FieldValues, Output>({ hint, ...fieldP
       placeholder="0"
       keyboardType={keyboardType}
       autoCorrect={false}
-      selectTextOnFocus
       style={{ fontFamily, fontSize }}
     />
   );

@@ -49,7 +49,7 @@ function CollectFeeForm({ fees, initialAccount }: { fees: StudentFees; initialAc
   const form = useAppForm({
     schema: createPaymentSchema(useMe().institution.numberLocale),
     defaultValues: { amount: '', academicYear: initialAccount.academicYear, mode: 'cash', date: today, reference: '' },
-    draftKey: `fee:${fees.studentId}`,
+    draftKey: `fee:${fees.studentId}:${initialAccount.academicYear}`,
     errorMessages: feeErrorMessages,
     async onSubmit(values, id) {
       const receipt = await collectFee({ id: fees.studentId, newFeeCollection: { id, ...values } }).unwrap();

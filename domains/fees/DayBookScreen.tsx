@@ -109,8 +109,8 @@ function DateStepper({ date, today, onChange }: { date: string; today: string; o
   const label = date === today ? `Today, ${formatDate(date, 'd MMM')}` : formatDate(date, 'EEE, d MMM yyyy');
   return (
     <Row gap="sm">
-      <IconButton icon={ChevronLeft} label="Previous day" onPress={() => onChange(shiftDays(date, -1))} />
       <Button compact grow variant="tinted" icon={Calendar} label={label} onPress={() => setIsPicking(true)} />
+      <IconButton icon={ChevronLeft} label="Previous day" onPress={() => onChange(shiftDays(date, -1))} />
       <IconButton
         icon={ChevronRight}
         label="Next day"

@@ -22,7 +22,7 @@ export function PaymentFields({ form, accounts }: Props) {
       {accounts.length > 1 && (
         <ChoiceField form={form} name="academicYear" label="For the year" options={yearOptions} />
       )}
-      <ChoiceField form={form} name="mode" label="Paid by" options={listOptions(feeModeLabels)} />
+      <ChoiceField form={form} name="mode" label="Payment mode" options={listOptions(feeModeLabels)} />
       <DateField form={form} name="date" label="Date" maximum={today} />
       <TextField
         form={form}

@@ -38,7 +38,7 @@ export function listReceiptDetails(receipt: FeeCollection) {
     { label: 'Section', value: receipt.sectionLabel },
     { label: 'Academic year', value: receipt.academicYear },
     { label: 'Date', value: formatDate(receipt.date, 'd MMMM yyyy') },
-    { label: 'Paid by', value: feeModeLabels[receipt.mode] },
+    { label: 'Payment mode', value: feeModeLabels[receipt.mode] },
     { label: 'Reference', value: receipt.reference },
     { label: 'Collected by', value: receipt.collectedByName },
   ].filter(({ value }) => value);

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import type { Enquiry, EnquiryList, Student } from '@/core/api/generated/endpoints';
 
+import { selectMenuAction } from '../support/actionMenu';
+import { completeGuardianStep, completePersonalStep } from '../support/admission';
 import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -23,11 +25,6 @@ async function fillEnquiry(page: Page, name: string, phone: string) {
   await page.getByLabel('Full name').fill(name);
   await page.getByRole('textbox', { name: 'Phone', exact: true }).fill(phone);
   await page.getByRole('radio', { name: 'B.Sc Physics' }).click();
-}
-
-async function selectMenuAction(page: Page, name: string) {
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name }).click();
 }
 
 test('Acceptance check 2: a 5-digit phone shows an error and saves nothing', async ({ college, openApp }) => {
@@ -70,14 +67,8 @@ test('Acceptance check 4: converting admits a student under the next number and 
 
   await page.getByRole('button', { name: 'Convert' }).click();
   await expect(page.getByLabel('Full name')).toHaveValue('Rohan Gupta');
-  await page.getByRole('button', { name: /Date of birth/ }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('radio', { name: 'Male', exact: true }).click();
-  await page.getByLabel('Address').fill('12 Lake View Road');
-  await page.getByRole('button', { name: 'Next: guardian' }).click();
-  await page.getByLabel('Guardian’s name').fill('Manoj Gupta');
-  await page.getByLabel('Guardian’s phone').fill('9000000556');
-  await page.getByRole('button', { name: 'Next: course' }).click();
+  await completePersonalStep(page);
+  await completeGuardianStep(page);
   await page.getByRole('button', { name: 'Admit student' }).click();
   await page.getByRole('tab', { name: 'Personal' }).waitFor();
   await page.getByRole('button', { name: 'Back' }).click();

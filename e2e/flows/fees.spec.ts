@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import type { FeeCollection, StudentFees } from '@/core/api/generated/endpoints';
+import type { FeeCollection, RolloverPlan, StudentFees } from '@/core/api/generated/endpoints';
 
+import { selectMenuAction } from '../support/actionMenu';
 import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -84,8 +85,7 @@ test('a voided 500 leaves a day total of 1,500', async ({ college, openApp }) =>
   const page = await openApp(college.admin, '/fees/day-book');
 
   await page.getByRole('button', { name: /R-2026-0001/ }).click();
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Void receipt' }).click();
+  await selectMenuAction(page, 'Void receipt');
   await page.getByRole('radio', { name: 'Wrong student' }).click();
   await page.getByRole('button', { name: 'Void receipt' }).click();
   await page.getByText('Void: Wrong student').waitFor();
@@ -98,8 +98,7 @@ test('an edited receipt is shared with its new amount', async ({ college, openAp
   const receipt = await collectFee(college, await admitPayer(college), 500);
   const page = await openApp(college.admin, `/fees/receipts/${receipt.id}`);
 
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Edit receipt' }).click();
+  await selectMenuAction(page, 'Edit receipt');
   await page.getByLabel('Amount').fill('5,000');
   await page.getByRole('button', { name: 'Save changes' }).click();
   await page.getByText('₹500', { exact: true }).waitFor({ state: 'hidden' });
@@ -142,6 +141,31 @@ test('a section fee that is set from the Fees tab becomes the balance', async ({
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect(page.getByText('of ₹48,000')).toBeVisible();
+});
+
+test('last year’s balance stays payable after a rollover', async ({ college, openApp }) => {
+  const studentId = await admitPayer(college);
+  const { fromAcademicYear, academicYear, startDate, endDate } =
+    await college.management.api.get<RolloverPlan>('/rollover');
+  const sections = [{ sectionId: college.sectionId, outcome: 'stay', fee: 63000 }];
+  await college.management.api.post('/rollover', {
+    fromAcademicYear,
+    academicYear,
+    startDate,
+    endDate,
+    sections,
+    heldBackStudentIds: [],
+  });
+  const page = await openApp(college.admin, `/students/${studentId}?tab=fees`);
+
+  await page.getByRole('button', { name: 'Collect for 2026-27' }).click();
+  await page.getByRole('button', { name: 'Pay in full' }).click();
+  await page.getByRole('button', { name: 'Collect ₹60,000' }).click();
+  await page.getByRole('button', { name: 'Share PDF' }).waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByText('Balance for 2026-27')).toBeHidden();
+  await expect(page.getByText('₹63,000', { exact: true })).toBeVisible();
 });
 
 test('faculty can open a receipt but not change it', async ({ college, openApp }) => {

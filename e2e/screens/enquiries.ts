@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { EnquiryList } from '@/core/api/generated/endpoints';
 
+import { selectMenuAction } from '../support/actionMenu';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
 
@@ -11,8 +12,7 @@ function createPathLookup(status: string) {
 }
 
 async function openLostSheet(page: Page) {
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Mark lost' }).click();
+  await selectMenuAction(page, 'Mark lost');
   await page.getByRole('radio', { name: 'Fees too high' }).click();
 }
 

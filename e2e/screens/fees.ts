@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { FeeCollectionList, StudentFees } from '@/core/api/generated/endpoints';
 
+import { selectMenuAction } from '../support/actionMenu';
 import { TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
@@ -14,7 +15,7 @@ async function findReceiptPath(api: HttpClient) {
   return `/fees/receipts/${(await listTodayReceipts(api))[0]?.id}`;
 }
 
-/** A student who paid today and still has a balance, or else the last one who paid today. */
+/** A student who paid today and still has a balance, or else the latest one who paid today. */
 async function findPayerId(api: HttpClient) {
   const receipts = await listTodayReceipts(api);
   for (const { studentId } of receipts) {
@@ -26,8 +27,7 @@ async function findPayerId(api: HttpClient) {
 
 function createMenuSteps(actionName: string) {
   return async (page: Page) => {
-    await page.getByRole('button', { name: 'More actions' }).click();
-    await page.getByRole('button', { name: actionName }).click();
+    await selectMenuAction(page, actionName);
     await page.getByRole('textbox').first().waitFor();
   };
 }

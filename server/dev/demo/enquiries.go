@@ -27,7 +27,7 @@ var (
 	}
 	// followUpOutcomes has the outcomes of a first, second and third follow-up.
 	followUpOutcomes = [][]string{
-		{"Sent the prospectus and fee details.", "Explained the course and who can apply.", "No answer. Left a message."},
+		{"Sent the prospectus and fee details.", "Explained the course and who can apply.", "Answered questions about the timetable."},
 		{"Visited with a parent. Asked about the hostel and paying in two parts.", "Comparing us with two other colleges.", "Asked about the bus routes."},
 		{"Met the head of department.", "Will bring the mark sheets next week.", "Will decide after talking to the family."},
 	}

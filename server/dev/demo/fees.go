@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"slices"
+	"sort"
 	"time"
 
 	"github.com/google/uuid"
@@ -60,13 +61,18 @@ func seedFees(ctx context.Context, tx pgx.Tx, college *College) error {
 	return insertReceipts(ctx, tx, college, college.buildReceipts(accounts))
 }
 
-// buildReceipts gives nearly every student a first receipt and spreads the rest at random.
+// buildReceipts gives nearly every student a first receipt, and spreads the rest at random over
+// those who were admitted long enough ago to have paid again.
 func (c *College) buildReceipts(accounts []feeAccount) []receipt {
-	const studentsPerNonPayer, receiptsPerVoid = 60, 400
+	const studentsPerNonPayer, receiptsPerVoid, minEnrolledDays = 60, 400, 90
+	slices.SortStableFunc(accounts, func(first, second feeAccount) int { return first.AdmissionDate.Compare(second.AdmissionDate) })
+	establishedCount := max(1, sort.Search(len(accounts), func(index int) bool {
+		return c.Today.DaysSince(accounts[index].AdmissionDate) < minEnrolledDays
+	}))
 	voidCount := c.Size.ReceiptCount / receiptsPerVoid
 	for index := range c.Size.ReceiptCount - voidCount {
 		if index >= len(accounts) || c.random.IntN(studentsPerNonPayer) == 0 {
-			index = c.random.IntN(len(accounts))
+			index = c.random.IntN(establishedCount)
 		}
 		accounts[index].ReceiptCount++
 	}
