@@ -9,6 +9,8 @@ import type { EnquiryStatus } from '@/core/api/generated/endpoints';
 import { enquiryStatusLabels } from './labels';
 
 const stages = ['new', 'contacted', 'interested', 'converted'] as const;
+/** Keeps the bars near equal while the longer labels take the width that they need. */
+const MIN_STAGE_WIDTH = 48;
 
 /** How far an enquiry has come. A lost one has no stage. */
 export function StageCard({ status }: { status: Exclude<EnquiryStatus, 'lost'> }) {
@@ -18,7 +20,7 @@ export function StageCard({ status }: { status: Exclude<EnquiryStatus, 'lost'> }
       <Card>
         <Row gap="sm" align="flex-start">
           {stages.map((stage, index) => (
-            <Column key={stage} gap="sm" grow>
+            <Column key={stage} gap="sm" style={{ flexGrow: 1, flexShrink: 1 }}>
               <ProgressBar
                 percentage={index <= currentIndex ? 100 : 0}
                 color={status === 'converted' ? 'successFill' : 'primaryFill'}
@@ -28,6 +30,7 @@ export function StageCard({ status }: { status: Exclude<EnquiryStatus, 'lost'> }
                 color={index === currentIndex ? 'text' : 'muted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                style={{ minWidth: MIN_STAGE_WIDTH }}
               >
                 {enquiryStatusLabels[stage]}
               </AppText>

@@ -48,7 +48,7 @@ export function BalanceCard({ studentId, account }: Props) {
           value={formatMoney(Math.abs(balance))}
         />
         {balance <= 0 && <Badge tone="success" icon={Check} label="Paid in full" />}
-        {isInArrears && <Badge tone="danger" icon={TriangleAlert} label="Unpaid" />}
+        {isInArrears && <Badge tone="danger" icon={TriangleAlert} label="Still due" />}
       </Row>
       <ProgressBar percentage={netFee > 0 ? (paid / netFee) * 100 : 100} color="successFill" />
       <Row spread>
