@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import type { Enquiry, EnquiryList, Student } from '@/core/api/generated/endpoints';
 
 import { selectMenuAction } from '../support/actionMenu';
 import { completeGuardianStep, completePersonalStep } from '../support/admission';
 import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import type { Enquiry, EnquiryList, Student } from '@/core/api/generated/endpoints';
 
 function createEnquiry(college: College, fields: object = {}) {
   const body = { name: 'Rohan Gupta', phone: '90000 00555', course: 'B.Sc Physics', source: 'walk_in', ...fields };

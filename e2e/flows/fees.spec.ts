@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import type { FeeCollection, RolloverPlan, StudentFees } from '@/core/api/generated/endpoints';
 
 import { selectMenuAction } from '../support/actionMenu';
 import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import type { FeeCollection, RolloverPlan, StudentFees } from '@/core/api/generated/endpoints';
 
 /** Admits Diya Menon to a section whose fee is 60,000 and returns her id. */
 async function admitPayer(college: College) {

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { EnquiryList } from '@/core/api/generated/endpoints';
 
 import { selectMenuAction } from '../support/actionMenu';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { EnquiryList } from '@/core/api/generated/endpoints';
 
 function createPathLookup(status: string) {
   return async (api: HttpClient) =>

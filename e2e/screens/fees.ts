@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import type { FeeCollectionList, StudentFees } from '@/core/api/generated/endpoints';
 
 import { selectMenuAction } from '../support/actionMenu';
 import { TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { FeeCollectionList, StudentFees } from '@/core/api/generated/endpoints';
 
 async function listTodayReceipts(api: HttpClient) {
   return (await api.get<FeeCollectionList>(`/fees?date=${TODAY}`)).items;
