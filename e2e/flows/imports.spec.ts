@@ -6,8 +6,7 @@ import { addSection, admitStudent, type College, createCollege } from '../suppor
 import { expect, test } from '../support/fixtures';
 import { readMailedLink } from '../support/mail';
 import { createUniqueEmail } from '../support/members';
-import { pickDate } from '../support/pickDate';
-import { pickCsvFile, pickOption } from '../support/pickers';
+import { pickCsvFile, pickDate, pickOption } from '../support/pickers';
 import type { StudentRecordList } from '@/core/api/generated/endpoints';
 
 const registerWithBadDate = [

@@ -3,8 +3,7 @@ import type { Page } from '@playwright/test';
 import { completeGuardianStep, completePersonalStep } from '../support/admission';
 import { addSection, admitStudent } from '../support/college';
 import { expect, test } from '../support/fixtures';
-import { pickDate } from '../support/pickDate';
-import { pickOption } from '../support/pickers';
+import { pickDate, pickOption } from '../support/pickers';
 
 async function selectAction(page: Page, name: string) {
   await page.getByRole('button', { name: 'More actions' }).click();

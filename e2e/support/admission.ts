@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { pickDate } from './pickDate';
+import { pickDate } from './pickers';
 
 /** Completes the admission form's first step. Without `contact`, the name and phone stay as prefilled. */
 export async function completePersonalStep(page: Page, contact?: { name: string; phone: string }) {

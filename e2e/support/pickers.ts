@@ -7,6 +7,13 @@ export async function pickCsvFile(page: Page, content: string | Buffer) {
   await (await chooser).setFiles({ name: 'first-years.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }
 
+/** Sets the date field whose label is `label` to a YYYY-MM-DD date. */
+export async function pickDate(page: Page, label: string, date: string) {
+  await page.getByRole('button', { name: `${label}:` }).click();
+  await page.getByLabel('Pick a date').fill(date);
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
+}
+
 /** Chooses an option of the select field or filter whose label is `label`. */
 export async function pickOption(page: Page, label: string, optionName: string) {
   await page.getByRole('button', { name: `${label}:` }).click();
