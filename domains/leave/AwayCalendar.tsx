@@ -24,7 +24,7 @@ import { summarizeRequest, typeLabels } from './leaveText';
 
 const AWAY_MARK = '●';
 const PENDING_MARK = '○';
-const MAX_MARK_COUNT = 3;
+const MAX_MARK_COUNT = 2;
 
 function presentDay(requests: LeaveRequest[]): DayState | undefined {
   const awayCount = requests.filter((request) => request.status === 'approved').length;

@@ -6,7 +6,7 @@ import { createRequiredText, noteSchema } from '@/core/forms/fieldSchemas';
 export const COMPLETE_PROGRESS = 100;
 const STARTED_PROGRESS = 10;
 
-export type ProgressStatus = Exclude<TaskStatus, 'cancelled'>;
+type ProgressStatus = Exclude<TaskStatus, 'cancelled'>;
 
 export function deriveStatus(progress: number): ProgressStatus {
   if (progress === 0) return 'open';
