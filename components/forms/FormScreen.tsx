@@ -1,6 +1,5 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import History from 'lucide-react-native/icons/history';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -11,6 +10,7 @@ import { Screen, useContentInsets } from '../layout/Screen';
 import type { FormStatus } from '@/core/forms/useAppForm';
 import { spacing } from '@/tokens/layout';
 
+import { DraftNotice } from './DraftNotice';
 import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 /** The footer's height, and room for the focused field's error. */
@@ -60,14 +60,7 @@ export function FormScreen({ form, title, subtitle, submitLabel, toolbar, footer
       }
     >
       <FormScrollView>
-        {form.isDraftRestored && (
-          <Notice
-            tone="primary"
-            icon={History}
-            message="Your draft was kept"
-            action={{ label: 'Start over', onPress: form.discardChanges }}
-          />
-        )}
+        <DraftNotice form={form} />
         {children}
       </FormScrollView>
       {blockedAction && (

@@ -5,6 +5,7 @@ import { Notice } from '../feedback/Notice';
 import { Sheet } from '../overlays/Sheet';
 import type { FormStatus } from '@/core/forms/useAppForm';
 
+import { DraftNotice } from './DraftNotice';
 import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 type Props = {
@@ -35,6 +36,7 @@ export function FormSheet({ form, title, submitLabel, isDestructive, onClose, ch
         </>
       }
     >
+      <DraftNotice form={form} />
       {children}
       {isLeaving && <UnsavedChangesSheet form={form} onLeave={onClose} onStay={() => setIsLeaving(false)} />}
     </Sheet>

@@ -9,7 +9,7 @@ import { Touchable } from '../base/Touchable';
 import { spacing } from '@/tokens/layout';
 
 type Props = {
-  title: string;
+  title: ReactNode;
   /** Muted text. It can nest AppText for a monospaced or coloured part. */
   subtitle?: ReactNode;
   leading?: ReactNode;
