@@ -66,6 +66,7 @@ export function createFakeServices(credentials = null) {
       sharePdf: createAsyncMock(),
       printHtml: createAsyncMock(),
       pickFile: createAsyncMock(null),
+      deleteCopies: createAsyncMock(),
     },
     links: { openUrl: createAsyncMock(), openSettings: createAsyncMock() },
     datePicker: {

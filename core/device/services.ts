@@ -59,6 +59,8 @@ export interface DeviceServices {
     printHtml(html: string): Promise<void>;
     /** Resolves with null when the user cancels. */
     pickFile(): Promise<PickedFile | null>;
+    /** Deletes the app's copies of shared and picked files, which hold personal data. */
+    deleteCopies(): Promise<void>;
   };
   links: {
     openUrl(url: string): Promise<void>;

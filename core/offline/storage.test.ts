@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetchQuery } from '@/core/api/requests';
 import { endSession, startSession } from '@/core/session/sessionLifecycle';
 import { Refusal, startFakeServer } from '@/testing/fakeServer';
+import { createFakeServices } from '@/testing/fakeServices';
 import { startTestStore, testCredentials } from '@/testing/testStore';
 
 import { createCacheKey, MAX_CACHE_LENGTH } from './cache';
@@ -90,6 +91,15 @@ test('a disabled account loses its cached records', async () => {
 
   expect(app.store.getState().session.endReason).toBe('disabled');
   expect((await readStateAfterRestart()).cache).toEqual({});
+});
+
+test('signing out deletes the copies of exported files', async () => {
+  const services = createFakeServices(testCredentials);
+  const store = await startTestStore(services);
+
+  await store.dispatch(endSession('signedOut'));
+
+  expect(services.documents.deleteCopies).toHaveBeenCalled();
 });
 
 test('another account sees neither the cache nor the drafts', async () => {

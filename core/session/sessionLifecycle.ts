@@ -34,6 +34,10 @@ export function endSession(reason: SessionEndReason): AppThunk<Promise<void>> {
     dispatch(sessionEnded(reason));
     // The reset aborts requests, so it waits until the one that was refused has delivered its own error.
     setTimeout(() => getState().session.credentials || dispatch(baseApi.util.resetApiState()));
-    await Promise.all([services.credentialStorage.clear(), reason !== 'expired' && clearCaches()]);
+    await Promise.all([
+      services.credentialStorage.clear(),
+      services.documents.deleteCopies(),
+      reason !== 'expired' && clearCaches(),
+    ]);
   };
 }

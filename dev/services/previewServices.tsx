@@ -1,7 +1,6 @@
 import type { DatePickerProps, DeviceServices, LocationPermission } from '@/core/device/services';
 import { getDocumentAsync } from 'expo-document-picker';
 
-
 import { readSwitch, writeSwitch } from './switches';
 
 function downloadFile(name: string, content: string | Uint8Array, mimeType: string) {
@@ -63,6 +62,7 @@ export const previewServices: Omit<DeviceServices, 'push'> = {
     shareFile: async ({ name, content, mimeType }) => downloadFile(name, content, mimeType),
     sharePdf: async (name, html) => downloadFile(`${name}.html`, html, 'text/html'),
     printHtml: async (html) => downloadFile('print.html', html, 'text/html'),
+    deleteCopies: async () => undefined,
     async pickFile() {
       const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
       return file ? { name: file.name, size: file.size, formPart: file } : null;

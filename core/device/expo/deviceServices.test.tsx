@@ -104,7 +104,7 @@ describe('documents', () => {
   test('a slash in a file name does not become a directory', async () => {
     await documents.shareFile({ name: 'B.A/B.Ed 1 A.csv', content: 'a', mimeType: 'text/csv' });
 
-    expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/B.A-B.Ed 1 A.csv', {
+    expect(Sharing.shareAsync).toHaveBeenCalledWith('file:///cache/shared/B.A-B.Ed 1 A.csv', {
       mimeType: 'text/csv',
       UTI: 'public.comma-separated-values-text',
     });

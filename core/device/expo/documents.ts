@@ -1,9 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import type { DeviceServices } from '../services';
+
+const SHARED_DIRECTORY = 'shared';
+/** Where expo-document-picker copies a picked file. */
+const PICKED_DIRECTORY = 'DocumentPicker';
 
 const uniformTypeIdentifiers = {
   'text/csv': 'public.comma-separated-values-text',
@@ -17,8 +21,8 @@ async function writeAndShare(
   mimeType: keyof typeof uniformTypeIdentifiers,
 ) {
   // File names include users' text, such as a section's label.
-  const file = new File(Paths.cache, name.replace(/[\\/:*?"<>|%#]/g, '-'));
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, SHARED_DIRECTORY, name.replace(/[\\/:*?"<>|%#]/g, '-'));
+  file.create({ intermediates: true, overwrite: true });
   await file.write(content);
   await shareAsync(file.uri, { mimeType, UTI: uniformTypeIdentifiers[mimeType] });
 }
@@ -37,6 +41,12 @@ export const documents: DeviceServices['documents'] = {
     } catch (error) {
       // iOS rejects when the user closes the print dialog.
       if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
+    }
+  },
+  async deleteCopies() {
+    for (const name of [SHARED_DIRECTORY, PICKED_DIRECTORY]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
     }
   },
   async pickFile() {
