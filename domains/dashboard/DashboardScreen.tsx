@@ -21,8 +21,8 @@ import {
   LeaveRequestsCard,
   TasksCard,
   TeamWorksheetsCard,
-  WorksheetCard,
 } from './StatCards';
+import { WorksheetCard } from './WorksheetCard';
 import { isSetupComplete } from './setupSteps';
 
 export function DashboardScreen() {

@@ -20,7 +20,13 @@ const shortcutsByRole: Record<Role, Destination[]> = {
     modules.leave,
     modules.more,
   ],
-  hr: [modules.teamWorksheets, modules.sections, modules.holidays, modules.more],
+  hr: [
+    modules.teamWorksheets,
+    { ...modules.staffReport, label: 'Report' },
+    modules.sections,
+    modules.holidays,
+    modules.more,
+  ],
 };
 
 export function Shortcuts() {

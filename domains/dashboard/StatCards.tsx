@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import { Badge } from '@/components/base/Badge';
 import { StatCard } from '@/components/meters/StatCard';
 import type { DashboardOfficeFigures, DashboardOwnFigures, DashboardTeamFigures } from '@/core/api/generated/endpoints';
+import { shiftDays } from '@/core/format/dates';
 import { pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
+import { useToday } from '@/core/session/clock';
 
 import { dashboardRoutes } from './routes';
 
@@ -24,23 +26,6 @@ export function TasksCard({ own: { dueTaskCount, overdueTaskCount } }: OwnProps)
       value={String(dueTaskCount)}
       footer={renderDueFooter(dueTaskCount, overdueTaskCount)}
       onPress={() => router.push(dashboardRoutes.dueTasks)}
-    />
-  );
-}
-
-export function WorksheetCard({ own: { worksheetHours } }: OwnProps) {
-  return (
-    <StatCard
-      label="Worksheet"
-      value={`${worksheetHours ?? 0} h`}
-      footer={
-        worksheetHours === null ? (
-          <Badge tone="warning" label="Not submitted" />
-        ) : (
-          <Badge tone="success" label="Submitted" />
-        )
-      }
-      onPress={() => router.push(dashboardRoutes.worksheet)}
     />
   );
 }
@@ -71,6 +56,7 @@ export function FollowUpsCard({ office: { dueFollowUpCount, overdueFollowUpCount
 }
 
 export function AdmissionsCard({ office: { weekAdmissionCount, previousWeekAdmissionCount } }: OfficeProps) {
+  const today = useToday();
   const change = weekAdmissionCount - previousWeekAdmissionCount;
   return (
     <StatCard
@@ -86,7 +72,7 @@ export function AdmissionsCard({ office: { weekAdmissionCount, previousWeekAdmis
           />
         )
       }
-      onPress={() => router.push(dashboardRoutes.admissions)}
+      onPress={() => router.push(`${dashboardRoutes.admissions}?from=${shiftDays(today, -6)}&to=${today}`)}
     />
   );
 }

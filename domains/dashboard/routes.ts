@@ -2,7 +2,7 @@
 export const dashboardRoutes = {
   board: '/attendance/board',
   collections: '/fees/day-book',
-  admissions: '/reports',
+  admissions: '/reports/admissions',
   followUps: '/enquiries?filter=due',
   corrections: '/attendance/corrections',
   leaveRequests: '/leave?view=requests',

@@ -21,7 +21,7 @@ const destinationsByGroup: Record<string, Destination[]> = {
     modules.results,
   ],
   Office: [modules.reports, modules.dayBook, modules.feeStructure, modules.studentImport],
-  People: [modules.staff, modules.leave, modules.teamWorksheets],
+  People: [modules.staff, modules.leave, modules.teamWorksheets, modules.staffReport],
   College: [
     modules.departments,
     modules.sections,

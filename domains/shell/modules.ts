@@ -79,6 +79,13 @@ export const modules = {
     route: '/worksheets/team',
     roles: staffManagerRoles,
   },
+  staffReport: {
+    label: 'Staff report',
+    icon: ChartColumn,
+    tone: 'success',
+    route: '/worksheets/report',
+    roles: staffManagerRoles,
+  },
   departments: { label: 'Departments', icon: Building2, tone: 'primary', route: '/departments', roles: allRoles },
   sections: { label: 'Sections', icon: Layers, tone: 'success', route: '/sections', roles: allRoles },
   periods: { label: 'Period times', icon: Clock, tone: 'primary', route: '/periods', roles: allRoles },
