@@ -6,7 +6,6 @@ import { AppText } from '../base/AppText';
 import { spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
-
 import { ChartTooltip } from './ChartTooltip';
 import { NoChartData } from './NoChartData';
 import { type Axis, type ChartPoint, createPlot, findNearestIndex, type Plot, summarizePoints } from './geometry';
@@ -87,7 +86,7 @@ export function ChartFrame<Point extends ChartPoint>(props: Props<Point>) {
     <View style={styles.chart}>
       <ChartTooltip
         text={selectedText}
-        position={(selectedIndex + 1) / (points.length + 0.5)}
+        rightOffset={width - plot.getX(selectedIndex)}
         onPress={onOpenPoint && (() => onOpenPoint(selected))}
       />
       <View style={styles.row}>

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { View } from 'react-native';
-
 
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
@@ -10,34 +10,34 @@ import { createStyles } from '@/tokens/theme';
 
 type Props = {
   text: string;
-  /** 0 at the left edge to 1 at the right. */
-  position: number;
+  /** From the selected point to the chart's right edge. */
+  rightOffset: number;
   onPress?: () => void;
 };
 
-/** The selected point's value. Its spacers share the free width, so it never leaves the chart. */
-export function ChartTooltip({ text, position, onPress }: Props) {
+/** The selected point's value. It is centred on the point until its spacer must shrink to keep it in the chart. */
+export function ChartTooltip({ text, rightOffset, onPress }: Props) {
   const styles = useStyles();
+  const [width, setWidth] = useState(0);
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
-      <View style={{ flexGrow: position }} />
       <Container {...(onPress && { onPress })} style={styles.target}>
-        <View style={styles.bubble}>
+        <View style={styles.bubble} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
           <AppText variant="badge" color="background" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {text}
           </AppText>
           {onPress && <Icon icon={ChevronRight} color="background" size={14} />}
         </View>
       </Container>
-      <View style={{ flexGrow: 1 - position }} />
+      <View style={{ flexShrink: 1, width: Math.max(rightOffset - width / 2, 0) }} />
     </View>
   );
 }
 
 const useStyles = createStyles((colors) => ({
-  row: { flexDirection: 'row' },
-  target: { minHeight: sizes.touchTarget, flexShrink: 1, justifyContent: 'center' },
+  row: { flexDirection: 'row', justifyContent: 'flex-end' },
+  target: { minHeight: sizes.touchTarget, maxWidth: '100%', justifyContent: 'center' },
   bubble: {
     flexDirection: 'row',
     alignItems: 'center',

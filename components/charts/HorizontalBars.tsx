@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Row } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
@@ -9,6 +8,7 @@ import { Button } from '../controls/Button';
 import { ProgressBar } from '../meters/ProgressBar';
 import type { ColorName } from '@/tokens/colors';
 import { sizes, spacing } from '@/tokens/layout';
+import type { TextVariant } from '@/tokens/typography';
 
 import { NoChartData } from './NoChartData';
 
@@ -33,14 +33,18 @@ type Scale = {
   target?: number;
 };
 
+type RowProps = Scale & { bar: Omit<HorizontalBar, 'key'>; labelVariant?: TextVariant };
+
 /** One labelled bar, also for use as the row of a list. */
-export function HorizontalBarRow({ bar, maximum, target }: Scale & { bar: Omit<HorizontalBar, 'key'> }) {
+export function HorizontalBarRow({ bar, maximum, target, labelVariant }: RowProps) {
   const { label, value, valueText, detail, color, onPress } = bar;
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible {...(onPress && { onPress })} style={styles.row}>
       <Row spread align="flex-start">
-        <AppText numberOfLines={2}>{label}</AppText>
+        <AppText variant={labelVariant} numberOfLines={2}>
+          {label}
+        </AppText>
         <AppText variant="bodyStrong" style={styles.value}>
           {valueText}
         </AppText>

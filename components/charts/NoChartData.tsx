@@ -1,6 +1,5 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 
-
 import { AppText } from '../base/AppText';
 import { IconTile } from '../base/IconTile';
 import { Column } from '../base/Stack';

@@ -8,7 +8,6 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { useMe } from '@/core/session/MeContext';
 import { useToday } from '@/core/session/clock';
 
-
 import { Chip, ChipRow } from './Chip';
 import { listRangePresets, MAX_RANGE_DAYS } from './rangePresets';
 
@@ -59,7 +58,8 @@ export function DateRangeChips({ value, onChange }: Props) {
 
   return (
     <>
-      <ChipRow>
+      {/* The key scrolls the row back to its start, where a custom range is shown. */}
+      <ChipRow key={selected ? 'preset' : 'custom'}>
         {!selected && (
           <Chip label={formatDateRange(value, today)} isSelected opensPicker onPress={() => setIsSheetOpen(true)} />
         )}

@@ -6,11 +6,12 @@ import { z } from 'zod';
 
 import { Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
-import { listOptions } from '@/components/controls/options';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { SectionHeader } from '@/components/layout/SectionHeader';
 import { PagedList } from '@/components/lists/PagedList';
 import type { AttendanceGroup, AttendanceReport, StudentAttendanceRow } from '@/core/api/generated/endpoints';
 import { type PagedResource, usePagedResource } from '@/core/api/usePagedResource';
@@ -18,10 +19,10 @@ import { useResource } from '@/core/api/useResource';
 import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
 import { BreakdownCard } from '@/domains/reports/BreakdownCard';
-import { combineResources } from '@/domains/reports/combineResources';
-import { createListSource, createLoadedSource } from '@/domains/reports/csvSources';
 import { ExportButton } from '@/domains/reports/ExportButton';
 import { noRowsState } from '@/domains/reports/ReportListScreen';
+import { combineResources } from '@/domains/reports/combineResources';
+import { createListSource, createLoadedSource } from '@/domains/reports/csvSources';
 import {
   openReport,
   type ReportFilter,
@@ -64,7 +65,12 @@ function DepartmentCard({ filter, target }: { filter: ReportFilter; target: numb
     ...createAttendanceBar(department, target),
     onPress: () => openReport('attendance', { ...filter, departmentId: department.key, view: 'section' }),
   }));
-  return <BreakdownCard title="By department" bars={bars} maximum={100} target={target} />;
+  return (
+    <>
+      <BreakdownCard title="By department" bars={bars} maximum={100} target={target} />
+      <SectionHeader title="By section" />
+    </>
+  );
 }
 
 function RelatedReports({ filter }: { filter: ReportFilter }) {
@@ -147,7 +153,7 @@ export function AttendanceReportScreen() {
         subject="the attendance report"
         header={
           <>
-            {report.data && <AttendanceTrendCard report={report.data} filter={filter} target={target} />}
+            <AttendanceTrendCard resource={report} filter={filter} target={target} />
             <RelatedReports filter={filter} />
             <SegmentedControl
               options={viewOptions}

@@ -31,7 +31,7 @@ export function BarListRow({ bar, maximum = 100, target, action }: BarRowProps) 
   return (
     <Row style={{ paddingHorizontal: 14, paddingVertical: spacing.xs }}>
       <View style={{ flex: 1 }}>
-        <HorizontalBarRow bar={bar} maximum={maximum} target={target} />
+        <HorizontalBarRow bar={bar} maximum={maximum} target={target} labelVariant="bodyStrong" />
       </View>
       {action}
     </Row>

@@ -1,17 +1,32 @@
+import { ActivityIndicator } from 'react-native';
+
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Stack';
 import { PercentageChart } from '@/components/charts/PercentageChart';
 import type { AttendanceReport } from '@/core/api/generated/endpoints';
+import type { Resource } from '@/core/api/resource';
 import { formatPercentage } from '@/core/format/text';
 import { ChangeBadge } from '@/domains/reports/ChangeBadge';
-import { comparePercentages } from '@/domains/reports/comparison';
 import { Headline } from '@/domains/reports/Headline';
+import { comparePercentages } from '@/domains/reports/comparison';
 import { createDayPoints } from '@/domains/reports/timeSeries';
 import { openReport, type ReportFilter } from '@/domains/reports/useReportFilter';
+import { useColors } from '@/tokens/theme';
 
-type Props = { report: AttendanceReport; filter: ReportFilter; target: number };
+/** The loaded card's height, which keeps the list below it still while another range loads. */
+const PLACEHOLDER_HEIGHT = 280;
 
-export function AttendanceTrendCard({ report, filter, target }: Props) {
+type Props = { resource: Resource<AttendanceReport>; filter: ReportFilter; target: number };
+
+export function AttendanceTrendCard({ resource: { data: report, error }, filter, target }: Props) {
+  const colors = useColors();
+  if (!report) {
+    return error ? null : (
+      <Card style={{ height: PLACEHOLDER_HEIGHT, justifyContent: 'center' }}>
+        <ActivityIndicator color={colors.primary} />
+      </Card>
+    );
+  }
   return (
     <Card>
       <Row spread wrap>

@@ -8,11 +8,12 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListRow } from '@/components/lists/ListRow';
 import type { MarkedClass, UnmarkedClass } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
-import { formatPercentage, joinDetails, pluralize } from '@/core/format/text';
+import { formatPercentage, joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
 import { formatSlotKey, openClassScreen } from '@/domains/attendance/classSlot';
 import { ReportListScreen } from '@/domains/reports/ReportListScreen';
+import { useCountFormat } from '@/domains/reports/useCountFormat';
 import { openReport, useReportFilter } from '@/domains/reports/useReportFilter';
 
 import { AttendanceFilters } from './AttendanceFilters';
@@ -41,6 +42,7 @@ function ReportClassRow({ row, trailing }: { row: MarkedClass | UnmarkedClass; t
 }
 
 export function MarkedClassesScreen() {
+  const formatCount = useCountFormat();
   const { formatNumber } = useFormat();
   const target = useMe().institution.attendanceTarget;
   const filter = useReportFilter();
@@ -55,7 +57,7 @@ export function MarkedClassesScreen() {
       getSummary={({ percentage, attendedCount, entryCount, totalCount }) => ({
         label: subject === undefined ? 'All subjects' : subject || NO_SUBJECT_LABEL,
         value: formatPercentage(percentage),
-        detail: `${formatNumber(attendedCount)} attended of ${formatNumber(entryCount)} marked, in ${pluralize(totalCount, 'class', 'classes')}`,
+        detail: `${formatNumber(attendedCount)} attended of ${formatNumber(entryCount)} marked, in ${formatCount(totalCount, 'class', 'classes')}`,
       })}
       getKey={(row) => row.id}
       renderItem={(row) => (
@@ -71,6 +73,7 @@ export function MarkedClassesScreen() {
 }
 
 export function UnmarkedByFacultyScreen() {
+  const formatCount = useCountFormat();
   const filter = useReportFilter();
   return (
     <ReportListScreen
@@ -82,12 +85,12 @@ export function UnmarkedByFacultyScreen() {
       columns={facultyColumns}
       getSummary={({ items }) => ({
         label: 'Ended without attendance',
-        value: pluralize(
+        value: formatCount(
           items.reduce((total, row) => total + row.unmarkedCount, 0),
           'class',
           'classes',
         ),
-        detail: `Across ${pluralize(items.length, 'faculty member')}`,
+        detail: `Across ${formatCount(items.length, 'faculty member')}`,
       })}
       getKey={(row) => row.facultyId}
       renderItem={({ facultyId, name, unmarkedCount, scheduledCount }) => (
@@ -109,6 +112,7 @@ export function UnmarkedByFacultyScreen() {
 }
 
 export function UnmarkedClassesScreen() {
+  const formatCount = useCountFormat();
   const filter = useReportFilter();
   const { facultyId } = useLocalSearchParams<{ facultyId?: string }>();
   return (
@@ -120,7 +124,7 @@ export function UnmarkedClassesScreen() {
       columns={unmarkedClassColumns}
       getSummary={({ items, totalCount }) => ({
         label: (facultyId && items[0]?.facultyName) || 'All faculty',
-        value: pluralize(totalCount, 'class', 'classes'),
+        value: formatCount(totalCount, 'class', 'classes'),
         detail: 'Ended without attendance',
       })}
       getKey={formatSlotKey}

@@ -98,7 +98,7 @@ export function RegisterGrid({ register, refreshes }: { register: AttendanceRegi
   const styles = useStyles();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
-  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.get() }] }));
+  const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.value }] }));
   const dates = useMemo(() => listDates(register), [register]);
   const dateLabels = useMemo(() => dates.map((date) => formatDate(date, 'd MMMM')), [dates]);
   return (

@@ -17,17 +17,17 @@ import { PickerSheet } from '@/components/overlays/PickerSheet';
 import type { Section } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { type DateRange, formatDate, getMonthRange, listDates, shiftMonths } from '@/core/format/dates';
-import { useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
+import { ExportButton } from '@/domains/reports/ExportButton';
 import { combineResources } from '@/domains/reports/combineResources';
 import { createLoadedSource } from '@/domains/reports/csvSources';
-import { ExportButton } from '@/domains/reports/ExportButton';
 import { listSectionOptions } from '@/domains/sections/SectionField';
 import { spacing } from '@/tokens/layout';
 
-import { createRegisterColumns } from './csvColumns';
 import { DayLegend } from './DayLegend';
 import { RegisterGrid } from './RegisterGrid';
+import { createRegisterColumns } from './csvColumns';
 
 function RegisterToolbar({ sections, section, month }: { sections?: Section[]; section: Section; month: DateRange }) {
   const today = useToday();

@@ -11,13 +11,13 @@ import type { Student, StudentAttendanceSummary } from '@/core/api/generated/end
 import { useResource } from '@/core/api/useResource';
 import { formatDateRange } from '@/core/format/dates';
 import { formatPercentage } from '@/core/format/text';
-import { useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 import { BreakdownCard } from '@/domains/reports/BreakdownCard';
 
 import { createAttendanceBar } from './AttendanceRows';
-import { describeOutlook, formatAttendedClasses, getStandingTone, getSummaryRange } from './standing';
 import { StudentCalendarCard } from './StudentCalendarCard';
+import { describeOutlook, formatAttendedClasses, getStandingTone, getSummaryRange } from './standing';
 
 function SummaryCard({ summary, target, note }: { summary: StudentAttendanceSummary; target: number; note: string }) {
   const { percentage, isBelowTarget } = summary;

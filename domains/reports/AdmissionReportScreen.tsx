@@ -4,13 +4,13 @@ import { useResource } from '@/core/api/useResource';
 import { useFormat } from '@/core/format/useFormat';
 
 import { BreakdownCard } from './BreakdownCard';
+import { EnrolmentCard } from './EnrolmentCard';
+import { ReportScreen } from './ReportScreen';
+import { TimeSeriesCard } from './TimeSeriesCard';
 import { compareCounts } from './comparison';
 import { courseColumns, enrolmentColumns, reportStudentColumns } from './csvColumns';
 import { createListSource, createLoadedSource } from './csvSources';
-import { EnrolmentCard } from './EnrolmentCard';
-import { ReportScreen } from './ReportScreen';
 import { sumCountsByMonth } from './timeSeries';
-import { TimeSeriesCard } from './TimeSeriesCard';
 import { openReport, type ReportFilter, useReportFilter } from './useReportFilter';
 
 function AdmissionCards({ report, filter }: { report: AdmissionReport; filter: ReportFilter }) {

@@ -11,14 +11,15 @@ import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListRow } from '@/components/lists/ListRow';
 import type { AttentionReason, AttentionRow } from '@/core/api/generated/endpoints';
-import { formatPercentage, pluralize } from '@/core/format/text';
+import { formatPercentage } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
 
 import { CallButton } from './CallButton';
-import { attentionColumns } from './csvColumns';
 import { ReportListScreen } from './ReportListScreen';
 import { DepartmentChips } from './ReportScreen';
+import { attentionColumns } from './csvColumns';
+import { useCountFormat } from './useCountFormat';
 import { changeReportFilter, useReportFilter } from './useReportFilter';
 
 function AttentionListRow({ row, formatMoney }: { row: AttentionRow; formatMoney: (amount: number) => string }) {
@@ -39,6 +40,7 @@ function AttentionListRow({ row, formatMoney }: { row: AttentionRow; formatMoney
 }
 
 export function AttentionScreen() {
+  const formatCount = useCountFormat();
   const { formatMoney, formatNumber } = useFormat();
   const { attendanceTarget } = useMe().institution;
   const filter = useReportFilter();
@@ -67,7 +69,7 @@ export function AttentionScreen() {
       columns={attentionColumns}
       getSummary={({ totalCount, counts }) => ({
         label: 'Most urgent first',
-        value: pluralize(totalCount, 'student'),
+        value: formatCount(totalCount, 'student'),
         detail: `${formatNumber(counts.attendance)} below ${attendanceTarget}% · ${formatNumber(counts.balance)} with fees due · ${formatNumber(counts.both)} both`,
       })}
       getKey={(row) => row.studentId}

@@ -4,17 +4,18 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AppText } from '@/components/base/AppText';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListRow } from '@/components/lists/ListRow';
-import { pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 
 import { CallButton } from './CallButton';
-import { balanceColumns } from './csvColumns';
 import { ReportListScreen } from './ReportListScreen';
 import { DepartmentChips } from './ReportScreen';
+import { balanceColumns } from './csvColumns';
+import { useCountFormat } from './useCountFormat';
 import { useReportFilter } from './useReportFilter';
 
 export function BalancesScreen() {
+  const formatCount = useCountFormat();
   const { formatMoney } = useFormat();
   const today = useToday();
   const { departmentId } = useReportFilter();
@@ -30,7 +31,7 @@ export function BalancesScreen() {
       getSummary={({ total, totalCount }) => ({
         label: 'Due now',
         value: formatMoney(total),
-        detail: `From ${pluralize(totalCount, 'student')}, largest first`,
+        detail: `From ${formatCount(totalCount, 'student')}, largest first`,
       })}
       getKey={(row) => row.studentId}
       renderItem={(row) => (

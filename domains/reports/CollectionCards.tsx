@@ -1,13 +1,13 @@
 import type { CollectionPeriod, CollectionReport } from '@/core/api/generated/endpoints';
-import { pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
 import { feeModeLabels } from '@/domains/fees/labels';
 
 import { BreakdownCard } from './BreakdownCard';
+import { TimeSeriesCard } from './TimeSeriesCard';
 import { compareAmounts } from './comparison';
 import { abbreviateNumber } from './timeSeries';
-import { TimeSeriesCard } from './TimeSeriesCard';
+import { useCountFormat } from './useCountFormat';
 import { openReport, type ReportFilter } from './useReportFilter';
 
 type Props = { report: CollectionReport; filter: ReportFilter };
@@ -38,11 +38,12 @@ export function CollectionTrendCard({ report, filter }: Props) {
 }
 
 export function CollectionModeCard({ report, filter }: Props) {
+  const formatCount = useCountFormat();
   const { formatMoney } = useFormat();
   return (
     <BreakdownCard
       title="Collections by mode"
-      detail={pluralize(report.receiptCount, 'receipt')}
+      detail={formatCount(report.receiptCount, 'receipt')}
       bars={report.byMode.map(({ mode, amount }) => ({
         key: mode,
         label: feeModeLabels[mode],

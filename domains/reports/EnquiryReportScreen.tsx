@@ -3,10 +3,10 @@ import { ResourceView } from '@/components/feedback/ResourceView';
 import { useResource } from '@/core/api/useResource';
 import { pluralize } from '@/core/format/text';
 
-import { enquiryColumns, enquiryGroupColumns } from './csvColumns';
-import { createListSource, createLoadedSource } from './csvSources';
 import { ConversionCard, ConversionStat, EnquiryCountCard, EnquiryCountStat } from './EnquiryCards';
 import { ReportScreen } from './ReportScreen';
+import { enquiryColumns, enquiryGroupColumns } from './csvColumns';
+import { createListSource, createLoadedSource } from './csvSources';
 import { useReportFilter } from './useReportFilter';
 
 export function EnquiryReportScreen() {

@@ -1,8 +1,10 @@
+import { router } from 'expo-router';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Trophy from 'lucide-react-native/icons/trophy';
+import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
 
 import { IconTile } from '@/components/base/IconTile';
@@ -10,10 +12,10 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import type { AttentionPage, OutstandingBalancePage } from '@/core/api/generated/endpoints';
-import { pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
-import { useMe } from '@/core/session/MeContext';
+import { useCan, useMe } from '@/core/session/MeContext';
 
+import { useCountFormat } from './useCountFormat';
 import { openReport, type ReportFilter } from './useReportFilter';
 
 const reportLinks = [
@@ -42,6 +44,7 @@ const reportLinks = [
 ] as const;
 
 export function ReportLinks({ filter }: { filter: ReportFilter }) {
+  const canReadStaffReport = useCan('getStaffReport');
   return (
     <>
       <SectionHeader title="In depth" />
@@ -55,6 +58,14 @@ export function ReportLinks({ filter }: { filter: ReportFilter }) {
             onPress={() => openReport(path, filter)}
           />
         ))}
+        {canReadStaffReport && (
+          <ListRow
+            title="Staff"
+            subtitle="Work done by each member"
+            leading={<IconTile icon={Users} tone="neutral" />}
+            onPress={() => router.push('/worksheets/report')}
+          />
+        )}
       </ListGroup>
     </>
   );
@@ -64,6 +75,7 @@ type CallListProps = { filter: ReportFilter; attention?: AttentionPage; balances
 
 /** The two lists of people to call. Each row opens before its figures have loaded, too. */
 export function CallListLinks({ filter, attention, balances }: CallListProps) {
+  const formatCount = useCountFormat();
   const { formatMoney, formatNumber } = useFormat();
   const { attendanceTarget } = useMe().institution;
   return (
@@ -72,14 +84,14 @@ export function CallListLinks({ filter, attention, balances }: CallListProps) {
         title="Students who need attention"
         subtitle={
           attention &&
-          `${formatNumber(attention.counts.attendance)} below ${attendanceTarget}%, ${formatNumber(attention.counts.both)} of them with fees due`
+          `${formatNumber(attention.counts.attendance)} below ${attendanceTarget}%, ${formatNumber(attention.counts.both)} also owe fees`
         }
         leading={<IconTile icon={PhoneCall} tone="danger" />}
         onPress={() => openReport('attention', filter)}
       />
       <ListRow
         title="Outstanding balances"
-        subtitle={balances && `${formatMoney(balances.total)} from ${pluralize(balances.totalCount, 'student')}`}
+        subtitle={balances && `${formatMoney(balances.total)} from ${formatCount(balances.totalCount, 'student')}`}
         leading={<IconTile icon={Wallet} tone="warning" />}
         onPress={() => openReport('balances', { departmentId: filter.departmentId })}
       />

@@ -8,6 +8,10 @@ import { useFormat } from '@/core/format/useFormat';
 
 import { ChangeBadge } from './ChangeBadge';
 import { CollectionModeCard, CollectionTrendCard } from './CollectionCards';
+import { ConversionStat, EnquiryCountCard, EnquiryCountStat } from './EnquiryCards';
+import { CallListLinks, ReportLinks } from './OverviewLinks';
+import { ReportScreen } from './ReportScreen';
+import { combineResources } from './combineResources';
 import { compareCounts, comparePercentages } from './comparison';
 import {
   collectionPeriodColumns,
@@ -17,10 +21,6 @@ import {
   reportStudentColumns,
 } from './csvColumns';
 import { createListSource, createLoadedSource } from './csvSources';
-import { ConversionStat, EnquiryCountCard, EnquiryCountStat } from './EnquiryCards';
-import { CallListLinks, ReportLinks } from './OverviewLinks';
-import { combineResources } from './combineResources';
-import { ReportScreen } from './ReportScreen';
 import { openReport, type ReportFilter, useReportFilter } from './useReportFilter';
 
 type StatsProps = {

@@ -10,8 +10,8 @@ import { PagedList } from '@/components/lists/PagedList';
 import type { ArgsOf, ItemOf, PagedQueryName, ResultOf } from '@/core/api/operations';
 import { usePagedResource } from '@/core/api/usePagedResource';
 
-import { type Columns, createListSource } from './csvSources';
 import { ExportButton } from './ExportButton';
+import { type Columns, createListSource } from './csvSources';
 import { type ReportFilter, useFilterDescription } from './useReportFilter';
 
 export const noRowsState = (

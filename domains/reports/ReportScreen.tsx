@@ -5,13 +5,12 @@ import { DateRangeChips } from '@/components/controls/DateRangeChips';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
 import type { Refreshable } from '@/components/layout/useRefreshControl';
-import { formatDateRange } from '@/core/format/dates';
 import { useToday } from '@/core/session/clock';
 import { DepartmentFilter } from '@/domains/sections/DepartmentFilter';
 
-import { getPreviousRange } from './comparison';
-import type { CsvSource } from './csvSources';
 import { ExportButton } from './ExportButton';
+import { describeComparedRanges } from './comparison';
+import type { CsvSource } from './csvSources';
 import { changeReportFilter, type ReportFilter } from './useReportFilter';
 
 /** `children` are further chips. A section is in one department, so changing the department clears it. */
@@ -43,7 +42,7 @@ export function ReportScreen({ title, filter, csvSources, refreshes, children }:
       header={
         <NavigationHeader
           title={title}
-          subtitle={`${formatDateRange(filter, today)}, against ${formatDateRange(getPreviousRange(filter), today)}`}
+          subtitle={describeComparedRanges(filter, today)}
           actions={<ExportButton range={filter} sources={csvSources} />}
         />
       }

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/base/Card';
 import { Column, Row } from '@/components/base/Stack';
 import { BarChart } from '@/components/charts/BarChart';
-import { listOptions } from '@/components/controls/options';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { listOptions } from '@/components/controls/options';
 import type { DateRange } from '@/core/format/dates';
 
 import { ChangeBadge } from './ChangeBadge';
-import type { Change } from './comparison';
 import { Headline } from './Headline';
+import type { Change } from './comparison';
 import { createDayPoints, createMonthPoints, type DatedValue } from './timeSeries';
 
 const unitOptions = listOptions({ day: 'Day', month: 'Month' });

@@ -1,11 +1,18 @@
-import { countDaysBetween, type DateRange, shiftDays } from '@/core/format/dates';
+import { countDaysBetween, type DateRange, formatDateRange, shiftDays } from '@/core/format/dates';
 
 /** `direction` is 1 for a rise, -1 for a fall and 0 for neither. */
 export type Change = { direction: number; label: string };
 
 /** The range of the same length that ends the day before `from`, as the server compares with. */
-export function getPreviousRange({ from, to }: DateRange): DateRange {
+function getPreviousRange({ from, to }: DateRange): DateRange {
   return { from: shiftDays(from, -countDaysBetween(from, to) - 1), to: shiftDays(from, -1) };
+}
+
+/** "1–15 Oct, against 16–30 Sep". A long previous range is given by its length, which reads faster. */
+export function describeComparedRanges(range: DateRange, today: string) {
+  const dayCount = countDaysBetween(range.from, range.to) + 1;
+  const previous = dayCount > 31 ? `the ${dayCount} days before` : formatDateRange(getPreviousRange(range), today);
+  return `${formatDateRange(range, today)}, against ${previous}`;
 }
 
 function describeDifference(difference: number, formatSize: (size: number) => string): Change {

@@ -31,7 +31,7 @@ export function openReport(path: string, params: Record<string, string | number 
   router.push({ pathname: `/reports/${path}`, params: Object.fromEntries(definedParams) });
 }
 
-export function useDepartmentName(departmentId: string | undefined) {
+function useDepartmentName(departmentId: string | undefined) {
   const departments = useResource('listDepartments', undefined, { skip: !departmentId }).data?.items;
   return departmentId ? departments?.find(({ id }) => id === departmentId)?.name : 'All departments';
 }

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import type { StudentAttendancePage } from '@/core/api/generated/endpoints';
 
 import { TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { StudentAttendancePage } from '@/core/api/generated/endpoints';
 
 const oneDay = `from=${TODAY}&to=${TODAY}`;
 const fullYear = `from=2025-10-16&to=${TODAY}`;
@@ -42,5 +42,11 @@ export const scenes: Scene[] = [
   { name: 'attendance-365-days', role: 'faculty', path: `/reports/attendance?${fullYear}&view=section` },
   { name: 'unmarked', role: 'faculty', path: '/reports/unmarked' },
   { name: 'register', role: 'faculty', path: '/reports/register' },
+  {
+    name: 'register-scrolled',
+    role: 'faculty',
+    path: '/reports/register',
+    steps: (page) => page.getByText('13', { exact: true }).scrollIntoViewIfNeeded(),
+  },
   { name: 'student-attendance', role: 'faculty', path: findAttendanceTab },
 ];

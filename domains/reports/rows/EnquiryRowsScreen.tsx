@@ -1,19 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { ReportListScreen } from '../ReportListScreen';
+import { enquiryColumns } from '../csvColumns';
+import { dimensionLabels } from '../enquiryGroups';
+import { useCountFormat } from '../useCountFormat';
+import { useReportFilter } from '../useReportFilter';
 import { Badge } from '@/components/base/Badge';
 import { ListRow } from '@/components/lists/ListRow';
 import type { EnquiryDimension } from '@/core/api/generated/endpoints';
 import { formatShortDate } from '@/core/format/dates';
-import { formatPercentage, joinDetails, pluralize } from '@/core/format/text';
+import { formatPercentage, joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
 import { enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from '@/domains/enquiries/labels';
 
-import { enquiryColumns } from '../csvColumns';
-import { dimensionLabels } from '../enquiryGroups';
-import { ReportListScreen } from '../ReportListScreen';
-import { useReportFilter } from '../useReportFilter';
 
 export function EnquiryRowsScreen() {
+  const formatCount = useCountFormat();
   const today = useToday();
   const filter = useReportFilter();
   const { dimension, groupKey, label } = useLocalSearchParams<{
@@ -30,7 +32,7 @@ export function EnquiryRowsScreen() {
       columns={enquiryColumns}
       getSummary={({ totalCount, convertedCount, conversionRate }) => ({
         label: dimension ? joinDetails(dimensionLabels[dimension], label) : 'Recorded in this period',
-        value: pluralize(totalCount, 'enquiry', 'enquiries'),
+        value: formatCount(totalCount, 'enquiry', 'enquiries'),
         detail: `${convertedCount} converted · ${formatPercentage(conversionRate)}`,
       })}
       getKey={(row) => row.id}

@@ -1,20 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { ReportListScreen } from '../ReportListScreen';
+import { receiptColumns } from '../csvColumns';
+import { useCountFormat } from '../useCountFormat';
+import { useReportFilter } from '../useReportFilter';
 import { AppText } from '@/components/base/AppText';
 import { IconTile } from '@/components/base/IconTile';
 import { ListRow } from '@/components/lists/ListRow';
 import type { FeeMode } from '@/core/api/generated/endpoints';
 import { formatShortDate } from '@/core/format/dates';
-import { joinDetails, pluralize } from '@/core/format/text';
+import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 import { feeModeIcons, feeModeLabels } from '@/domains/fees/labels';
 
-import { receiptColumns } from '../csvColumns';
-import { ReportListScreen } from '../ReportListScreen';
-import { useReportFilter } from '../useReportFilter';
 
 export function ReceiptRowsScreen() {
+  const formatCount = useCountFormat();
   const { formatMoney } = useFormat();
   const today = useToday();
   const filter = useReportFilter();
@@ -29,7 +31,7 @@ export function ReceiptRowsScreen() {
       getSummary={({ total, totalCount }) => ({
         label: joinDetails('Collected', mode && feeModeLabels[mode]),
         value: formatMoney(total),
-        detail: pluralize(totalCount, 'receipt'),
+        detail: formatCount(totalCount, 'receipt'),
       })}
       getKey={(row) => row.id}
       renderItem={(row) => (

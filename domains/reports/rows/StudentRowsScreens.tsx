@@ -1,14 +1,15 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { ReportListScreen } from '../ReportListScreen';
+import { reportStudentColumns } from '../csvColumns';
+import { useCountFormat } from '../useCountFormat';
+import { useReportFilter } from '../useReportFilter';
 import { Avatar } from '@/components/base/Avatar';
 import { ListRow } from '@/components/lists/ListRow';
 import type { ReportStudent } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
-import { joinDetails, pluralize } from '@/core/format/text';
+import { joinDetails } from '@/core/format/text';
 
-import { reportStudentColumns } from '../csvColumns';
-import { ReportListScreen } from '../ReportListScreen';
-import { useReportFilter } from '../useReportFilter';
 
 const studentListProps = {
   columns: reportStudentColumns,
@@ -24,6 +25,7 @@ const studentListProps = {
 };
 
 export function AdmissionRowsScreen() {
+  const formatCount = useCountFormat();
   const filter = useReportFilter();
   const { course } = useLocalSearchParams<{ course?: string }>();
   return (
@@ -35,13 +37,14 @@ export function AdmissionRowsScreen() {
       args={{ ...filter, course }}
       getSummary={({ totalCount }) => ({
         label: joinDetails('Admitted', course),
-        value: pluralize(totalCount, 'student'),
+        value: formatCount(totalCount, 'student'),
       })}
     />
   );
 }
 
 export function EnrolmentRowsScreen() {
+  const formatCount = useCountFormat();
   const filter = useReportFilter();
   const { year } = useLocalSearchParams<{ year?: string }>();
   return (
@@ -53,7 +56,7 @@ export function EnrolmentRowsScreen() {
       args={{ date: filter.to, departmentId: filter.departmentId, year: year ? Number(year) : undefined }}
       getSummary={({ totalCount }) => ({
         label: joinDetails('Enrolled', year && `Year ${year}`),
-        value: pluralize(totalCount, 'student'),
+        value: formatCount(totalCount, 'student'),
       })}
     />
   );

@@ -74,15 +74,15 @@ func (h Handler) ListCollectionReportRows(ctx context.Context, request api.ListC
 			SELECT page.id, receipt_no, date, amount, mode, reference, student_id, students.name, admission_no, staff.name AS collected_by_name
 			FROM (
 				SELECT * FROM ` + selectReceipts(scope, "@from") + modeFilter + `
-					AND (@after_id::uuid IS NULL OR (date, id) < (@after_date, @after_id))
-				ORDER BY date DESC, id DESC LIMIT @limit
+					AND (@after_id::uuid IS NULL OR (date, receipt_no) < (@after_date, @after_text))
+				ORDER BY date DESC, receipt_no DESC LIMIT @limit
 			) AS page
 			JOIN students ON (students.institution_id, students.id) = (@institution_id, student_id)
 			JOIN staff ON (staff.institution_id, staff.id) = (@institution_id, collected_by)
-			ORDER BY date DESC, page.id DESC`,
+			ORDER BY date DESC, receipt_no DESC`,
 		Limit: params.Limit, Cursor: params.Cursor,
 		GetSortKey: func(row api.CollectionReportRow) reportquery.SortKey {
-			return reportquery.SortKey{Date: &row.Date, ID: row.ID}
+			return reportquery.SortKey{Date: &row.Date, Text: row.ReceiptNo, ID: row.ID}
 		},
 	}.Run(ctx, h.DB, scope)
 	return api.ListCollectionReportRows200JSONResponse(page), err
