@@ -15,7 +15,7 @@ export function AppText({ variant = 'body', color = 'text', align, style, ...tex
   return (
     <Text
       maxFontSizeMultiplier={maxScalesByVariant[variant] ?? 2}
-      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
       {...textProps}
     />
   );

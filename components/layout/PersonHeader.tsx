@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { spacing } from '@/tokens/layout';
 
 import { AppText } from '../base/AppText';
 import { Avatar } from '../base/Avatar';
@@ -23,8 +26,8 @@ export function PersonHeader({ name, subtitle, code, badge }: Props) {
             {code}
           </AppText>
         )}
+        {!!badge && <View style={{ marginTop: spacing.xs }}>{badge}</View>}
       </Column>
-      {badge}
     </Row>
   );
 }
