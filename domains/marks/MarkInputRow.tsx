@@ -4,6 +4,7 @@ import { type Control, type FieldPath, useController } from 'react-hook-form';
 import { AppText } from '@/components/base/AppText';
 import { InputRow } from '@/components/lists/InputRow';
 import type { MarkSheetRow } from '@/core/api/generated/endpoints';
+import { joinDetails } from '@/core/format/text';
 
 import { formatStoredMarks, type SheetChanges, type SheetValues } from './markSheet';
 
@@ -11,14 +12,17 @@ type Props = {
   control: Control<SheetValues, unknown, SheetChanges>;
   setFocus: (name: FieldPath<SheetValues>) => void;
   row: MarkSheetRow;
+  /** A stored mark with another maximum shows its own. */
+  usualMaximum: number;
   nextStudentId: string | undefined;
 };
 
 /** Memoized, so that a keystroke renders one row. */
-export const MarkInputRow = memo(function MarkInputRow({ control, setFocus, row, nextStudentId }: Props) {
+export const MarkInputRow = memo(function MarkInputRow({ control, setFocus, row, usualMaximum, nextStudentId }: Props) {
   const { field, fieldState } = useController({ control, name: `edits.${row.studentId}` });
   const { ref: inputRef, value: edit, onChange } = field;
   const storedText = formatStoredMarks(row);
+  const hasOwnMaximum = !edit && row.maxMarks !== null && row.maxMarks !== usualMaximum;
   const isOutdated = !!edit && edit.version !== row.version && edit.text !== storedText;
   return (
     <InputRow
@@ -31,7 +35,7 @@ export const MarkInputRow = memo(function MarkInputRow({ control, setFocus, row,
           </AppText>
         ) : (
           <AppText variant="mono" color="muted">
-            {row.admissionNo}
+            {joinDetails(row.admissionNo, hasOwnMaximum && `out of ${row.maxMarks}`)}
           </AppText>
         )
       }

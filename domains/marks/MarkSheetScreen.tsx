@@ -29,6 +29,7 @@ import {
   createSheetDraftKey,
   createSheetSchema,
   createSheetValues,
+  findUsualMaximum,
   formatStoredMarks,
   type SheetChanges,
   type SheetSelection,
@@ -90,6 +91,7 @@ function MarkSheetForm({ selection, sheet, rows }: Props) {
       goBack();
     },
   });
+  const usualMaximum = findUsualMaximum(rows);
   const hasErrors = Object.keys(form.formState.errors).length > 0;
   return (
     <FormScreen
@@ -116,6 +118,7 @@ function MarkSheetForm({ selection, sheet, rows }: Props) {
             control={form.control}
             setFocus={form.setFocus}
             row={row}
+            usualMaximum={usualMaximum}
             nextStudentId={rows[index + 1]?.studentId}
           />
         ))}

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/base/Stack';
 import { PercentageChart } from '@/components/charts/PercentageChart';
 import { ProgressRing } from '@/components/meters/ProgressRing';
 import type { ExamTotal } from '@/core/api/generated/endpoints';
-import { formatPercentage } from '@/core/format/text';
+import { formatPercentage, getInitials } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 
 import { selectMarkColor } from './markRules';
@@ -35,7 +35,11 @@ export function MarksSummary({ exams }: { exams: ExamTotal[] }) {
       {previous && (
         <PercentageChart
           title="Total by exam"
-          points={exams.map((exam, index) => ({ key: String(index), label: exam.exam, value: exam.percentage }))}
+          points={exams.map((exam, index) => ({
+            key: String(index),
+            label: `${getInitials(exam.term)} ${exam.exam}`,
+            value: exam.percentage,
+          }))}
         />
       )}
     </Card>

@@ -42,7 +42,7 @@ export const markSchema = examLabelsSchema
     message: 'Can’t be above the maximum',
   });
 
-export type TermGroup = { title: string; exams: ExamTotal[] };
+type TermGroup = { title: string; exams: ExamTotal[] };
 
 /** Groups exams, given oldest first, by year and term. Terms and their exams are returned newest first. */
 export function groupExamsByTerm(exams: ExamTotal[]): TermGroup[] {

@@ -36,7 +36,7 @@ export function formatStoredMarks(row: MarkSheetRow) {
 }
 
 /** The maximum that most of the stored marks have. */
-function findUsualMaximum(rows: MarkSheetRow[]) {
+export function findUsualMaximum(rows: MarkSheetRow[]) {
   const maxima = rows.flatMap((row) => row.maxMarks ?? []);
   const countRows = (maximum: number) => maxima.filter((other) => other === maximum).length;
   return [...new Set(maxima)].sort((first, second) => countRows(second) - countRows(first))[0] ?? DEFAULT_MAXIMUM;

@@ -1,9 +1,11 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
+import { IconTile } from '@/components/base/IconTile';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
@@ -40,6 +42,7 @@ export function HoldBackStep({ form, plan }: { form: RolloverForm; plan: Rollove
               key={section.id}
               title={section.label}
               subtitle={pluralize(section.studentCount, 'student')}
+              leading={<IconTile icon={Repeat} tone={heldBackCount > 0 ? 'warning' : 'neutral'} />}
               trailing={heldBackCount > 0 ? <Badge tone="warning" label={`${heldBackCount} held back`} /> : undefined}
               onPress={() => setOpenSection(section)}
             />

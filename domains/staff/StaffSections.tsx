@@ -17,7 +17,7 @@ import { useStaffSections } from './useStaffSections';
 export function StaffSections({ member }: { member: Staff }) {
   const sections = useStaffSections(member.id);
   const hasSections = !!sections.data?.length;
-  if (!hasSections && member.role !== 'faculty') return null;
+  if (!hasSections && (member.role !== 'faculty' || !member.active)) return null;
   const openTimetable = () => router.push({ pathname: '/timetable', params: { staffId: member.id } });
   return (
     <>

@@ -13,6 +13,7 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { SelectField } from '@/components/forms/SelectField';
 import { SuggestionField } from '@/components/forms/SuggestionField';
 import { SwitchField } from '@/components/forms/SwitchField';
+import { useToast } from '@/components/overlays/Toast';
 import type { StaffList, TimetableSlot } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
 import { pluralize } from '@/core/format/text';
@@ -21,7 +22,7 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { canTeach } from '@/domains/staff/staffRules';
 
 import { timetableErrorMessages, useSaveTimetable } from './useSaveTimetable';
-import { findSlot, getWeekdayName, reassignSubject, removeSlot, setSlot } from './week';
+import { convertToEdit, findSlot, getWeekdayName, reassignSubject, removeSlot, setSlot } from './week';
 
 const schema = z.object({
   subject: createRequiredText('Enter the subject'),
@@ -40,6 +41,7 @@ type Props = {
 
 /** Fills, changes or clears one period of a section's week. */
 export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose }: Props) {
+  const showToast = useToast();
   const saveTimetable = useSaveTimetable(sectionId);
   const storedSlot = findSlot(slots, weekday, period);
   const form = useAppForm({
@@ -49,6 +51,7 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
       facultyId: storedSlot?.facultyCanTeach ? storedSlot.facultyId : '',
       reassignsSubject: false,
     },
+    draftKey: `slot.${sectionId}.${weekday}.${period}`,
     errorMessages: timetableErrorMessages,
     errorFields: { faculty_clash: 'facultyId' },
     async onSubmit({ subject, facultyId, reassignsSubject }) {
@@ -68,10 +71,19 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
     (slot) => slot !== storedSlot && slot.subject === subject.trim() && slot.facultyId !== facultyId,
   ).length;
 
+  const restoration = useAction(
+    (cleared: TimetableSlot) => saveTimetable((week) => setSlot(week, convertToEdit(cleared))),
+    timetableErrorMessages,
+  );
   // The sheet closes first, because it would cover the toast of a failure.
-  const clearing = useAction(() => {
+  const clearing = useAction(async (cleared: TimetableSlot) => {
+    form.discardChanges();
     onClose();
-    return saveTimetable((week) => removeSlot(week, weekday, period));
+    await saveTimetable((week) => removeSlot(week, weekday, period));
+    showToast({
+      message: `Period ${period} cleared`,
+      action: { label: 'Undo', onPress: () => restoration.run(cleared) },
+    });
   }, timetableErrorMessages);
 
   // Choosing a subject that the section already has also chooses its teacher.
@@ -128,7 +140,15 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
           hint={`${pluralize(reassignableCount, 'more period')} in this section`}
         />
       )}
-      {storedSlot && <Button compact variant="danger" icon={Trash} label="Clear this period" onPress={clearing.run} />}
+      {storedSlot && (
+        <Button
+          compact
+          variant="danger"
+          icon={Trash}
+          label="Clear this period"
+          onPress={() => clearing.run(storedSlot)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -6,7 +6,9 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useState } from 'react';
 
+import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
+import { Row } from '@/components/base/Stack';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
@@ -19,10 +21,11 @@ import { formatDate, formatDateRange, getIsoWeekday, shiftDays } from '@/core/fo
 import { joinDetails } from '@/core/format/text';
 import { useClock, useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { spacing } from '@/tokens/layout';
 
 import { DayTimeline } from './DayTimeline';
 import { assignSlotColors } from './slotColors';
-import { describeClassCount, findHoliday, weekdays } from './week';
+import { describeClassCount, describeWeeklyPeriods, findHoliday, weekdays } from './week';
 import { WeekOverview } from './WeekOverview';
 
 const DAYS_PER_WEEK = 7;
@@ -37,30 +40,38 @@ export function StaffTimetableScreen() {
   const [date, setDate] = useState(today);
   const monday = shiftDays(date, 1 - getIsoWeekday(date));
   const firstSlot = timetable.data?.slots[0];
+  const slotCount = timetable.data?.slots.length ?? 0;
   const weekText = formatDateRange({ from: monday, to: shiftDays(monday, DAYS_PER_WEEK - 1) }, today);
   return (
     <ScrollScreen
       header={
         <NavigationHeader
           title="Timetable"
-          subtitle={firstSlot && joinDetails(staffId !== viewer.id && firstSlot.facultyName, weekText)}
-          actions={
-            firstSlot && (
-              <>
-                <IconButton
-                  icon={ChevronLeft}
-                  label="Previous week"
-                  onPress={() => setDate(shiftDays(date, -DAYS_PER_WEEK))}
-                />
-                <IconButton
-                  icon={ChevronRight}
-                  label="Next week"
-                  onPress={() => setDate(shiftDays(date, DAYS_PER_WEEK))}
-                />
-              </>
-            )
+          subtitle={
+            firstSlot && joinDetails(staffId !== viewer.id && firstSlot.facultyName, describeWeeklyPeriods(slotCount))
           }
         />
+      }
+      toolbar={
+        firstSlot && (
+          <Row spread style={{ marginVertical: -spacing.sm }}>
+            <IconButton
+              plain
+              icon={ChevronLeft}
+              label="Previous week"
+              onPress={() => setDate(shiftDays(date, -DAYS_PER_WEEK))}
+            />
+            <AppText variant="bodyStrong" aria-live="polite">
+              {weekText}
+            </AppText>
+            <IconButton
+              plain
+              icon={ChevronRight}
+              label="Next week"
+              onPress={() => setDate(shiftDays(date, DAYS_PER_WEEK))}
+            />
+          </Row>
+        )
       }
       refreshes={timetable}
     >

@@ -14,7 +14,7 @@ import type { GetSlotColor } from './slotColors';
 import { describeClassCount, findSlot, getWeekdayName } from './week';
 
 /** `dayOfMonth` and `holidayName` belong to a dated week. */
-export type WeekDay = { weekday: number; isToday: boolean; dayOfMonth?: string; holidayName?: string };
+type WeekDay = { weekday: number; isToday: boolean; dayOfMonth?: string; holidayName?: string };
 
 type Props = {
   days: WeekDay[];
@@ -88,12 +88,13 @@ export function WeekOverview({ days, periods, slots, getSlotColor, selectedWeekd
 
 const useStyles = createStyles((colors) => ({
   card: { padding: spacing.sm },
-  day: { flex: 1, gap: 3, paddingHorizontal: 6, paddingTop: spacing.sm, paddingBottom: 6, borderRadius: radii.button },
+  day: { flex: 1, gap: 3, paddingTop: spacing.sm, paddingBottom: 6, borderRadius: radii.button },
   selected: { backgroundColor: colors.primaryTint },
-  name: { marginHorizontal: -6, marginBottom: 2 },
-  cell: { height: 10, borderRadius: 4, backgroundColor: colors.border },
+  name: { marginBottom: 2 },
+  cell: { height: 10, marginHorizontal: 6, borderRadius: 4, backgroundColor: colors.border },
   holiday: {
     flexGrow: 1,
+    marginHorizontal: 6,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 6,

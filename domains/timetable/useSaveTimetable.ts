@@ -3,7 +3,7 @@ import { type TimetableSlotEdit, useReplaceSectionTimetableMutation } from '@/co
 import { fetchQuery } from '@/core/api/requests';
 import { useAppDispatch } from '@/core/store/hooks';
 
-import { convertToEdits, getWeekdayName } from './week';
+import { convertToEdit, getWeekdayName } from './week';
 
 export const timetableErrorMessages: ErrorMessages = {
   faculty_clash: ({ members }) =>
@@ -14,7 +14,7 @@ export const timetableErrorMessages: ErrorMessages = {
   version_outdated: 'Someone else just changed this timetable. Check it and try again.',
 };
 
-export type SaveTimetable = (applyChange: (slots: TimetableSlotEdit[]) => TimetableSlotEdit[]) => Promise<unknown>;
+type SaveTimetable = (applyChange: (slots: TimetableSlotEdit[]) => TimetableSlotEdit[]) => Promise<unknown>;
 
 /** Applies a change to the stored week, read just before, so that it never undoes an earlier change. */
 export function useSaveTimetable(id: string): SaveTimetable {
@@ -24,7 +24,7 @@ export function useSaveTimetable(id: string): SaveTimetable {
     const { slots, version } = await dispatch(fetchQuery('getSectionTimetable', { id }));
     return replaceTimetable({
       id,
-      sectionTimetableEdit: { slots: applyChange(convertToEdits(slots)), version },
+      sectionTimetableEdit: { slots: applyChange(slots.map(convertToEdit)), version },
     }).unwrap();
   };
 }

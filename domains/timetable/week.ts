@@ -26,8 +26,8 @@ export function findHoliday(holidays: Holiday[], date: string) {
   return holidays.find(({ fromDate, toDate }) => fromDate <= date && date <= toDate);
 }
 
-export function convertToEdits(slots: TimetableSlot[]): TimetableSlotEdit[] {
-  return slots.map(({ weekday, period, subject, facultyId }) => ({ weekday, period, subject, facultyId }));
+export function convertToEdit({ weekday, period, subject, facultyId }: TimetableSlot): TimetableSlotEdit {
+  return { weekday, period, subject, facultyId };
 }
 
 export function removeSlot(slots: TimetableSlotEdit[], weekday: number, period: number) {
