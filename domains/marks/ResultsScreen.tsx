@@ -18,8 +18,8 @@ import { useMe } from '@/core/session/MeContext';
 import { DepartmentFilter } from '@/domains/sections/DepartmentFilter';
 import { SectionFilter } from '@/domains/sections/SectionFilter';
 
-import { listResultRows } from './resultRows';
 import { ResultsView } from './ResultsView';
+import { listResultRows } from './resultRows';
 
 function formatExam({ term, exam }: ExamLabel) {
   return `${exam}, ${term}`;

@@ -14,8 +14,8 @@ import { useCan, useMe } from '@/core/session/MeContext';
 
 import { ExamCard } from './ExamCard';
 import { MarkFormSheet } from './MarkFormSheet';
-import { groupExamsByTerm } from './markRules';
 import { MarksSummary } from './MarksSummary';
+import { groupExamsByTerm } from './markRules';
 
 export function StudentMarksTab({ student }: { student: Student }) {
   const canEdit = useCan('createMark');

@@ -20,9 +20,9 @@ import { useMe } from '@/core/session/MeContext';
 import { DestinationsStep } from './DestinationsStep';
 import { FeesStep } from './FeesStep';
 import { HoldBackStep } from './HoldBackStep';
-import { createRolloverSchema, createRolloverValues, rolloverErrorMessages, type RolloverValues } from './rolloverForm';
 import { ReviewStep, type RolloverPreview } from './RolloverSummary';
 import { YearStep } from './YearStep';
+import { createRolloverSchema, createRolloverValues, rolloverErrorMessages, type RolloverValues } from './rolloverForm';
 
 export const ROLLOVER_TITLE = 'New academic year';
 

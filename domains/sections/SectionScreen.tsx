@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { listOptions } from '@/components/controls/options';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { listOptions } from '@/components/controls/options';
 import { ResourceView } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';

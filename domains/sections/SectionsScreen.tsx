@@ -16,8 +16,8 @@ import { matchesQuery, pluralize } from '@/core/format/text';
 import { useCan } from '@/core/session/MeContext';
 
 import { DepartmentFilter } from './DepartmentFilter';
-import { studyYears } from './sectionForm';
 import { SectionRow } from './SectionRow';
+import { studyYears } from './sectionForm';
 
 const yearOptions = studyYears.map((year) => ({ value: year, label: `Year ${year}` }));
 

@@ -8,8 +8,8 @@ import { type Staff, useUpdateStaffMutation } from '@/core/api/generated/endpoin
 import { useResource } from '@/core/api/useResource';
 import { useAppForm } from '@/core/forms/useAppForm';
 
-import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
 import { StaffFormFields } from './StaffFormFields';
+import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
 
 const TITLE = 'Edit profile';
 

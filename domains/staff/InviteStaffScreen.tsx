@@ -4,8 +4,8 @@ import { useToast } from '@/components/overlays/Toast';
 import { useInviteStaffMutation } from '@/core/api/generated/endpoints';
 import { useAppForm } from '@/core/forms/useAppForm';
 
-import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
 import { StaffFormFields } from './StaffFormFields';
+import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
 
 export function InviteStaffScreen() {
   const showToast = useToast();

@@ -28,8 +28,8 @@ import { StaffTasksCard } from '@/domains/tasks/StaffTasksCard';
 
 import { DeactivateSheet } from './DeactivateSheet';
 import { StaffStatusBadge } from './StaffRow';
-import { canManageRole, describePosition } from './staffRules';
 import { StaffSections } from './StaffSections';
+import { canManageRole, describePosition } from './staffRules';
 import { useStaffActions } from './useStaffActions';
 
 export function StaffProfileScreen() {

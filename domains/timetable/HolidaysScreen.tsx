@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
 import { Button } from '@/components/controls/Button';
-import { listOptions } from '@/components/controls/options';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
+import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -16,8 +16,8 @@ import type { Holiday } from '@/core/api/generated/endpoints';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { countDaysBetween, formatDate, formatDateRange } from '@/core/format/dates';
 import { joinDetails, pluralize } from '@/core/format/text';
-import { useToday } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useToday } from '@/core/session/clock';
 
 import { HolidaySheet } from './HolidaySheet';
 

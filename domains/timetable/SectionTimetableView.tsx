@@ -11,15 +11,15 @@ import type { PeriodTime, SectionTimetable, StaffList } from '@/core/api/generat
 import type { Resource } from '@/core/api/resource';
 import { useResource } from '@/core/api/useResource';
 import { getIsoWeekday } from '@/core/format/dates';
-import { useClock } from '@/core/session/clock';
 import { useCan } from '@/core/session/MeContext';
+import { useClock } from '@/core/session/clock';
 
 import { CopyDaySheet } from './CopyDaySheet';
 import { DayTimeline } from './DayTimeline';
-import { assignSlotColors } from './slotColors';
 import { SlotSheet } from './SlotSheet';
-import { describeClassCount, describeWeeklyPeriods, findHoliday, getWeekdayName, weekdays } from './week';
 import { WeekOverview } from './WeekOverview';
+import { assignSlotColors } from './slotColors';
+import { describeClassCount, describeWeeklyPeriods, findHoliday, getWeekdayName, weekdays } from './week';
 
 type Props = { sectionId: string; timetable: SectionTimetable; faculty: Resource<StaffList> };
 

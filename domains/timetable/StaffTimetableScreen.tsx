@@ -19,14 +19,14 @@ import type { PeriodTime, TimetableSlot } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { formatDate, formatDateRange, getIsoWeekday, shiftDays } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
-import { useClock, useToday } from '@/core/session/clock';
 import { useMe } from '@/core/session/MeContext';
+import { useClock, useToday } from '@/core/session/clock';
 import { spacing } from '@/tokens/layout';
 
 import { DayTimeline } from './DayTimeline';
+import { WeekOverview } from './WeekOverview';
 import { assignSlotColors } from './slotColors';
 import { describeClassCount, describeWeeklyPeriods, findHoliday, weekdays } from './week';
-import { WeekOverview } from './WeekOverview';
 
 const DAYS_PER_WEEK = 7;
 

@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import type { MarkRecord, StudentMarks } from '@/core/api/generated/endpoints';
 
 import { admitStudent, type College } from '../support/college';
 import { expect, test } from '../support/fixtures';
+import type { MarkRecord, StudentMarks } from '@/core/api/generated/endpoints';
 
 const opticsMidterm = { term: 'Semester 1', exam: 'Midterm', subject: 'Optics', maxMarks: 50 };
 

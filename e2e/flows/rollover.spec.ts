@@ -1,7 +1,7 @@
-import type { RolloverPlan, StudentList } from '@/core/api/generated/endpoints';
 
 import { addSection, admitStudent } from '../support/college';
 import { expect, test } from '../support/fixtures';
+import type { RolloverPlan, StudentList } from '@/core/api/generated/endpoints';
 
 test('Management starts the next year, holding one student back and setting a fee', async ({ college, openApp }) => {
   const finalSectionId = await addSection(college, { year: 2 });

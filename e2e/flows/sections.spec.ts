@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
-import { addSection, admitStudent } from '../support/college';
+import { addSection, admitStudent, type College } from '../support/college';
 import { expect, test } from '../support/fixtures';
+
+/** Gives the college's section Optics on Thursday in period 1. */
+async function scheduleOptics(college: College) {
+  await college.admin.api.put('/period-times', { items: [{ period: 1, startTime: '09:00', endTime: '09:50' }] });
+  await college.admin.api.put(`/sections/${college.sectionId}/timetable`, {
+    slots: [{ weekday: 4, period: 1, subject: 'Optics', facultyId: college.faculty.id }],
+  });
+}
 
 async function fillPeriod(page: Page, period: number, subject: string) {
   await page.getByRole('button', { name: `Add period ${period}` }).click();
@@ -57,11 +65,19 @@ test('a day that is filled in and copied appears in the teacher’s week', async
   await expect(facultyPage.getByRole('tab', { name: 'Friday, 1 class' })).toBeVisible();
 });
 
+test('choosing a subject that the section has also chooses its teacher', async ({ college, openApp }) => {
+  await scheduleOptics(college);
+  const page = await openApp(college.admin, `/sections/${college.sectionId}`);
+  await page.getByRole('tab', { name: 'Friday' }).click();
+  await page.getByRole('button', { name: 'Add period 1' }).click();
+
+  await page.getByRole('radio', { name: 'Optics' }).click();
+
+  await expect(page.getByRole('button', { name: 'Teacher: Nikhil Das' })).toBeVisible();
+});
+
 test('a clash names the other class', async ({ college, openApp }) => {
-  await college.admin.api.put('/period-times', { items: [{ period: 1, startTime: '09:00', endTime: '09:50' }] });
-  await college.admin.api.put(`/sections/${college.sectionId}/timetable`, {
-    slots: [{ weekday: 4, period: 1, subject: 'Optics', facultyId: college.faculty.id }],
-  });
+  await scheduleOptics(college);
   const page = await openApp(college.admin, `/sections/${await addSection(college, { year: 2 })}`);
 
   await fillPeriod(page, 1, 'Mechanics');

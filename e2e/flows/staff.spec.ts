@@ -1,8 +1,10 @@
+import type { Staff } from '@/core/api/generated/endpoints';
+
 import { expect, test } from '../support/fixtures';
 import { readMailedLink } from '../support/mail';
 import { createUniqueEmail } from '../support/members';
 
-test('HR invites a member and revokes the invitation', async ({ college, openApp }) => {
+test('HR invites a member, who gets a link and is listed as invited', async ({ college, openApp }) => {
   const email = createUniqueEmail();
   const page = await openApp(college.hr, '/staff');
 
@@ -10,14 +12,22 @@ test('HR invites a member and revokes the invitation', async ({ college, openApp
   await page.getByRole('textbox', { name: 'Full name' }).fill('Bhavna Sethi');
   await page.getByRole('textbox', { name: 'Email', exact: true }).fill(email);
   await page.getByRole('button', { name: 'Send invitation' }).click();
-  expect(await readMailedLink(email)).toContain('/set-password');
 
-  await page.getByRole('button', { name: 'Bhavna Sethi' }).click();
+  await expect(page.getByRole('button', { name: /Bhavna Sethi.*Invited/ })).toBeVisible();
+  expect(await readMailedLink(email)).toContain('/set-password');
+});
+
+test('HR revokes an invitation', async ({ college, openApp }) => {
+  const invitee = { name: 'Bhavna Sethi', email: createUniqueEmail(), role: 'faculty' };
+  const { id } = await college.hr.api.post<Staff>('/staff', invitee);
+  const page = await openApp(college.hr, `/staff/${id}`);
+
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Revoke invitation' }).click();
   await page.getByRole('button', { name: 'Revoke', exact: true }).click();
-  await expect(page.getByRole('button', { name: 'Nikhil Das' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Bhavna Sethi' })).toBeHidden();
+
+  await expect(page.getByText('Invitation revoked')).toBeVisible();
+  expect((await college.hr.api.send('GET', `/staff/${id}`)).status).toBe(404);
 });
 
 test('HR changes a member’s role', async ({ college, openApp }) => {

@@ -1,7 +1,7 @@
-import type { SectionList, StudentList } from '@/core/api/generated/endpoints';
 
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { SectionList, StudentList } from '@/core/api/generated/endpoints';
 
 async function findAcademicTab(api: HttpClient) {
   return `/students/${(await api.get<StudentList>('/students?year=2')).items[0]?.id}?tab=academic`;

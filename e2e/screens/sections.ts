@@ -1,7 +1,7 @@
-import type { SectionList } from '@/core/api/generated/endpoints';
 
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { SectionList } from '@/core/api/generated/endpoints';
 
 async function findSection(api: HttpClient) {
   return `/sections/${(await api.get<SectionList>('/sections')).items[0]?.id}`;

@@ -1,7 +1,7 @@
-import type { StaffList } from '@/core/api/generated/endpoints';
 
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import type { StaffList } from '@/core/api/generated/endpoints';
 
 function findProfile(query: string, suffix = '') {
   return async (api: HttpClient) => `/staff/${(await api.get<StaffList>(`/staff?${query}`)).items[0]?.id}${suffix}`;
