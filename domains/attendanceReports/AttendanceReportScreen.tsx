@@ -124,9 +124,9 @@ export function AttendanceReportScreen() {
   }
 
   const viewOptions = listOptions({
-    section: 'Sections',
-    subject: 'Subjects',
-    students: 'Students',
+    section: 'Section',
+    subject: 'Subject',
+    students: 'Student',
     belowTarget: `Below ${target}%`,
   });
   const allOnTargetState = (
