@@ -61,7 +61,7 @@ function NoStudents() {
           canAdmit ? { label: 'New admission', icon: Plus, onPress: () => router.push('/students/new') } : undefined
         }
       />
-      {canAdmit && <Button variant="tinted" icon={FileUp} label="Import a spreadsheet" onPress={openImport} />}
+      {canAdmit && <Button variant="link" icon={FileUp} label="Import a spreadsheet" onPress={openImport} />}
     </>
   );
 }
