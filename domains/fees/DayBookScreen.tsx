@@ -1,16 +1,11 @@
 import { router } from 'expo-router';
-import Calendar from 'lucide-react-native/icons/calendar';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { z } from 'zod';
 
 import { AppText } from '@/components/base/AppText';
-import { Row } from '@/components/base/Stack';
-import { Button } from '@/components/controls/Button';
+import { DateStepper } from '@/components/controls/DateStepper';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
@@ -19,11 +14,9 @@ import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { PagedList } from '@/components/lists/PagedList';
-import { DatePickerSheet } from '@/components/overlays/DatePickerSheet';
 import { fetchAllItems } from '@/core/api/fetchAllItems';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
-import { formatDate, shiftDays } from '@/core/format/dates';
 import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 import { useAppDispatch } from '@/core/store/hooks';
@@ -67,7 +60,7 @@ export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
           }
         />
       }
-      toolbar={<DateStepper date={date} today={today} onChange={(selected) => router.setParams({ date: selected })} />}
+      toolbar={<DateStepper date={date} onChange={(selected) => router.setParams({ date: selected })} />}
     >
       <PagedList
         resource={{ ...receipts, refresh: refreshAll }}
@@ -101,31 +94,5 @@ export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
         }
       />
     </Screen>
-  );
-}
-
-function DateStepper({ date, today, onChange }: { date: string; today: string; onChange: (date: string) => void }) {
-  const [isPicking, setIsPicking] = useState(false);
-  const label = date === today ? `Today, ${formatDate(date, 'd MMM')}` : formatDate(date, 'EEE, d MMM yyyy');
-  return (
-    <Row gap="sm">
-      <Button compact grow variant="tinted" icon={Calendar} label={label} onPress={() => setIsPicking(true)} />
-      <IconButton icon={ChevronLeft} label="Previous day" onPress={() => onChange(shiftDays(date, -1))} />
-      <IconButton
-        icon={ChevronRight}
-        label="Next day"
-        disabled={date >= today}
-        onPress={() => onChange(shiftDays(date, 1))}
-      />
-      {isPicking && (
-        <DatePickerSheet
-          title="Day book for"
-          value={date}
-          maximum={today}
-          onSelect={onChange}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </Row>
   );
 }

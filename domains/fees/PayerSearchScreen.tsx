@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 
-import { AppText } from '@/components/base/AppText';
-import { Avatar } from '@/components/base/Avatar';
 import { SearchField } from '@/components/controls/SearchField';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useSearchText } from '@/core/forms/useSearchText';
+import { StudentRow } from '@/domains/students/StudentRow';
 
 /** Finds the student to collect from. Former students are included, because they can still owe a balance. */
 export function PayerSearchScreen() {
@@ -33,17 +31,8 @@ export function PayerSearchScreen() {
         subject="students"
         getKey={(student) => student.id}
         renderItem={(student) => (
-          <ListRow
-            title={student.name}
-            subtitle={
-              <>
-                <AppText variant="mono" color="muted">
-                  {student.admissionNo}
-                </AppText>
-                {` · ${student.sectionLabel}`}
-              </>
-            }
-            leading={<Avatar name={student.name} />}
+          <StudentRow
+            student={{ ...student, attendancePercentage: undefined }}
             onPress={() => router.push(`/fees/collect?studentId=${student.id}`)}
           />
         )}
