@@ -6,6 +6,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 
 import { useDateButton } from '../useDateButton';
+import { useIsNarrow } from '../useIsNarrow';
 import { Badge } from '@/components/base/Badge';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { FilterChip } from '@/components/controls/FilterChip';
@@ -49,6 +50,7 @@ export function BoardScreen() {
   const { nowMs } = useClock();
   const board = useBoard(date, nowMs);
   const departments = useResource('listDepartments', undefined);
+  const isNarrow = useIsNarrow();
   const isLive = useAppSelector((state) => state.live.isConnected);
   const [view, setView] = useState<BoardView>('all');
   const [departmentId, setDepartmentId] = useState<string>();
@@ -105,7 +107,7 @@ export function BoardScreen() {
 
   const actions = (
     <>
-      {isToday && isLive && <Badge tone="success" icon={Radio} label="Live" />}
+      {isToday && isLive && !isNarrow && <Badge tone="success" icon={Radio} label="Live" />}
       {dateButton}
     </>
   );

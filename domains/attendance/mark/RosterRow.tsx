@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type OpenClass, selectStatus } from '../drafts';
 import { getStatusStyle } from '../statusStyles';
+import { useIsNarrow } from '../useIsNarrow';
 import { AppText } from '@/components/base/AppText';
 import { Avatar } from '@/components/base/Avatar';
 import { Icon } from '@/components/base/Icon';
@@ -19,6 +20,7 @@ type Props = { openClass: OpenClass; student: RosterStudent; onCycle: (studentId
 export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }: Props) {
   const { label, tone, icon } = getStatusStyle(useAppSelector((state) => selectStatus(state, openClass, student.id)));
   const backgroundColor = useColors()[`${tone}Tint`];
+  const isNarrow = useIsNarrow();
   const Container = openClass.canMark ? Touchable : View;
   const pressProps = { onPress: () => onCycle(student.id), accessibilityHint: 'Cycles Present, Absent and Late' };
   return (
@@ -28,7 +30,7 @@ export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }
       {...(openClass.canMark && pressProps)}
       style={styles.row}
     >
-      <Avatar name={student.name} tone="neutral" />
+      {!isNarrow && <Avatar name={student.name} tone="neutral" />}
       <Column gap="none" grow>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {student.name}
