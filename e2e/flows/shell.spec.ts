@@ -12,6 +12,6 @@ for (const [role, expectedTabs] of TABS_BY_ROLE) {
   test(`the ${role} login has its role's tabs`, async ({ openApp }) => {
     const page = await openApp(await signInToDemoCollege(role));
 
-    await expect(page.getByRole('tablist').last().getByRole('tab')).toHaveText(expectedTabs);
+    await expect(page.getByRole('tab')).toHaveText(expectedTabs);
   });
 }
