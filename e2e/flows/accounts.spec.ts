@@ -105,3 +105,16 @@ test('Management changes the currency and the attendance target', async ({ colle
     attendanceTarget: 80,
   });
 });
+
+test('a session that ends in the middle of a form keeps the draft', async ({ college, openApp }) => {
+  const page = await openApp(college.hr, '/staff/invite');
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Meera Nair');
+
+  await college.hr.api.post('/auth/sign-out');
+  await expect(page.getByText('Your session ended')).toBeVisible();
+  await submitSignIn(page, college.hr.email, college.hr.password);
+  await expect(page.getByRole('tab', { name: 'Dashboard' })).toBeVisible();
+  await page.goto('/staff/invite');
+
+  await expect(page.getByRole('textbox', { name: 'Full name' })).toHaveValue('Meera Nair');
+});
