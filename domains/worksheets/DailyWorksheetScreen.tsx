@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
@@ -21,10 +22,10 @@ import { DraftEditor, SubmitDraftFooter } from './DraftEditor';
 import { EntryList } from './EntryList';
 import { RecoveryFooter } from './RecoveryFooter';
 import { UnsentDayNotices } from './UnsentDayNotices';
-import { WorksheetSummary } from './WorksheetSummary';
 import { useWorksheetSources } from './useWorksheetSources';
 import { resolveWorksheetDay, type WorksheetDay } from './worksheetDay';
 import { listOpenDates } from './worksheetRules';
+import { WorksheetSummary } from './WorksheetSummary';
 
 const datePattern = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
@@ -108,6 +109,13 @@ export function DailyWorksheetScreen() {
       refreshes={recent}
     >
       <OfflineNotice resource={recent} />
+      {recent.error && !recent.data && (
+        <Notice
+          icon={CloudOff}
+          message="Couldn’t check what you have submitted. You can still add entries."
+          action={{ label: 'Try again', onPress: recent.refresh }}
+        />
+      )}
       <UnsentDayNotices sources={sources} shownDate={date} onOpen={selectDate} />
       {isLoading ? <PageSkeleton /> : <DayContent day={day} />}
     </ScrollScreen>
