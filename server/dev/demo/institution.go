@@ -38,7 +38,7 @@ func seedInstitution(ctx context.Context, tx pgx.Tx, college *College) error {
 	college.ID = college.newID()
 	college.YearStart = calendar.NewDate(college.Today.Year(), college.Today.Month()-9, 1)
 	college.YearEnd = calendar.NewDate(college.YearStart.Year()+1, college.YearStart.Month(), 0)
-	college.AcademicYear = fmt.Sprintf("%d-%02d", college.YearStart.Year(), (college.YearStart.Year()+1)%100)
+	college.AcademicYear = formatYearName(college.YearStart, college.YearEnd)
 	_, err := tx.Exec(ctx, `
 		WITH institution AS (
 			INSERT INTO institutions (id, name, academic_year, time_zone, currency, number_locale, created_at)
@@ -83,6 +83,14 @@ func seedSections(ctx context.Context, tx pgx.Tx, college *College) error {
 		return err
 	}
 	return copyRows(ctx, tx, "section_faculty", []string{"institution_id", "section_id", "staff_id"}, facultyRows)
+}
+
+// formatYearName returns 2026-27, or 2026 for a year that lies within one calendar year.
+func formatYearName(start, end calendar.Date) string {
+	if start.Year() == end.Year() {
+		return fmt.Sprint(start.Year())
+	}
+	return fmt.Sprintf("%d-%02d", start.Year(), end.Year()%100)
 }
 
 func formatSectionName(index int) string {
