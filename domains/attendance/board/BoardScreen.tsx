@@ -5,6 +5,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 
+import { RefusedSubmits } from '../RefusedSubmits';
 import { useDateButton } from '../useDateButton';
 import { useIsNarrow } from '../useIsNarrow';
 import { Badge } from '@/components/base/Badge';
@@ -63,6 +64,7 @@ export function BoardScreen() {
   const listHeader = board.data && (
     <>
       <BoardSummary summary={board.data.summary} />
+      <RefusedSubmits />
       <CorrectionsNotice />
       <ChipRow>
         <Chip label={`All ${sections.length}`} isSelected={view === 'all'} onPress={() => setView('all')} />
