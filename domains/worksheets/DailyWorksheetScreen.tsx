@@ -22,10 +22,10 @@ import { DraftEditor, SubmitDraftFooter } from './DraftEditor';
 import { EntryList } from './EntryList';
 import { RecoveryFooter } from './RecoveryFooter';
 import { UnsentDayNotices } from './UnsentDayNotices';
+import { WorksheetSummary } from './WorksheetSummary';
 import { useWorksheetSources } from './useWorksheetSources';
 import { resolveWorksheetDay, type WorksheetDay } from './worksheetDay';
 import { listOpenDates } from './worksheetRules';
-import { WorksheetSummary } from './WorksheetSummary';
 
 const datePattern = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 

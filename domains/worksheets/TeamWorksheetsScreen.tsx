@@ -1,17 +1,14 @@
 import { router } from 'expo-router';
-import Calendar from 'lucide-react-native/icons/calendar';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Check from 'lucide-react-native/icons/check';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
 import { Row } from '@/components/base/Stack';
-import { Button } from '@/components/controls/Button';
 import { Chip, ChipRow } from '@/components/controls/Chip';
+import { DateStepper } from '@/components/controls/DateStepper';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
@@ -19,11 +16,9 @@ import { Screen } from '@/components/layout/Screen';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
 import { CountTile } from '@/components/meters/CountTile';
-import { DatePickerSheet } from '@/components/overlays/DatePickerSheet';
 import type { MemberWorksheetStatus, WorksheetStatus } from '@/core/api/generated/endpoints';
 import { presentAsSinglePage } from '@/core/api/presentAsSinglePage';
 import { useResource } from '@/core/api/useResource';
-import { formatDate, shiftDays } from '@/core/format/dates';
 import { joinDetails, roleLabels } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
 import type { Tone } from '@/tokens/colors';
@@ -43,39 +38,6 @@ const statusTones: Record<WorksheetStatus, Tone> = {
   day_off: 'neutral',
 };
 const countedStatuses = ['submitted', 'missing', 'on_leave'] as const;
-
-function DateStepper({ date, onChange }: { date: string; onChange: (date: string) => void }) {
-  const today = useToday();
-  const [isPicking, setIsPicking] = useState(false);
-  return (
-    <Row gap="sm">
-      <IconButton icon={ChevronLeft} label="Previous day" onPress={() => onChange(shiftDays(date, -1))} />
-      <Button
-        compact
-        grow
-        variant="tinted"
-        icon={Calendar}
-        label={date === today ? 'Today' : formatDate(date, 'EEE, d MMM yyyy')}
-        onPress={() => setIsPicking(true)}
-      />
-      <IconButton
-        icon={ChevronRight}
-        label="Next day"
-        disabled={date >= today}
-        onPress={() => onChange(shiftDays(date, 1))}
-      />
-      {isPicking && (
-        <DatePickerSheet
-          title="Date"
-          value={date}
-          maximum={today}
-          onSelect={onChange}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </Row>
-  );
-}
 
 function MemberRow({ member }: { member: MemberWorksheetStatus }) {
   const { staffId, staffName, departmentName, role, status, worksheetId, totalHours } = member;

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-
 import type { College } from '../support/college';
 import { expect, test } from '../support/fixtures';
 import { pickDate } from '../support/pickers';
@@ -41,7 +40,7 @@ test('Acceptance check 8: approving Monday to Wednesday leaves a balance of 9', 
   await hr.getByRole('textbox', { name: 'Comment' }).fill('Enjoy it');
   await hr.getByRole('button', { name: 'Approve leave' }).click();
 
-  await expect(faculty.getByRole('button', { name: /19–21 Oct · 3 days/ })).toContainText(/Enjoy it.*Approved/s);
+  await expect(faculty.getByRole('button', { name: /19–21 Oct · 3 days/ })).toContainText(/Approved.*Enjoy it/s);
   await expect(faculty.getByText('9 days left')).toBeVisible();
 });
 

@@ -2,24 +2,11 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-
 import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { addEntry, submitWorksheet } from '../support/worksheetSteps';
 import type { WorksheetList } from '@/core/api/generated/endpoints';
-
-async function addEntry(page: Page, activity: string, hours: string) {
-  await page.getByRole('button', { name: 'Add entry' }).click();
-  await page.getByRole('textbox', { name: 'Activity' }).fill(activity);
-  await page.getByRole('textbox', { name: 'Hours' }).fill(hours);
-  await page.getByRole('button', { name: 'Save entry' }).click();
-  await expect(page.getByRole('button', { name: `Remove ${activity}` })).toBeVisible();
-}
-
-async function submitWorksheet(page: Page) {
-  await page.getByRole('button', { name: 'Submit worksheet' }).click();
-  await page.getByRole('button', { name: 'Submit', exact: true }).click();
-}
 
 function submitThroughApi(college: College, date: string) {
   return college.faculty.api.post('/worksheets', { date, entries: [{ activity: 'Lectures', hours: 6.5 }] });

@@ -1,7 +1,6 @@
 import type { Scene } from '../support/scene';
 import type { LeaveQueue, LeaveRequestList } from '@/core/api/generated/endpoints';
 
-
 export const scenes: Scene[] = [
   { name: 'requests', role: 'hr', path: '/leave' },
   {

@@ -1,7 +1,6 @@
 import type { Scene } from '../support/scene';
 import type { WorksheetList } from '@/core/api/generated/endpoints';
 
-
 export const scenes: Scene[] = [
   { name: 'today', role: 'admin', path: '/worksheet' },
   {
