@@ -25,6 +25,10 @@ func checkYear(ctx context.Context, tx pgx.Tx, actor session.Actor, college api.
 		return err
 	}
 	switch {
+	case !request.EndDate.After(request.StartDate):
+		return problem.InvalidField("academic_year_dates_reversed", "endDate", "must be after startDate")
+	case request.EndDate.DaysSince(request.StartDate) >= calendar.MaxRangeDays:
+		return problem.InvalidField("range_too_long", "endDate", fmt.Sprintf("the year exceeds %d days", calendar.MaxRangeDays))
 	case request.FromAcademicYear != college.AcademicYear:
 		return problem.Conflict("academic_year_changed", "fromAcademicYear is not the current academic year "+college.AcademicYear)
 	case actor.Today().Before(college.AcademicYearStart):
@@ -34,10 +38,6 @@ func checkYear(ctx context.Context, tx pgx.Tx, actor session.Actor, college api.
 	case request.StartDate.Before(earliestStartDate):
 		return problem.InvalidField("start_too_early", "startDate", "must be on or after "+earliestStartDate.String()).
 			With("earliestStartDate", earliestStartDate)
-	case !request.EndDate.After(request.StartDate):
-		return problem.InvalidField("academic_year_dates_reversed", "endDate", "must be after startDate")
-	case request.EndDate.DaysSince(request.StartDate) >= calendar.MaxRangeDays:
-		return problem.InvalidField("range_too_long", "endDate", fmt.Sprintf("the year exceeds %d days", calendar.MaxRangeDays))
 	}
 	return nil
 }
