@@ -95,6 +95,7 @@ func confirmPassword(_ fixture, r *request) {
 }
 
 func graduateAllSections(f fixture, r *request) {
+	r.Body["fromAcademicYear"] = f.Own.AcademicYear
 	var sections []any
 	for _, section := range f.Own.Sections {
 		sections = append(sections, apitest.Object{"sectionId": section.ID.String(), "outcome": "graduate"})
