@@ -96,7 +96,7 @@ func listHeldClasses(ctx context.Context, tx pgx.Tx, college *College) ([]heldCl
 			SELECT section_id, faculty_id, $2::date AS date, period, subject, ($2::date + start_time) AT TIME ZONE $3 AS starts_at
 			FROM list_unmarked_classes($1, $2) JOIN period_times USING (period)
 			WHERE institution_id = $1 AND ($2::date + start_time) AT TIME ZONE $3 <= $4
-			ORDER BY period, section_id`, college.ID, date, timeZone, college.Now)
+			ORDER BY period, section_id`, college.ID, date, TimeZone, college.Now)
 		if err != nil {
 			return nil, err
 		}

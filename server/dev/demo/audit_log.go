@@ -17,7 +17,7 @@ func seedAuditLog(ctx context.Context, tx pgx.Tx, college *College) error {
 		FROM (
 			SELECT @admin::uuid, 'students', 'student.admitted', id, name, id, '{}'::jsonb,
 				jsonb_build_object('admissionNo', admission_no, 'admissionDate', admission_date, 'guardianName', guardian_name),
-				(admission_date + time '08:15' + get_byte(uuid_send(id), 0) * interval '10 seconds') AT TIME ZONE @timeZone
+				(admission_date + time '08:15' + get_byte(uuid_send(id), 0) * interval '10 seconds') AT TIME ZONE @TimeZone
 			FROM students WHERE institution_id = @institution
 			UNION ALL
 			(SELECT @admin, 'students', 'student.updated', id, name, id,
@@ -52,7 +52,7 @@ func seedAuditLog(ctx context.Context, tx pgx.Tx, college *College) error {
 		ORDER BY created_at`,
 		pgx.NamedArgs{
 			"institution": college.ID, "admin": college.Admin.ID, "management": college.Management.ID,
-			"now": college.Now, "since": college.Today.AddDays(-14), "timeZone": timeZone,
+			"now": college.Now, "since": college.Today.AddDays(-14), "TimeZone": TimeZone,
 		})
 	return err
 }

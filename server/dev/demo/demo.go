@@ -15,7 +15,8 @@ import (
 	"rostra/internal/calendar"
 )
 
-const timeZone = "Asia/Kolkata"
+// TimeZone is the time zone of every generated college.
+const TimeZone = "Asia/Kolkata"
 
 // Size sets how many records are generated.
 type Size struct {
@@ -58,7 +59,7 @@ type College struct {
 
 // Generate inserts a college in one transaction.
 func Generate(ctx context.Context, pool *pgxpool.Pool, options Options) (*College, error) {
-	location, err := calendar.LoadLocation(timeZone)
+	location, err := calendar.LoadLocation(TimeZone)
 	if err != nil {
 		return nil, err
 	}

@@ -45,7 +45,7 @@ func seedInstitution(ctx context.Context, tx pgx.Tx, college *College) error {
 			VALUES ($1, 'Lakeside College', $2, $3, 'INR', 'en-IN', $4)
 		)
 		INSERT INTO academic_years (institution_id, name, start_date, end_date) VALUES ($1, $2, $5, $6)`,
-		college.ID, college.AcademicYear, timeZone, college.getInstant(college.YearStart, 9, 0), college.YearStart, college.YearEnd)
+		college.ID, college.AcademicYear, TimeZone, college.getInstant(college.YearStart, 9, 0), college.YearStart, college.YearEnd)
 	if err != nil {
 		return err
 	}

@@ -86,7 +86,7 @@ type memberDate struct {
 func mapProgressedTasks(ctx context.Context, tx pgx.Tx, college *College) (map[memberDate]*uuid.UUID, error) {
 	rows, _ := tx.Query(ctx, `
 		SELECT assignee_id, (created_at AT TIME ZONE $2)::date, task_id FROM task_events WHERE institution_id = $1 AND kind = 'progressed' ORDER BY id`,
-		college.ID, timeZone) // ForEachRow returns the query error.
+		college.ID, TimeZone) // ForEachRow returns the query error.
 	taskIDs := map[memberDate]*uuid.UUID{}
 	var key memberDate
 	var taskID uuid.UUID

@@ -58,6 +58,21 @@ func Create(ctx context.Context, databaseURL *url.URL) error {
 	return nil
 }
 
+// Copy creates the database that targetURL names as a copy of sourceURL's, which must have no open connection.
+func Copy(ctx context.Context, sourceURL, targetURL *url.URL) error {
+	conn, err := connectToServer(ctx, targetURL)
+	if err != nil {
+		return err
+	}
+	defer conn.Close(ctx)
+	source, target := pgx.Identifier{getName(sourceURL)}.Sanitize(), pgx.Identifier{getName(targetURL)}.Sanitize()
+	// The default strategy would write the whole database to the WAL as well.
+	if _, err := conn.Exec(ctx, "CREATE DATABASE "+target+" TEMPLATE "+source+" STRATEGY FILE_COPY"); err != nil {
+		return fmt.Errorf("copy database %s: %w", source, err)
+	}
+	return nil
+}
+
 // Drop drops the database that databaseURL names, if it exists.
 func Drop(ctx context.Context, databaseURL *url.URL) error {
 	conn, err := connectToServer(ctx, databaseURL)

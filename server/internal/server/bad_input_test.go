@@ -8,19 +8,20 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
+	"rostra/dev/requests"
 	"rostra/internal/apitest"
 )
 
-// badRequest is a valid request with one defect. ExpectedPattern matches the problem that names its cause.
+// badRequest is a valid requests.Request with one defect. ExpectedPattern matches the problem that names its cause.
 type badRequest struct {
-	request
+	requests.Request
 	Description, ExpectedPattern string
 }
 
 // rangeFields are the names of a first and a last date.
 var rangeFields = [][2]string{{"from", "to"}, {"fromDate", "toDate"}, {"startDate", "endDate"}, {"academicYearStart", "academicYearEnd"}}
 
-func newBadRequest(sent request, bad badValue) badRequest {
+func newBadRequest(sent requests.Request, bad badValue) badRequest {
 	pattern := `"fields":\{.*` + bad.Field + `|body_too_large`
 	if bad.Cause == causeForeignID {
 		// A list of records can be refused as a whole, so any refusal will do.
@@ -29,10 +30,10 @@ func newBadRequest(sent request, bad badValue) badRequest {
 	return badRequest{sent, bad.Field + ": " + bad.Cause, pattern}
 }
 
-func (f fixture) listBadParameters(valid request) []badRequest {
+func (f fixture) listBadParameters(valid requests.Request) []badRequest {
 	var badRequests []badRequest
-	for _, parameter := range listParameters(valid.Operation) {
-		name, schema := parameter.Name, unwrapSchema(parameter.Schema.Value)
+	for _, parameter := range requests.ListParameters(valid.Operation) {
+		name, schema := parameter.Name, requests.UnwrapSchema(parameter.Schema.Value)
 		if schema.Items != nil {
 			schema = schema.Items.Value
 		}
@@ -46,14 +47,14 @@ func (f fixture) listBadParameters(valid request) []badRequest {
 		for _, bad := range badValues {
 			// A read may answer a foreign filter with no rows; the isolation tests check that.
 			if bad.Cause != causeForeignID || valid.Method != http.MethodGet {
-				badRequests = append(badRequests, newBadRequest(valid.withParameter(name, bad.Value), bad))
+				badRequests = append(badRequests, newBadRequest(valid.WithParameter(name, bad.Value), bad))
 			}
 		}
 	}
 	return badRequests
 }
 
-func (f fixture) listBadBodies(valid request) []badRequest {
+func (f fixture) listBadBodies(valid requests.Request) []badRequest {
 	if valid.Operation.Operation.RequestBody == nil {
 		return nil
 	}
@@ -62,7 +63,7 @@ func (f fixture) listBadBodies(valid request) []badRequest {
 	oversized.RawBody = bytes.Repeat([]byte(" "), int(valid.BodyLimit)+1)
 	badRequests := []badRequest{{truncated, "truncated body", `"status":400`}, {oversized, "oversized body", `body_too_large`}}
 
-	if schema := findBodySchema(valid.Operation); schema != nil {
+	if schema := requests.FindBodySchema(valid.Operation); schema != nil {
 		for _, bad := range f.listBadObjects(schema, valid.Body) {
 			sent := valid
 			sent.Body = bad.Value.(apitest.Object)
@@ -72,17 +73,17 @@ func (f fixture) listBadBodies(valid request) []badRequest {
 	return badRequests
 }
 
-func listOverlongRanges(valid request) []badRequest {
+func listOverlongRanges(valid requests.Request) []badRequest {
 	const firstDate, lastDate, expectedPattern = "2000-01-01", "2100-01-01", `"status":400`
 	var badRequests []badRequest
-	schema := findBodySchema(valid.Operation)
+	schema := requests.FindBodySchema(valid.Operation)
 	for _, fields := range rangeFields {
 		sent := valid
 		switch {
 		case valid.Operation.Operation.Parameters.GetByInAndName("query", fields[1]) != nil:
-			sent = valid.withParameter(fields[0], firstDate).withParameter(fields[1], lastDate)
+			sent = valid.WithParameter(fields[0], firstDate).WithParameter(fields[1], lastDate)
 		case schema != nil && schema.Properties[fields[1]] != nil:
-			sent.Body = replaceMember(replaceMember(valid.Body, fields[0], firstDate), fields[1], lastDate)
+			sent.Body = requests.ReplaceMember(requests.ReplaceMember(valid.Body, fields[0], firstDate), fields[1], lastDate)
 		default:
 			continue
 		}
@@ -98,9 +99,9 @@ func TestBadInputIsRefusedWithItsCauseAndChangesNothing(t *testing.T) {
 
 	for _, operation := range listOperations(t) {
 		valid := f.buildRequest(operation)
-		client, digests := f.signInCaller(valid.Caller), f.hashTables()
+		client, digests := f.signInSender(valid), f.hashTables()
 		for _, bad := range slices.Concat(f.listBadParameters(valid), f.listBadBodies(valid), listOverlongRanges(valid)) {
-			response := f.send(client, bad.request)
+			response := f.send(client, bad.Request)
 			requestCount++
 			if assert.Regexp(t, `^4`, describeResponse(response), "%s with %s", operation.ID, bad.Description) {
 				assert.Regexp(t, bad.ExpectedPattern, string(response.Body), "%s with %s", operation.ID, bad.Description)

@@ -9,6 +9,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 
 	"rostra/dev/examples"
+	"rostra/dev/requests"
 	"rostra/internal/apitest"
 )
 
@@ -22,7 +23,7 @@ type badValue struct {
 
 // listBadValues derives the defects that schema allows from valid, the value of field.
 func (f fixture) listBadValues(field string, schema *openapi3.Schema, valid any) []badValue {
-	schema = unwrapSchema(schema)
+	schema = requests.UnwrapSchema(schema)
 	badValues := []badValue{{field, "wrong type", []any{[]any{"text"}}}}
 	switch {
 	case schema.Type.Is(openapi3.TypeObject):
@@ -42,9 +43,9 @@ func (f fixture) listBadValues(field string, schema *openapi3.Schema, valid any)
 }
 
 func (f fixture) listBadObjects(schema *openapi3.Schema, valid apitest.Object) []badValue {
-	badValues := []badValue{{"undeclared", "unknown property", replaceMember(valid, "undeclared", true)}}
+	badValues := []badValue{{"undeclared", "unknown property", requests.ReplaceMember(valid, "undeclared", true)}}
 	for _, name := range schema.Required {
-		badValues = append(badValues, badValue{name, "missing", replaceMember(valid, name, nil)})
+		badValues = append(badValues, badValue{name, "missing", requests.ReplaceMember(valid, name, nil)})
 	}
 	properties := examples.ListProperties(schema)
 	for _, name := range slices.Sorted(maps.Keys(properties)) {
@@ -53,7 +54,7 @@ func (f fixture) listBadObjects(schema *openapi3.Schema, valid apitest.Object) [
 			member = f.buildValue(name, properties[name])
 		}
 		for _, bad := range f.listBadValues(name, properties[name], member) {
-			badValues = append(badValues, badValue{bad.Field, bad.Cause, replaceMember(valid, name, bad.Value)})
+			badValues = append(badValues, badValue{bad.Field, bad.Cause, requests.ReplaceMember(valid, name, bad.Value)})
 		}
 	}
 	return badValues
@@ -61,10 +62,10 @@ func (f fixture) listBadObjects(schema *openapi3.Schema, valid apitest.Object) [
 
 func (f fixture) listBadScalars(field string, schema *openapi3.Schema, valid any) []badValue {
 	switch {
-	case isID(schema) && isClientMadeID(field):
+	case requests.IsID(schema) && requests.IsClientMadeID(field):
 		return []badValue{{field, "malformed id", "42"}}
-	case isID(schema):
-		return []badValue{{field, "malformed id", "42"}, {field, causeForeignID, f.findFieldID(f.Foreign, field)}}
+	case requests.IsID(schema):
+		return []badValue{{field, "malformed id", "42"}, {field, causeForeignID, f.findForeignFieldID(field)}}
 	case schema.Format == "date":
 		return []badValue{{field, "impossible date", "2026-02-30"}, {field, "year 0", "0000-01-01"}, {field, "year 9999", "9999-12-31"}}
 	case len(schema.Enum) > 0, schema.Type.Is(openapi3.TypeBoolean):

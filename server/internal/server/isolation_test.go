@@ -11,6 +11,7 @@ import (
 
 	"rostra/api"
 	"rostra/dev/demo"
+	"rostra/dev/requests"
 	"rostra/internal/database"
 )
 
@@ -49,7 +50,7 @@ func TestAnotherInstitutionsIDInThePathIsUnknown(t *testing.T) {
 		valid := f.buildRequest(operation)
 		digests := f.hashTables()
 
-		response := f.send(f.signInCaller(valid.Caller), valid.withParameter("id", f.findPathID(f.Foreign, operation.Path)))
+		response := f.send(f.signInSender(valid), valid.WithParameter("id", f.findForeignPathID(operation.Path)))
 
 		assert.Equal(t, expected, describeResponse(response), operation.ID)
 		assert.Equal(t, digests, f.hashTables(), operation.ID)
@@ -66,17 +67,17 @@ func TestNoReadReturnsARecordOfAnotherInstitution(t *testing.T) {
 		if operation.Method != http.MethodGet || operation.Allows(api.CallerPublic) {
 			continue
 		}
-		reads := []request{f.buildRequest(operation)}
-		for _, parameter := range listParameters(operation) {
-			if parameter.In == "query" && isID(parameter.Schema.Value) {
-				reads = append(reads, reads[0].withParameter(parameter.Name, f.findFieldID(f.Foreign, parameter.Name)))
+		reads := []requests.Request{f.buildRequest(operation)}
+		for _, parameter := range requests.ListParameters(operation) {
+			if parameter.In == "query" && requests.IsID(parameter.Schema.Value) {
+				reads = append(reads, reads[0].WithParameter(parameter.Name, f.findForeignFieldID(parameter.Name)))
 			}
 		}
 		for _, read := range reads {
-			response := f.sendAllowed(f.signInCaller(read.Caller), read)
-			assert.Less(t, response.Status, http.StatusInternalServerError, read.formatTarget())
+			response := f.sendAllowed(f.signInSender(read), read)
+			assert.Less(t, response.Status, http.StatusInternalServerError, read.FormatTarget())
 			for _, id := range idPattern.FindAllString(string(response.Body), -1) {
-				assert.False(t, foreignIDs[id], "%s returns %s", read.formatTarget(), id)
+				assert.False(t, foreignIDs[id], "%s returns %s", read.FormatTarget(), id)
 			}
 		}
 	}

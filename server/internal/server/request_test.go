@@ -4,152 +4,66 @@ import (
 	"cmp"
 	"encoding/json"
 	"fmt"
-	"maps"
 	"net/http"
-	"net/url"
-	"slices"
-	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"rostra/api"
-	"rostra/dev/examples"
+	"rostra/dev/demo"
+	"rostra/dev/requests"
 	"rostra/internal/apitest"
 )
 
-// request is one call of an operation.
-type request struct {
-	api.Operation
-	// Caller is the value of x-roles that the request succeeds for.
-	Caller string
-	// Parameters holds the path and query parameters by name.
-	Parameters apitest.Object
-	Body       apitest.Object
-	// RawBody replaces Body when it is not nil.
-	RawBody     []byte
-	ContentType string
-}
-
-// buildRequest returns a request of the own college that succeeds: the operation's required fields, taken
-// from the examples and with real ids, then its entry in requestAdjustments.
-func (f fixture) buildRequest(operation api.Operation) request {
-	built := request{Operation: operation, Caller: operation.Roles[0], Parameters: apitest.Object{}, ContentType: "application/json"}
-	if operation.Allows(string(api.RoleManagement)) {
-		built.Caller = string(api.RoleManagement)
+// runBuilder returns what build makes for college, and fails the test when the builder fails.
+func runBuilder[T any](f fixture, college *demo.College, build func(*requests.Builder) T) T {
+	target := requests.Target{
+		URL: f.URL, DB: f.DB, College: college,
+		GetToken: func(accountID uuid.UUID) (string, error) { return f.SignInAs(accountID).Token, nil },
 	}
-	for _, parameter := range listParameters(operation) {
-		if parameter.Name == "id" {
-			built.Parameters["id"] = f.findPathID(f.Own, operation.Path)
-		} else if parameter.Required {
-			built.Parameters[parameter.Name] = f.buildValue(parameter.Name, parameter.Schema.Value)
-		}
-	}
-	if schema := findBodySchema(operation); schema != nil {
-		built.Body = f.buildValue("", schema).(apitest.Object)
-	}
-	if adjust, found := requestAdjustments[operation.ID]; found {
-		adjust(f, &built)
-	}
+	builder := target.NewBuilder(f.t.Context(), 0)
+	built := build(builder)
+	require.NoError(f.t, builder.Err())
 	return built
 }
 
+// buildRequest returns a request of the own college that succeeds.
+func (f fixture) buildRequest(operation api.Operation) requests.Request {
+	return runBuilder(f, f.Own, func(b *requests.Builder) requests.Request { return b.Build(operation) })
+}
+
 func (f fixture) buildValue(field string, schema *openapi3.Schema) any {
-	switch {
-	case isID(schema) && isClientMadeID(field):
-		return uuid.NewString()
-	case isID(schema):
-		return f.findFieldID(f.Own, field)
-	case schema.Items != nil:
-		return []any{f.buildValue(field, schema.Items.Value)}
-	case len(schema.Properties) > 0:
-		object := apitest.Object{}
-		for _, name := range schema.Required {
-			object[name] = f.buildValue(name, schema.Properties[name].Value)
-		}
-		return object
-	default:
-		return examples.Build(schema)
+	return runBuilder(f, f.Own, func(b *requests.Builder) any { return b.BuildValue(field, schema) })
+}
+
+func (f fixture) findForeignPathID(path string) string {
+	return runBuilder(f, f.Foreign, func(b *requests.Builder) string { return b.FindPathID(path) })
+}
+
+func (f fixture) findForeignFieldID(field string) string {
+	return runBuilder(f, f.Foreign, func(b *requests.Builder) string { return b.FindFieldID(field) })
+}
+
+// signInSender returns the caller that the request succeeds for.
+func (f fixture) signInSender(request requests.Request) *apitest.Client {
+	if request.AccountID == uuid.Nil {
+		return f.Anonymous
 	}
-}
-
-func isID(schema *openapi3.Schema) bool {
-	return unwrapSchema(schema).Format == "uuid"
-}
-
-// unwrapSchema resolves allOf with one member, which is how OpenAPI 3.0 makes a reference nullable.
-func unwrapSchema(schema *openapi3.Schema) *openapi3.Schema {
-	if len(schema.AllOf) == 1 {
-		return schema.AllOf[0].Value
-	}
-	return schema
-}
-
-func listParameters(operation api.Operation) []*openapi3.Parameter {
-	var parameters []*openapi3.Parameter
-	for _, parameter := range slices.Concat(operation.PathItem.Parameters, operation.Operation.Parameters) {
-		parameters = append(parameters, parameter.Value)
-	}
-	return parameters
-}
-
-func findBodySchema(operation api.Operation) *openapi3.Schema {
-	if body := operation.Operation.RequestBody; body != nil && body.Value.Content["application/json"] != nil {
-		return body.Value.Content["application/json"].Schema.Value
-	}
-	return nil
-}
-
-// withParameter returns a copy of r with one parameter replaced, or removed when value is nil.
-func (r request) withParameter(name string, value any) request {
-	r.Parameters = replaceMember(r.Parameters, name, value)
-	return r
-}
-
-func replaceMember(object apitest.Object, name string, value any) apitest.Object {
-	replaced := maps.Clone(object)
-	replaced[name] = value
-	if value == nil {
-		delete(replaced, name)
-	}
-	return replaced
-}
-
-func (r request) formatTarget() string {
-	path, query := r.Path, url.Values{}
-	for name, value := range r.Parameters {
-		if placeholder := "{" + name + "}"; strings.Contains(path, placeholder) {
-			path = strings.Replace(path, placeholder, url.PathEscape(fmt.Sprint(value)), 1)
-		} else if items, isList := value.([]any); isList {
-			query.Set(name, fmt.Sprint(items[0]))
-		} else {
-			query.Set(name, fmt.Sprint(value))
-		}
-	}
-	return path + "?" + query.Encode()
-}
-
-func (r request) isStream() bool {
-	success := r.Operation.Operation.Responses.Status(http.StatusOK)
-	return success != nil && success.Value.Content["text/event-stream"] != nil
+	return f.SignInAs(request.AccountID)
 }
 
 // send returns the complete response, so a stream must be refused for it to return.
-func (f fixture) send(client *apitest.Client, sent request) apitest.Response {
-	body := sent.RawBody
-	if body == nil && sent.Body != nil {
-		var err error
-		body, err = json.Marshal(sent.Body)
-		require.NoError(f.t, err)
-	}
-	return client.Send(sent.Method, sent.formatTarget(), sent.ContentType, body)
+func (f fixture) send(client *apitest.Client, sent requests.Request) apitest.Response {
+	body, err := sent.EncodeBody()
+	require.NoError(f.t, err)
+	return client.Send(sent.Method, sent.FormatTarget(), sent.ContentType, body)
 }
 
 // sendAllowed is send for a request that can open a stream, which it reports as 200.
-func (f fixture) sendAllowed(client *apitest.Client, sent request) apitest.Response {
-	if sent.isStream() {
-		client.OpenStream(sent.formatTarget())
+func (f fixture) sendAllowed(client *apitest.Client, sent requests.Request) apitest.Response {
+	if sent.IsStream() {
+		client.OpenStream(sent.FormatTarget())
 		return apitest.Response{Status: http.StatusOK}
 	}
 	return f.send(client, sent)

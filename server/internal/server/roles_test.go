@@ -102,13 +102,13 @@ func TestEveryOperationAdmitsItsRoles(t *testing.T) {
 	for _, operation := range listOperations(t) {
 		probe := f.buildRequest(operation)
 		if operation.Method != http.MethodGet {
-			probe = probe.withParameter("id", uuid.NewString())
+			probe = probe.WithParameter("id", uuid.NewString())
 			probe.Body, probe.RawBody = nil, nil
 		}
 		for _, caller := range listExpectedCallers(operation) {
 			client := f.signInCaller(caller)
 			if operation.Method == http.MethodGet && strings.HasPrefix(operation.Path, "/staff/{id}") {
-				probe = probe.withParameter("id", client.ID)
+				probe = probe.WithParameter("id", client.ID)
 			}
 			assert.NotRegexp(t, `^(401|5\d\d|403 (role_forbidden|setup_required))`, describeResponse(f.sendAllowed(client, probe)), "%s as %s", operation.ID, caller)
 		}

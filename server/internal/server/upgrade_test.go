@@ -15,6 +15,7 @@ import (
 
 	"rostra/api"
 	"rostra/dev/demo"
+	"rostra/internal/calendar"
 	"rostra/internal/database"
 	"rostra/internal/database/databasetest"
 )
@@ -58,6 +59,7 @@ func (f fixture) loadCollege() *demo.College {
 	}
 	college := &demo.College{
 		Admin: loadMember(api.RoleAdmin), Faculty: loadMember(api.RoleFaculty), HR: loadMember(api.RoleHr), Management: loadMember(api.RoleManagement),
+		Today: calendar.DateOf(f.Now()),
 	}
 	var err error
 	college.ID, err = database.QueryValue[uuid.UUID](f.t.Context(), f.DB, `SELECT id FROM institutions`)
@@ -93,7 +95,7 @@ func TestAReleasedDatabaseServesEveryReadAfterAllMigrations(t *testing.T) {
 		for _, operation := range listOperations(t) {
 			if operation.Method == http.MethodGet {
 				read := f.buildRequest(operation)
-				assert.Equal(t, "200 success", describeResponse(f.sendAllowed(f.signInCaller(read.Caller), read)), operation.ID)
+				assert.Equal(t, "200 success", describeResponse(f.sendAllowed(f.signInSender(read), read)), operation.ID)
 			}
 		}
 	})

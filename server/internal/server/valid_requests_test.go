@@ -27,7 +27,7 @@ func TestEveryOperationAcceptsItsValidRequest(t *testing.T) {
 			}
 			valid := f.buildRequest(operation)
 
-			response := f.sendAllowed(f.signInCaller(valid.Caller), valid)
+			response := f.sendAllowed(f.signInSender(valid), valid)
 
 			assert.Less(t, response.Status, http.StatusMultipleChoices, "%s", response.Body)
 		})

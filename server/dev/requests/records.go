@@ -1,13 +1,11 @@
-package server_test
+package requests
 
 import (
+	"fmt"
 	"strings"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/stretchr/testify/require"
 
-	"rostra/dev/demo"
 	"rostra/internal/database"
 )
 
@@ -47,29 +45,44 @@ var resourcesByField = map[string]string{
 	"taskId":             "tasks",
 }
 
-// isClientMadeID reports whether a body field holds an id that the client generates.
-func isClientMadeID(field string) bool {
-	return field == "id" || field == "editId"
+// FindPathID returns an id of the college that the {id} of path can name.
+func (b *Builder) FindPathID(path string) string {
+	return b.findResourceID(strings.Split(path, "/")[1], path)
 }
 
-// findID returns the first id of college in source, which is a table with a WHERE clause.
-func (f fixture) findID(college *demo.College, source string) string {
-	id, err := database.QueryValue[uuid.UUID](f.t.Context(), f.DB,
-		"SELECT id FROM "+source+" AND institution_id = @institution ORDER BY id LIMIT 1", pgx.NamedArgs{
-			"institution": college.ID, "department": college.Sections[0].DepartmentID, "section": college.Sections[0].ID,
-			"faculty": college.Faculty.ID, "management": college.Management.ID,
+// FindFieldID returns an id of the college that field can hold.
+func (b *Builder) FindFieldID(field string) string {
+	return b.findResourceID(resourcesByField[field], field)
+}
+
+func (b *Builder) findResourceID(resource, usage string) string {
+	source, found := recordSources[resource]
+	if !found {
+		b.recordError(fmt.Errorf("recordSources or resourcesByField has no entry for %s", usage))
+		return ""
+	}
+	return b.findID(source)
+}
+
+// findID chooses by the builder's index among the first ids in source, which is a table with a WHERE clause.
+func (b *Builder) findID(source string) string {
+	section := b.getSection(0)
+	ids, err := database.QueryValues[string](b.ctx, b.DB,
+		"SELECT id::text AS text FROM "+source+" AND institution_id = @institution ORDER BY id LIMIT 37", pgx.NamedArgs{
+			"institution": b.College.ID, "department": section.DepartmentID, "section": section.ID,
+			"faculty": b.College.Faculty.ID, "management": b.College.Management.ID, "today": b.College.Today,
 		})
-	require.NoError(f.t, err, "the demo college needs a row in %s", source)
-	return id.String()
+	b.recordError(err)
+	if len(ids) == 0 {
+		b.recordError(fmt.Errorf("the demo college has no row in %s", source))
+		return ""
+	}
+	return ids[b.index%len(ids)]
 }
 
-func (f fixture) findPathID(college *demo.College, path string) string {
-	resource := strings.Split(path, "/")[1]
-	require.Contains(f.t, recordSources, resource, "recordSources needs the table of %s", path)
-	return f.findID(college, recordSources[resource])
-}
-
-func (f fixture) findFieldID(college *demo.College, field string) string {
-	require.Contains(f.t, resourcesByField, field, "resourcesByField needs the resource that %s names", field)
-	return f.findID(college, recordSources[resourcesByField[field]])
+// queryJSON decodes the JSON value that sql selects.
+func (b *Builder) queryJSON(sql string, args ...any) any {
+	value, err := database.QueryValue[any](b.ctx, b.DB, sql, args...)
+	b.recordError(err)
+	return value
 }
