@@ -44,9 +44,7 @@ var erasureStatements = []string{
 
 	`UPDATE audit_entries SET record_label = @label,
 		changes = (SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(changes) WHERE key = ANY (@retainedFields))
-	WHERE institution_id = @institution AND (student_id = @student OR record_id = ANY (
-		ARRAY[@student::uuid, @enquiry::uuid] || ARRAY(SELECT id FROM follow_ups WHERE institution_id = @institution AND enquiry_id = @enquiry)
-	))`,
+	WHERE institution_id = @institution AND (student_id = @student OR (topic = 'enquiries' AND record_id = @enquiry))`,
 
 	`DELETE FROM notifications WHERE institution_id = @institution
 		AND (route ~ concat_ws('|', @student::uuid, @enquiry::uuid) OR title || ' ' || body ~* @namePattern)`,

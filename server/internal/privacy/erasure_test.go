@@ -103,3 +103,17 @@ func TestAnotherInstitutionsStudentCannotBeErased(t *testing.T) {
 
 	college.AddCollege().Management.Post(addFormerStudent(college)+"/erasure", nil).ExpectProblem(http.StatusForbidden, "unknown_record")
 }
+
+func TestErasureLeavesTheHistoryOfAnotherRecordWithTheSameID(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	sharedID := uuid.NewString()
+	college.Admin.Post("/departments", apitest.Object{"id": sharedID, "name": "Commerce"}).ExpectStatus(http.StatusCreated)
+	college.Admin.Post("/students", apitest.Object{"id": sharedID, "name": "Kabir Shah", "sectionId": college.SectionID, "admissionDate": "2026-06-01"}).
+		ExpectStatus(http.StatusCreated)
+	college.Exec(`UPDATE students SET status = 'graduated'`)
+
+	college.Management.Post("/students/"+sharedID+"/erasure", nil).ExpectStatus(http.StatusNoContent)
+
+	assert.Equal(t, 1, college.CountRows(`audit_entries WHERE action = 'department.created' AND record_label = 'Commerce'`))
+}
