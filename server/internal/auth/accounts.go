@@ -2,7 +2,6 @@ package auth
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -15,10 +14,6 @@ type account struct {
 	Email        string
 	Name         string
 	PasswordHash string
-}
-
-func normalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(email))
 }
 
 func (h Handler) insertAccount(ctx context.Context, tx pgx.Tx, created account) error {

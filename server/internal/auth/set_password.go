@@ -12,6 +12,7 @@ import (
 	"rostra/internal/database"
 	"rostra/internal/mail"
 	"rostra/internal/passwordlinks"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -23,7 +24,7 @@ If this wasn't you, choose "Forgot password?" in the app now and tell your insti
 
 // ForgotPassword mails a reset link to an enabled account. It answers alike for any other email.
 func (h Handler) ForgotPassword(ctx context.Context, request api.ForgotPasswordRequestObject) (api.ForgotPasswordResponseObject, error) {
-	email := normalizeEmail(request.Body.Email)
+	email := plaintext.NormalizeEmail(request.Body.Email)
 	if err := h.throttleMail(ctx, email); err != nil {
 		return nil, err
 	}

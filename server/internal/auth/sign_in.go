@@ -9,6 +9,7 @@ import (
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/events"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 	"rostra/internal/staff"
@@ -17,7 +18,7 @@ import (
 
 // SignIn creates a session for a correct email and password.
 func (h Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
-	stored, err := h.verifyCredentials(ctx, normalizeEmail(request.Body.Email), request.Body.Password)
+	stored, err := h.verifyCredentials(ctx, plaintext.NormalizeEmail(request.Body.Email), request.Body.Password)
 	if err != nil {
 		return nil, err
 	}

@@ -17,6 +17,7 @@ import (
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/mail"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 )
 
@@ -43,7 +44,7 @@ func (h Handler) SignUp(ctx context.Context, request api.SignUpRequestObject) (a
 	if err := h.checkSignUpOpen(); err != nil {
 		return nil, err
 	}
-	email := normalizeEmail(request.Body.Email)
+	email := plaintext.NormalizeEmail(request.Body.Email)
 	if err := h.throttleMail(ctx, email); err != nil {
 		return nil, err
 	}
@@ -75,7 +76,7 @@ func (h Handler) ConfirmSignUp(ctx context.Context, request api.ConfirmSignUpReq
 	if err := checkNewPassword("password", request.Body.Password); err != nil {
 		return nil, err
 	}
-	email := normalizeEmail(request.Body.Email)
+	email := plaintext.NormalizeEmail(request.Body.Email)
 	if err := h.verifyCode(ctx, email, request.Body.Code); err != nil {
 		return nil, err
 	}

@@ -10,6 +10,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"rostra/api"
+	"rostra/internal/plaintext"
 	"rostra/internal/spreadsheet"
 )
 
@@ -79,7 +80,7 @@ func (r *rowReader) getCell(field api.ImportField) string {
 
 // getText returns a cell on one line.
 func (r *rowReader) getText(field api.ImportField) string {
-	return strings.Join(strings.Fields(r.getCell(field)), " ")
+	return plaintext.CollapseSpaces(r.getCell(field))
 }
 
 // getIdentifier returns a cell that a spreadsheet may have stored as a number.

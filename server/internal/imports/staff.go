@@ -3,13 +3,13 @@ package imports
 import (
 	"context"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
 	"rostra/internal/database"
+	"rostra/internal/plaintext"
 	"rostra/internal/session"
 	"rostra/internal/staff"
 )
@@ -62,7 +62,7 @@ func checkStaffRows(ctx context.Context, tx pgx.Tx, actor session.Actor, file *u
 	for _, tableRow := range file.table.Rows {
 		row := file.newRowReader(tableRow)
 		invitee := api.NewStaff{
-			Name: row.readName(), Email: strings.ToLower(row.readEmail()), Phone: new(row.readPhone(api.ImportFieldPhone)),
+			Name: row.readName(), Email: plaintext.NormalizeEmail(row.readEmail()), Phone: new(row.readPhone(api.ImportFieldPhone)),
 			Role: readRole(row, fallbackRole), DepartmentID: readDepartment(row, departments),
 		}
 		if invitee.Email == "" {

@@ -1,7 +1,6 @@
 package imports
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -15,6 +14,7 @@ import (
 
 	"rostra/api"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 	"rostra/internal/spreadsheet"
@@ -43,7 +43,7 @@ func readUpload(body *multipart.Reader, options uploadOptions) (*upload, error) 
 	}
 	table, err := spreadsheet.Read(content, spreadsheet.Options{
 		IsKnownHeader: func(cell string) bool { return matchHeader(cell, options.Fields) != api.ImportFieldIgnored },
-		MaxRowCount:   options.MaxRowCount, Sheet: *cmp.Or(options.Sheet, new("")),
+		MaxRowCount:   options.MaxRowCount, Sheet: optional.GetOr(options.Sheet, ""),
 	})
 	if err != nil {
 		return nil, err
@@ -160,7 +160,7 @@ func runImport[Record any](
 	ctx context.Context, pool *pgxpool.Pool, file *upload, dryRun *bool,
 	checkRows func(tx pgx.Tx) ([]Record, error), save func(tx pgx.Tx, records []Record) error,
 ) error {
-	isPreview, isIncomplete := dryRun != nil && *dryRun, len(file.report.MissingFields) > 0
+	isPreview, isIncomplete := optional.GetOr(dryRun, false), len(file.report.MissingFields) > 0
 	switch {
 	case isPreview && isIncomplete:
 		return nil

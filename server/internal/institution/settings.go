@@ -2,8 +2,6 @@ package institution
 
 import (
 	"context"
-	"fmt"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"golang.org/x/text/language"
@@ -12,11 +10,10 @@ import (
 	"rostra/internal/audit"
 	"rostra/internal/calendar"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
-
-const maxAcademicYearDays = 731
 
 // UpdateInstitution changes the settings of the caller's institution and of its current academic year.
 func (h Handler) UpdateInstitution(ctx context.Context, request api.UpdateInstitutionRequestObject) (api.UpdateInstitutionResponseObject, error) {
@@ -37,6 +34,9 @@ func (h Handler) UpdateInstitution(ctx context.Context, request api.UpdateInstit
 		if err := validateSettings(after); err != nil {
 			return after, err
 		}
+		if err := checkStartKeepsRollover(ctx, tx, before, after.AcademicYearStart); err != nil {
+			return after, err
+		}
 		if err := storeSettings(ctx, tx, before.AcademicYear, after); err != nil {
 			return after, err
 		}
@@ -48,22 +48,15 @@ func (h Handler) UpdateInstitution(ctx context.Context, request api.UpdateInstit
 }
 
 func applyEdit(settings api.Institution, edit api.InstitutionEdit) api.Institution {
-	assignIfPresent(&settings.Name, edit.Name)
-	assignIfPresent(&settings.AcademicYear, edit.AcademicYear)
-	assignIfPresent(&settings.AcademicYearStart, edit.AcademicYearStart)
-	assignIfPresent(&settings.AcademicYearEnd, edit.AcademicYearEnd)
-	assignIfPresent(&settings.TimeZone, edit.TimeZone)
-	assignIfPresent(&settings.Currency, edit.Currency)
-	assignIfPresent(&settings.NumberLocale, edit.NumberLocale)
-	assignIfPresent(&settings.AttendanceTarget, edit.AttendanceTarget)
-	settings.Name, settings.AcademicYear = strings.TrimSpace(settings.Name), strings.TrimSpace(settings.AcademicYear)
+	settings.Name = optional.GetTrimmedOr(edit.Name, settings.Name)
+	settings.AcademicYear = optional.GetTrimmedOr(edit.AcademicYear, settings.AcademicYear)
+	settings.AcademicYearStart = optional.GetOr(edit.AcademicYearStart, settings.AcademicYearStart)
+	settings.AcademicYearEnd = optional.GetOr(edit.AcademicYearEnd, settings.AcademicYearEnd)
+	settings.TimeZone = optional.GetOr(edit.TimeZone, settings.TimeZone)
+	settings.Currency = optional.GetOr(edit.Currency, settings.Currency)
+	settings.NumberLocale = optional.GetOr(edit.NumberLocale, settings.NumberLocale)
+	settings.AttendanceTarget = optional.GetOr(edit.AttendanceTarget, settings.AttendanceTarget)
 	return settings
-}
-
-func assignIfPresent[T any](target, value *T) {
-	if value != nil {
-		*target = *value
-	}
 }
 
 func validateSettings(settings api.Institution) error {
@@ -73,14 +66,7 @@ func validateSettings(settings api.Institution) error {
 	if _, err := language.Parse(settings.NumberLocale); err != nil {
 		return problem.InvalidField("unknown_locale", "numberLocale", "must be a BCP 47 language tag")
 	}
-	dayCount := settings.AcademicYearEnd.DaysSince(settings.AcademicYearStart)
-	if dayCount <= 0 {
-		return problem.InvalidField("academic_year_dates_reversed", "academicYearEnd", "must be after academicYearStart")
-	}
-	if dayCount > maxAcademicYearDays {
-		return problem.InvalidField("academic_year_too_long", "academicYearEnd", fmt.Sprintf("must be within %d days of academicYearStart", maxAcademicYearDays))
-	}
-	return nil
+	return CheckYearDates(settings.AcademicYearStart, settings.AcademicYearEnd, "academicYearEnd")
 }
 
 func newUnknownTimeZoneError() error {

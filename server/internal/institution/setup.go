@@ -12,6 +12,7 @@ import (
 	"rostra/internal/audit"
 	"rostra/internal/calendar"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -52,10 +53,8 @@ func buildSettings(body api.NewInstitution, now time.Time) (api.Institution, err
 		return settings, newUnknownTimeZoneError()
 	}
 	today := calendar.DateOf(now.In(location))
-	start := deriveYearStart(settings.AcademicYear, today)
-	assignIfPresent(&start, body.AcademicYearStart)
-	end := calendar.NewDate(start.Year()+1, start.Month(), start.Day()-1)
-	assignIfPresent(&end, body.AcademicYearEnd)
+	start := optional.GetOr(body.AcademicYearStart, deriveYearStart(settings.AcademicYear, today))
+	end := optional.GetOr(body.AcademicYearEnd, calendar.NewDate(start.Year()+1, start.Month(), start.Day()-1))
 	settings.AcademicYearStart, settings.AcademicYearEnd = start, end
 
 	if err := validateSettings(settings); err != nil {

@@ -10,6 +10,8 @@ import (
 	"rostra/internal/audit"
 	"rostra/internal/database"
 	"rostra/internal/numbering"
+	"rostra/internal/optional"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -67,9 +69,9 @@ func insertStudent(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.
 		VALUES (@institutionId, @id, @sectionId, @admissionDate)`,
 		pgx.NamedArgs{
 			"institutionId": actor.InstitutionID, "id": id, "admissionNo": numbering.Format(numbering.Admission, year, sequenceValue),
-			"name": collapseSpaces(body.Name), "dob": body.Dob, "gender": getTrimmed(body.Gender, ""),
-			"phone": getTrimmed(body.Phone, ""), "email": getTrimmed(body.Email, ""), "address": getTrimmed(body.Address, ""),
-			"guardianName": getTrimmed(body.GuardianName, ""), "guardianPhone": getTrimmed(body.GuardianPhone, ""),
+			"name": plaintext.CollapseSpaces(body.Name), "dob": body.Dob, "gender": optional.GetTrimmedOr(body.Gender, ""),
+			"phone": optional.GetTrimmedOr(body.Phone, ""), "email": optional.GetTrimmedOr(body.Email, ""), "address": optional.GetTrimmedOr(body.Address, ""),
+			"guardianName": optional.GetTrimmedOr(body.GuardianName, ""), "guardianPhone": optional.GetTrimmedOr(body.GuardianPhone, ""),
 			"sectionId": body.SectionID, "admissionDate": body.AdmissionDate, "enquiryId": body.EnquiryID,
 		})
 	return err

@@ -8,6 +8,8 @@ import (
 
 	"rostra/api"
 	"rostra/internal/calendar"
+	"rostra/internal/optional"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -25,7 +27,7 @@ func updateDetails(ctx context.Context, tx pgx.Tx, before api.Student, edit api.
 	if err := problem.CheckVersion(edit.Version, before.Version); err != nil {
 		return err
 	}
-	dob, admissionDate := cmp.Or(edit.Dob, before.Dob), *cmp.Or(edit.AdmissionDate, &before.AdmissionDate)
+	dob, admissionDate := cmp.Or(edit.Dob, before.Dob), optional.GetOr(edit.AdmissionDate, before.AdmissionDate)
 	if refusal := CheckDates(dob, admissionDate, session.GetActor(ctx).Today()); refusal != nil {
 		return refusal
 	}
@@ -39,11 +41,11 @@ func updateDetails(ctx context.Context, tx pgx.Tx, before api.Student, edit api.
 			guardian_name = @guardianName, guardian_phone = @guardianPhone, admission_date = @admissionDate, version = version + 1
 		WHERE institution_id = @institutionId AND id = @id`,
 		pgx.NamedArgs{
-			"institutionId": before.InstitutionID, "id": before.ID, "name": collapseSpaces(getTrimmed(edit.Name, before.Name)),
-			"dob": dob, "gender": getTrimmed(edit.Gender, before.Gender), "phone": getTrimmed(edit.Phone, before.Phone),
-			"email": getTrimmed(edit.Email, before.Email), "address": getTrimmed(edit.Address, before.Address),
-			"guardianName":  getTrimmed(edit.GuardianName, before.GuardianName),
-			"guardianPhone": getTrimmed(edit.GuardianPhone, before.GuardianPhone), "admissionDate": admissionDate,
+			"institutionId": before.InstitutionID, "id": before.ID, "name": plaintext.CollapseSpaces(optional.GetOr(edit.Name, before.Name)),
+			"dob": dob, "gender": optional.GetTrimmedOr(edit.Gender, before.Gender), "phone": optional.GetTrimmedOr(edit.Phone, before.Phone),
+			"email": optional.GetTrimmedOr(edit.Email, before.Email), "address": optional.GetTrimmedOr(edit.Address, before.Address),
+			"guardianName":  optional.GetTrimmedOr(edit.GuardianName, before.GuardianName),
+			"guardianPhone": optional.GetTrimmedOr(edit.GuardianPhone, before.GuardianPhone), "admissionDate": admissionDate,
 		})
 	return err
 }

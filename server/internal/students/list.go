@@ -9,6 +9,7 @@ import (
 
 	"rostra/api"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/paging"
 	"rostra/internal/session"
 )
@@ -84,7 +85,7 @@ func queryPage[Row interface{ getSortKey() sortKey }](
 // buildConditions names only the filters in use, so each combination gets a plan of its own.
 func buildConditions(filter api.ListStudentsParams) string {
 	conditions := []string{`institution_id = @institutionId`}
-	if getTrimmed(filter.Q, "") != "" {
+	if optional.GetTrimmedOr(filter.Q, "") != "" {
 		// The trigram index serves the first two words; one alone can be common, as a phone's first digits are.
 		conditions = append(conditions, `search_text LIKE (build_search_patterns(@q))[1]
 			AND ((build_search_patterns(@q))[2] IS NULL OR search_text LIKE (build_search_patterns(@q))[2])

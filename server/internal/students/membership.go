@@ -1,7 +1,6 @@
 package students
 
 import (
-	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -10,6 +9,7 @@ import (
 	"rostra/api"
 	"rostra/internal/calendar"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -56,14 +56,14 @@ func (h Handler) ChangeStudentStatus(ctx context.Context, request api.ChangeStud
 	change := request.Body
 	student, err := h.applyChange(ctx, request.ID, studentChange{
 		Action:  actionsByStatus[change.Status],
-		Details: changeDetails{EffectiveDate: &change.Date, Reason: getTrimmed(change.Reason, "")},
+		Details: changeDetails{EffectiveDate: &change.Date, Reason: optional.GetTrimmedOr(change.Reason, "")},
 		Write: func(tx pgx.Tx, before api.Student) error {
 			isActive, isReadmission := before.Status == api.StudentStatusActive, change.Status == api.StudentStatusActive
 			switch {
 			case isActive && isReadmission:
 				return problem.Conflict("student_already_active", "only a withdrawn or graduated student can be readmitted")
 			case isReadmission:
-				return setEnrolment(ctx, tx, before, change.Status, *cmp.Or(change.SectionID, &before.SectionID), change.Date)
+				return setEnrolment(ctx, tx, before, change.Status, optional.GetOr(change.SectionID, before.SectionID), change.Date)
 			case isActive:
 				return setEnrolment(ctx, tx, before, change.Status, before.SectionID, change.Date)
 			default:

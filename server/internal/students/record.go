@@ -9,6 +9,7 @@ import (
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -40,7 +41,7 @@ func (h Handler) ListLikelyDuplicates(ctx context.Context, request api.ListLikel
 			sort_name = normalize_text($2) AND coalesce(dob = $3, true)
 			OR phone <> '' AND right(extract_digits(phone), 10) = right(extract_digits($4), 10)
 		) ORDER BY admission_date DESC LIMIT 5`,
-		session.GetActor(ctx).InstitutionID, collapseSpaces(request.Params.Name), request.Params.Dob, request.Params.Phone)
+		session.GetActor(ctx).InstitutionID, plaintext.CollapseSpaces(request.Params.Name), request.Params.Dob, request.Params.Phone)
 	return api.ListLikelyDuplicates200JSONResponse{Items: items}, err
 }
 

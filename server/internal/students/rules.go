@@ -2,7 +2,6 @@ package students
 
 import (
 	"fmt"
-	"strings"
 
 	"rostra/internal/calendar"
 	"rostra/internal/problem"
@@ -33,16 +32,4 @@ func checkEffectiveDate(date, lastChangeDate, today calendar.Date) error {
 		return problem.InvalidField("date_in_future", "date", "must be on or before "+today.String())
 	}
 	return nil
-}
-
-func collapseSpaces(text string) string {
-	return strings.Join(strings.Fields(text), " ")
-}
-
-// getTrimmed returns an optional request field without surrounding spaces, or fallback when it is absent.
-func getTrimmed(value *string, fallback string) string {
-	if value == nil {
-		return fallback
-	}
-	return strings.TrimSpace(*value)
 }
