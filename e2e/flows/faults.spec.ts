@@ -1,13 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import type { WorksheetList } from '@/core/api/generated/endpoints';
-
 import { submitSignIn } from '../support/accountSteps';
 import { admitStudent } from '../support/college';
 import { API_URL, TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { type Member, signIn } from '../support/members';
 import { addEntry, submitWorksheet } from '../support/worksheetSteps';
+import type { WorksheetList } from '@/core/api/generated/endpoints';
 
 async function listWorksheets(member: Member) {
   const { api } = await signIn(member.email);
