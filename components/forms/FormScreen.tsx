@@ -44,8 +44,13 @@ type Props = {
 export function FormScreen({ form, title, subtitle, submitLabel, toolbar, footer, children }: Props) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(form.hasChanges, ({ data }) =>
-    form.isSubmitted() ? navigation.dispatch(data.action) : setBlockedAction(data.action),
+  usePreventRemove(form.hasChanges, ({ data: { action } }) =>
+    // The timeout lets an `onSubmit` that navigates return first. Leaving during its request is ignored,
+    // because that navigation would then close another screen.
+    setTimeout(() => {
+      if (form.isSubmitted()) navigation.dispatch(action);
+      else if (!form.isSubmitting) setBlockedAction(action);
+    }),
   );
 
   return (
@@ -66,11 +71,8 @@ export function FormScreen({ form, title, subtitle, submitLabel, toolbar, footer
       {blockedAction && (
         <UnsavedChangesSheet
           form={form}
-          onStay={() => setBlockedAction(undefined)}
-          onLeave={() => {
-            setBlockedAction(undefined);
-            navigation.dispatch(blockedAction);
-          }}
+          onClose={() => setBlockedAction(undefined)}
+          onLeave={() => navigation.dispatch(blockedAction)}
         />
       )}
     </Screen>

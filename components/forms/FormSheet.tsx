@@ -20,10 +20,16 @@ type Props = {
 /** A form of a few fields in a sheet. The form's `onSubmit` closes it. */
 export function FormSheet({ form, title, submitLabel, isDestructive, onClose, children }: Props) {
   const [isLeaving, setIsLeaving] = useState(false);
+
+  function requestClose() {
+    if (!form.hasChanges) onClose();
+    else if (!form.isSubmitting) setIsLeaving(true);
+  }
+
   return (
     <Sheet
       title={title}
-      onClose={() => (form.hasChanges ? setIsLeaving(true) : onClose())}
+      onClose={requestClose}
       footer={
         <>
           {form.submitError && <Notice tone="danger" message={form.submitError} />}
@@ -38,7 +44,7 @@ export function FormSheet({ form, title, submitLabel, isDestructive, onClose, ch
     >
       <DraftNotice form={form} />
       {children}
-      {isLeaving && <UnsavedChangesSheet form={form} onLeave={onClose} onStay={() => setIsLeaving(false)} />}
+      {isLeaving && <UnsavedChangesSheet form={form} onLeave={onClose} onClose={() => setIsLeaving(false)} />}
     </Sheet>
   );
 }

@@ -1,24 +1,30 @@
 import { AppText } from '../base/AppText';
 import { Button } from '../controls/Button';
-import { Sheet } from '../overlays/Sheet';
+import { runAfterDismissal, Sheet } from '../overlays/Sheet';
 import type { FormStatus } from '@/core/forms/useAppForm';
 
-type Props = { form: FormStatus; onLeave: () => void; onStay: () => void };
+type Props = { form: FormStatus; onLeave: () => void; onClose: () => void };
 
-export function UnsavedChangesSheet({ form, onLeave, onStay }: Props) {
+export function UnsavedChangesSheet({ form, onLeave, onClose }: Props) {
+  // When a sheet and the sheet above it close together, iOS dismisses only the upper one.
+  function leaveForm() {
+    onClose();
+    runAfterDismissal(onLeave);
+  }
+
   function discardAndLeave() {
     form.discardChanges();
-    onLeave();
+    leaveForm();
   }
 
   return (
     <Sheet
       title="Leave without saving?"
-      onClose={onStay}
+      onClose={onClose}
       footer={
         <>
-          <Button label="Keep editing" onPress={onStay} />
-          {form.keepsDraft && <Button variant="tinted" label="Keep as draft" onPress={onLeave} />}
+          <Button label="Keep editing" onPress={onClose} />
+          {form.keepsDraft && <Button variant="tinted" label="Keep as draft" onPress={leaveForm} />}
           <Button variant="danger" label="Discard" onPress={discardAndLeave} />
         </>
       }

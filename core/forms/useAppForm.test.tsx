@@ -90,3 +90,33 @@ test('the server’s refusal appears under its field', async () => {
 
   expect(result.current.getFieldState('name').error.message).toBe('That name is taken');
 });
+
+test('input that is changed back leaves no draft', async () => {
+  const { enterName } = await renderForm();
+  await enterName('Diya');
+
+  await enterName('');
+
+  expect((await renderForm()).result.current.isDraftRestored).toBe(false);
+});
+
+describe('the draft of a record that was edited since', () => {
+  const original = { name: 'Diya', phone: '9000000101', version: 1 };
+
+  async function restoreDraftOn(record) {
+    await (await renderForm(jest.fn(), { defaultValues: original })).enterName('Diya Menon');
+    return (await renderForm(jest.fn(), { defaultValues: record })).result.current.getValues();
+  }
+
+  test('takes the other edit and its version', async () => {
+    const values = await restoreDraftOn({ ...original, phone: '9000000202', version: 2 });
+
+    expect(values).toEqual({ name: 'Diya Menon', phone: '9000000202', version: 2 });
+  });
+
+  test('keeps its own version when both changed the same field', async () => {
+    const values = await restoreDraftOn({ ...original, name: 'Diya M', version: 2 });
+
+    expect(values).toEqual({ ...original, name: 'Diya Menon' });
+  });
+});

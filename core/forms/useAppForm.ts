@@ -17,7 +17,7 @@ import { draftValues } from '@/core/offline/storedValues';
 import { useAppDispatch } from '@/core/store/hooks';
 import type { RootState } from '@/core/store/store';
 
-type FormDraft<Input> = { recordId: string; values: Input };
+import { type FormDraft, rebaseFormDraft } from './formDraft';
 
 type Options<Input extends FieldValues, Output> = {
   schema: z.ZodType<Output, Input>;
@@ -41,7 +41,7 @@ export type FormStatus = {
   hasChanges: boolean;
   keepsDraft: boolean;
   isDraftRestored: boolean;
-  /** True from the start of `onSubmit` unless it fails, so that its own navigation is not questioned. */
+  /** True once `onSubmit` has succeeded. */
   isSubmitted: () => boolean;
   discardChanges: () => void;
 };
@@ -54,22 +54,24 @@ export function useAppForm<Input extends FieldValues, Output>(options: Options<I
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const [defaultValues] = useState(options.defaultValues);
-  const [draft, setDraft] = useState(() =>
-    draftKey ? (store.getState().drafts[draftKey] as FormDraft<Input> | undefined) : undefined,
-  );
+  const [draft, setDraft] = useState(() => {
+    const stored = draftKey && (store.getState().drafts[draftKey] as FormDraft<Input> | undefined);
+    return stored ? rebaseFormDraft(stored, defaultValues) : undefined;
+  });
   const [recordId, setRecordId] = useState(() => draft?.recordId ?? randomUUID());
   const [submitError, setSubmitError] = useState<string>();
-  const phase = useRef<'editing' | 'validating' | 'submitting' | 'submitted'>('editing');
+  const phase = useRef<'editing' | 'submitting' | 'submitted'>('editing');
 
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues: { ...defaultValues, ...draft?.values } as DefaultValues<Input>,
   });
-  const { subscribe } = form;
+  const { getValues, subscribe } = form;
+  const baseValues = draft?.baseValues ?? defaultValues;
 
   useEffect(() => {
     if (!draftKey) return;
-    let savedJson = JSON.stringify(defaultValues);
+    let savedJson = JSON.stringify(getValues());
     return subscribe({
       formState: { values: true },
       callback({ values }) {
@@ -77,12 +79,14 @@ export function useAppForm<Input extends FieldValues, Output>(options: Options<I
         if (json === savedJson || phase.current === 'submitted') return;
         savedJson = json;
         // The store freezes what it holds and the form mutates its values, so the draft is a copy.
-        dispatch(draftValues.saveValue(draftKey, { recordId, values: JSON.parse(json) })).catch(() =>
-          setSubmitError('This phone’s storage is full, so your draft isn’t being kept.'),
+        const nextDraft = { recordId, values: JSON.parse(json), baseValues };
+        const isUnchanged = json === JSON.stringify(defaultValues);
+        dispatch(isUnchanged ? draftValues.removeValue(draftKey) : draftValues.saveValue(draftKey, nextDraft)).catch(
+          () => setSubmitError('This phone’s storage is full, so your draft isn’t being kept.'),
         );
       },
     });
-  }, [defaultValues, dispatch, draftKey, recordId, subscribe]);
+  }, [baseValues, defaultValues, dispatch, draftKey, getValues, recordId, subscribe]);
 
   function removeDraft() {
     if (draftKey) void dispatch(draftValues.removeValue(draftKey));
@@ -91,30 +95,28 @@ export function useAppForm<Input extends FieldValues, Output>(options: Options<I
   function showError(error: unknown) {
     const message = describeError(error, errorMessages);
     const fieldNames = isApiError(error) ? [errorFields?.[error.code] ?? Object.keys(error.fields)].flat() : [];
-    const knownNames = fieldNames.filter((name) => get(form.getValues(), name) !== undefined);
+    const knownNames = fieldNames.filter((name) => get(getValues(), name) !== undefined);
     knownNames.forEach((name) => form.setError(name as FieldPath<Input>, { message }, { shouldFocus: true }));
     if (knownNames.length === 0) setSubmitError(message);
   }
 
   async function sendValues(values: Output) {
-    phase.current = 'submitting';
     try {
       await onSubmit(values, recordId);
       phase.current = 'submitted';
       removeDraft();
       setRecordId(randomUUID());
     } catch (error) {
-      phase.current = 'validating';
       showError(error);
     }
   }
 
   async function submit() {
-    if (phase.current === 'validating' || phase.current === 'submitting') return;
-    phase.current = 'validating';
+    if (phase.current === 'submitting') return;
+    phase.current = 'submitting';
     setSubmitError(undefined);
     await form.handleSubmit(sendValues)();
-    if (phase.current === 'validating') phase.current = 'editing';
+    if (phase.current === 'submitting') phase.current = 'editing';
   }
 
   return {
@@ -125,7 +127,7 @@ export function useAppForm<Input extends FieldValues, Output>(options: Options<I
     hasChanges: form.formState.isDirty || draft !== undefined,
     keepsDraft: draftKey !== undefined,
     isDraftRestored: draft !== undefined,
-    isSubmitted: () => phase.current === 'submitting' || phase.current === 'submitted',
+    isSubmitted: () => phase.current === 'submitted',
     discardChanges() {
       form.reset(defaultValues);
       removeDraft();
