@@ -11,6 +11,7 @@ import { IconButton } from '../controls/IconButton';
 import { spacing } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
 
+import { Coverable } from './Cover';
 import { useEntranceStyle } from './useEntranceStyle';
 
 const DISMISSAL_MS = 80;
@@ -38,34 +39,40 @@ export function Sheet({ title, onClose, children, footer, scrolls = true }: Prop
   const panelStyle = useEntranceStyle(48);
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.frame, { paddingTop: insets.top + spacing.screen }]}
-      >
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}
-        >
-          <Row style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton plain icon={X} label="Close" onPress={onClose} />
-          </Row>
-          {scrolls ? (
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.content]}>{children}</View>
-          )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+      <Coverable>
+        <Animated.View style={[styles.scrim, scrimStyle]}>
+          <Pressable aria-hidden accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         </Animated.View>
-      </KeyboardAvoidingView>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.frame, { paddingTop: insets.top + spacing.screen }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[styles.panel, { paddingBottom: insets.bottom }, panelStyle]}
+          >
+            <Row style={styles.header}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton plain icon={X} label="Close" onPress={onClose} />
+            </Row>
+            {scrolls ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={styles.body}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.body, styles.content]}>{children}</View>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </Coverable>
     </Modal>
   );
 }

@@ -1,15 +1,16 @@
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
+import { Logo } from '@/components/base/Logo';
 import { Column } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
 import { useAction } from '@/components/feedback/useAction';
+import { Coverable, CoverContext } from '@/components/overlays/Cover';
 import { useServices } from '@/core/device/ServicesContext';
-import { useIsForeground } from '@/core/device/useIsForeground';
+import { useIsActive, useIsForeground } from '@/core/device/useIsForeground';
 import { useMe } from '@/core/session/MeContext';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
-import { useColors } from '@/tokens/theme';
 
 import { WelcomeScreen } from './WelcomeScreen';
 import { useBiometricUnlock } from './useBiometricUnlock';
@@ -18,17 +19,19 @@ import { signOut } from './useSignOut';
 /** Pickers, the share sheet and the unlock prompt also send the app to the background. */
 const GRACE_PERIOD_MS = 60_000;
 
-/** Hides its children, keeping their state, after a cold start or a long time in the background. */
+/** Covers its children in the app switcher, and locks them after a cold start or a long time in the background. */
 export function BiometricLock({ children }: { children: ReactNode }) {
   const { isEnabled } = useBiometricUnlock();
   const isResumed = useAppSelector((state) => state.session.isResumed);
   const isForeground = useIsForeground();
-  const { background } = useColors();
+  const isActive = useIsActive();
+  const { biometrics } = useServices();
   const [isLocked, setIsLocked] = useState(isEnabled && isResumed);
-  const unlockApp = useCallback(() => setIsLocked(false), []);
+
   const isAway = isEnabled && !isForeground;
 
-  useEffect(() => {
+  // A layout effect locks before the first frame after the return is drawn.
+  useLayoutEffect(() => {
     if (!isAway) return;
     const leftAt = Date.now();
     return () => {
@@ -37,30 +40,45 @@ export function BiometricLock({ children }: { children: ReactNode }) {
     };
   }, [isAway]);
 
+  const requestUnlock = useCallback(async () => {
+    if (await biometrics.authenticate('Unlock Rostra').catch(() => false)) setIsLocked(false);
+  }, [biometrics]);
+
+  useEffect(() => {
+    if (!isLocked) return;
+    Keyboard.dismiss();
+    void requestUnlock();
+  }, [isLocked, requestUnlock]);
+
+  function renderCover() {
+    if (isLocked) return <LockScreen onUnlock={requestUnlock} />;
+    return isEnabled && !isActive ? <AppSwitcherCover /> : null;
+  }
+
   return (
-    <>
-      <View style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}>{children}</View>
-      {isLocked && <LockScreen onUnlock={unlockApp} />}
-      {isAway && <View style={[StyleSheet.absoluteFill, { backgroundColor: background }]} />}
-    </>
+    <CoverContext value={renderCover()}>
+      <Coverable>{children}</Coverable>
+    </CoverContext>
+  );
+}
+
+function AppSwitcherCover() {
+  return (
+    <Column grow style={{ alignItems: 'center', justifyContent: 'center' }}>
+      <Logo />
+    </Column>
   );
 }
 
 function LockScreen({ onUnlock }: { onUnlock: () => void }) {
   const dispatch = useAppDispatch();
-  const { biometrics } = useServices();
   const { staff } = useMe();
   const switchToPassword = useAction(() => dispatch(signOut()));
-  const requestUnlock = useCallback(async () => {
-    if (await biometrics.authenticate('Unlock Rostra').catch(() => false)) onUnlock();
-  }, [biometrics, onUnlock]);
-
-  useEffect(() => void requestUnlock(), [requestUnlock]);
 
   return (
     <WelcomeScreen title="Rostra is locked" message={`Unlock to continue as ${staff.name}.`}>
       <Column gap="sm" style={{ marginTop: 'auto' }}>
-        <Button label="Unlock" icon={FingerprintPattern} onPress={requestUnlock} />
+        <Button label="Unlock" icon={FingerprintPattern} onPress={onUnlock} />
         <Button
           variant="link"
           label="Sign in with password"

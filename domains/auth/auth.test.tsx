@@ -1,7 +1,8 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, Modal } from 'react-native';
 
 import { readAccountData, writeValue } from '@/core/offline/accountStorage';
+import { sessionRevoked } from '@/core/session/sessionSlice';
 import { Refusal } from '@/testing/fakeServer';
 import { createFakeServices } from '@/testing/fakeServices';
 import { renderApp } from '@/testing/renderApp';
@@ -50,12 +51,24 @@ describe('sign-out', () => {
     expect(await screen.findByText(/You have 1 draft/)).toBeOnTheScreen();
     expect(services.credentialStorage.clear).not.toHaveBeenCalled();
   });
+
+  test('its question closes when the session is revoked', async () => {
+    await writeValue('drafts', accountId, 'admission', { name: 'Diya' });
+    const { store } = await renderApp('/profile');
+    await pressButton('Sign out');
+    await screen.findByText(/You have 1 draft/);
+
+    await act(async () => store.dispatch(sessionRevoked('expired')));
+
+    expect(screen.queryByText(/You have 1 draft/)).toBeNull();
+  });
 });
 
 describe('biometric unlock', () => {
   const listeners = new Set<(state: AppStateStatus) => void>();
 
   async function renderWithBiometrics({ succeeds }: { succeeds: boolean }) {
+    AppState.currentState = 'active';
     jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
       listeners.add(listener);
       return { remove: () => void listeners.delete(listener) };
@@ -66,7 +79,7 @@ describe('biometric unlock', () => {
     await renderApp('/profile', { services });
     await waitFor(() => expect(services.biometrics.authenticate).toHaveBeenCalled());
     await act(async () => undefined);
-    return services.biometrics;
+    return services;
   }
 
   async function setAppState(state: AppStateStatus) {
@@ -96,7 +109,7 @@ describe('biometric unlock', () => {
   });
 
   test('does not relock within the grace period', async () => {
-    const biometrics = await renderWithBiometrics({ succeeds: true });
+    const { biometrics } = await renderWithBiometrics({ succeeds: true });
     biometrics.authenticate.mockResolvedValue(false);
 
     await leaveAppFor(30_000);
@@ -105,12 +118,40 @@ describe('biometric unlock', () => {
   });
 
   test('relocks after the grace period', async () => {
-    const biometrics = await renderWithBiometrics({ succeeds: true });
+    const { biometrics } = await renderWithBiometrics({ succeeds: true });
     biometrics.authenticate.mockResolvedValue(false);
 
     await leaveAppFor(61_000);
 
     expect(screen.getByText('Rostra is locked')).toBeOnTheScreen();
+  });
+
+  test('covers an open sheet, which has a window of its own', async () => {
+    const { biometrics } = await renderWithBiometrics({ succeeds: true });
+    await pressButton('Edit phone');
+    biometrics.authenticate.mockResolvedValue(false);
+
+    await leaveAppFor(61_000);
+
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(sheet.getByText('Rostra is locked', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('hides the app in the iOS app switcher', async () => {
+    await renderWithBiometrics({ succeeds: true });
+    await screen.findByText('asha@example.com');
+
+    await setAppState('inactive');
+
+    expect(screen.queryByText('asha@example.com')).toBeNull();
+  });
+
+  test('shows no notification while locked', async () => {
+    const { emitPush } = await renderWithBiometrics({ succeeds: false });
+
+    await act(async () => emitPush({ title: 'Ravi asked for sick leave', body: '' }));
+
+    expect(screen.queryByText('Ravi asked for sick leave')).toBeNull();
   });
 
   test('stays off when its first prompt fails', async () => {

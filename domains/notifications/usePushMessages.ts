@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 
+import { CoverContext } from '@/components/overlays/Cover';
 import { useToast } from '@/components/overlays/Toast';
 import { fetchQuery, sendMutation } from '@/core/api/requests';
 import { useServices } from '@/core/device/ServicesContext';
@@ -12,6 +13,7 @@ export function usePushMessages() {
   const { push } = useServices();
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const isCovered = use(CoverContext) !== null;
 
   useEffect(() => {
     // A failed registration is repeated on the next start, and the inbox does not depend on it.
@@ -22,6 +24,9 @@ export function usePushMessages() {
   }, [dispatch, push]);
 
   useEffect(() => {
+    // A toast is drawn above the lock screen, where anyone could read it.
+    if (isCovered) return;
+
     async function showMessage(message: PushMessage) {
       const id = 'notificationId' in message ? message.notificationId : undefined;
       const { title, route } =
@@ -40,5 +45,5 @@ export function usePushMessages() {
     }
     // A message that cannot be fetched is still in the inbox.
     return push.onMessage((message) => void showMessage(message).catch(() => undefined));
-  }, [dispatch, push, showToast]);
+  }, [dispatch, isCovered, push, showToast]);
 }

@@ -5,7 +5,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 
-import { ConfirmProvider } from '@/components/overlays/ConfirmSheet';
 import { ToastProvider } from '@/components/overlays/Toast';
 import { restoreSession } from '@/core/session/sessionLifecycle';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
@@ -43,16 +42,14 @@ export function RootLayout() {
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
       <ToastProvider>
-        <ConfirmProvider>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-            <Stack.Protected guard={credentials !== null}>
-              <Stack.Screen name="(app)" />
-            </Stack.Protected>
-            <Stack.Protected guard={credentials === null}>
-              <Stack.Screen name="(auth)" />
-            </Stack.Protected>
-          </Stack>
-        </ConfirmProvider>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          <Stack.Protected guard={credentials !== null}>
+            <Stack.Screen name="(app)" />
+          </Stack.Protected>
+          <Stack.Protected guard={credentials === null}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
       </ToastProvider>
     </ThemeProvider>
   );

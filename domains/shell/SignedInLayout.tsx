@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { Button } from '@/components/controls/Button';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { ScrollScreen } from '@/components/layout/Screen';
+import { ConfirmProvider } from '@/components/overlays/ConfirmSheet';
 import type { Me } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { useLiveUpdates } from '@/core/live/useLiveUpdates';
@@ -27,7 +28,13 @@ export function SignedInLayout() {
   const me = useResource('getMe', undefined, { skip: !isSignedIn });
 
   if (!isSignedIn) return null;
-  if (me.error?.code === 'setup_required') return <SetupScreen />;
+  if (me.error?.code === 'setup_required') {
+    return (
+      <ConfirmProvider>
+        <SetupScreen />
+      </ConfirmProvider>
+    );
+  }
   if (!me.data || me.fetchedAt === undefined) {
     return (
       <ScrollScreen>
@@ -46,9 +53,11 @@ function MemberRoutes({ me: { staff, institution, now, utcOffsetMinutes }, fetch
   return (
     <MeContext value={member}>
       <ClockContext value={clockSettings}>
-        <SessionWorkers />
         <BiometricLock>
-          <Stack screenOptions={{ headerShown: false }} />
+          <SessionWorkers />
+          <ConfirmProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ConfirmProvider>
         </BiometricLock>
       </ClockContext>
     </MeContext>
