@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
+import { type ApiError, isApiError } from '@/core/api/errors';
 import { operations } from '@/core/api/generated/operations';
 import type { OperationName } from '@/core/api/operations';
 import { selectAccountId, sessionEnded, sessionStarted } from '@/core/session/sessionSlice';
@@ -18,7 +19,11 @@ type CacheEntry = { json: string; fetchedAt: number; isPinned: boolean };
 
 type CacheState = Record<string, CacheEntry>;
 
-type QueryFulfilledAction = PayloadAction<unknown, string, { arg: { endpointName: string; originalArgs: unknown } }>;
+type QuerySettledAction<Payload> = PayloadAction<
+  Payload,
+  string,
+  { arg: { endpointName: string; originalArgs: unknown } }
+>;
 
 function isIntactEntry(entry: unknown): entry is CacheEntry {
   return typeof (entry as CacheEntry | null)?.json === 'string';
@@ -31,6 +36,9 @@ export const cacheSlice = createSlice({
     entryStored(state, { payload }: PayloadAction<{ key: string; entry: CacheEntry; evictedKeys: string[] }>) {
       for (const key of payload.evictedKeys) delete state[key];
       state[payload.key] = payload.entry;
+    },
+    entryRemoved(state, { payload: key }: PayloadAction<string>) {
+      delete state[key];
     },
   },
   extraReducers: (builder) =>
@@ -47,8 +55,14 @@ export function createCacheKey(endpointName: string, queryArgs: unknown) {
   return defaultSerializeQueryArgs({ endpointName, queryArgs, endpointDefinition: undefined as never });
 }
 
-export function isQueryFulfilled(action: UnknownAction): action is QueryFulfilledAction {
+export function isQueryFulfilled(action: UnknownAction): action is QuerySettledAction<unknown> {
   return action.type === 'api/executeQuery/fulfilled';
+}
+
+/** Matches a read whose record is gone or no longer the member's to see. */
+export function isQueryRefused(action: UnknownAction): action is QuerySettledAction<ApiError> {
+  const { type, payload } = action;
+  return type === 'api/executeQuery/rejected' && isApiError(payload) && [403, 404].includes(payload.status ?? 0);
 }
 
 /** Returns the keys of the oldest unpinned entries that exceed MAX_CACHE_LENGTH. */
@@ -86,5 +100,15 @@ export function persistResponse(endpointName: string, args: unknown, data: unkno
       removeValues('cache', accountId, evictedKeys),
       writeValue('cache', accountId, key, entry),
     ]);
+  };
+}
+
+export function removeResponse(endpointName: string, args: unknown): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const accountId = selectAccountId(getState());
+    const key = createCacheKey(endpointName, args);
+    if (!accountId || !getState().cache[key]) return;
+    dispatch(cacheSlice.actions.entryRemoved(key));
+    await removeValues('cache', accountId, [key]);
   };
 }

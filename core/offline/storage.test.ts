@@ -111,3 +111,19 @@ test('another account sees neither the cache nor the drafts', async () => {
   const { cache, drafts } = store.getState();
   expect({ cache, drafts }).toEqual({ cache: {}, drafts: {} });
 });
+
+test('a response that the server now refuses leaves the cache', async () => {
+  const session = await startWithCacheAndDraft();
+
+  await refuseNextRead(session, 403, 'role_forbidden');
+
+  expect((await readStateAfterRestart()).cache[departmentsKey]).toBeUndefined();
+});
+
+test('a server failure leaves the cache as it is', async () => {
+  const session = await startWithCacheAndDraft();
+
+  await refuseNextRead(session, 503, 'unavailable');
+
+  expect((await readStateAfterRestart()).cache[departmentsKey]).toBeDefined();
+});

@@ -9,7 +9,7 @@ import {
 
 import { baseApi } from '@/core/api/baseApi';
 import { liveSlice } from '@/core/live/liveSlice';
-import { cacheSlice, isQueryFulfilled, persistResponse } from '@/core/offline/cache';
+import { cacheSlice, isQueryFulfilled, isQueryRefused, persistResponse, removeResponse } from '@/core/offline/cache';
 import { queueSlice } from '@/core/offline/queue/queueSlice';
 import { draftValues, preferenceValues } from '@/core/offline/storedValues';
 import { endSession } from '@/core/session/sessionLifecycle';
@@ -37,6 +37,10 @@ export function createStore(dependencies: StoreDependencies) {
     matcher: isQueryFulfilled,
     effect: ({ meta, payload }, { dispatch }) =>
       dispatch(persistResponse(meta.arg.endpointName, meta.arg.originalArgs, payload)),
+  });
+  listeners.startListening({
+    matcher: isQueryRefused,
+    effect: ({ meta }, { dispatch }) => dispatch(removeResponse(meta.arg.endpointName, meta.arg.originalArgs)),
   });
 
   return configureStore({
