@@ -149,6 +149,17 @@ test('a network without internet access counts as a reconnect, and a lost one do
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test('a repeated state of the same network is not a reconnect', () => {
+  const listener = jest.fn();
+  connectivity.onReconnect(listener);
+  const [emitState] = Network.addNetworkStateListener.mock.calls[0];
+
+  emitState({ isConnected: true, type: 'WIFI' });
+  emitState({ isConnected: true, type: 'WIFI' });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 test('a phone without haptics ignores the tick', () => {
   Haptics.selectionAsync.mockRejectedValue(new Error('unavailable'));
 

@@ -1,7 +1,7 @@
 import { fetch } from 'expo/fetch';
 import { selectionAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkStateType } from 'expo-network';
 
 import type { DeviceServices } from '../services';
 
@@ -24,8 +24,13 @@ export const deviceServices: DeviceServices = {
   streamFetch: fetch,
   connectivity: {
     onReconnect(listener) {
+      let connectedType: NetworkStateType | null | undefined = null;
       // isInternetReachable is false on a campus-only network, where the server can still answer.
-      const subscription = addNetworkStateListener(({ isConnected }) => isConnected && listener());
+      const subscription = addNetworkStateListener(({ isConnected, type }) => {
+        // Android repeats the state whenever the network's capabilities, such as its signal strength, change.
+        if (isConnected && type !== connectedType) listener();
+        connectedType = isConnected ? type : null;
+      });
       return () => subscription.remove();
     },
   },
