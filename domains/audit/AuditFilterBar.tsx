@@ -2,6 +2,7 @@ import { Chip, ChipRow } from '@/components/controls/Chip';
 import { DateRangeChips } from '@/components/controls/DateRangeChips';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { getMonthToDate } from '@/components/controls/rangePresets';
+import { MAX_PAGE_LIMIT } from '@/core/api/fetchAllItems';
 import { useResource } from '@/core/api/useResource';
 import { type DateRange, formatDateRange } from '@/core/format/dates';
 import { useMe } from '@/core/session/MeContext';
@@ -10,9 +11,6 @@ import { describePosition } from '@/domains/staff/staffRules';
 
 import { type AuditedTopic, listTopicOptions } from './topics';
 
-/** The API's largest page. The picker searches on the phone, so it needs the whole directory. */
-const DIRECTORY_LIMIT = 2000;
-
 export type AuditFilters = { topic?: AuditedTopic; actorId?: string; range?: DateRange };
 
 type Props = { filters: AuditFilters; isStudentHistory: boolean; onChange: (filters: AuditFilters) => void };
@@ -20,7 +18,7 @@ type Props = { filters: AuditFilters; isStudentHistory: boolean; onChange: (filt
 export function AuditFilterBar({ filters, isStudentHistory, onChange }: Props) {
   const { role } = useMe().staff;
   const today = useToday();
-  const members = useResource('listStaff', { limit: DIRECTORY_LIMIT }).data?.items ?? [];
+  const members = useResource('listStaff', { limit: MAX_PAGE_LIMIT }).data?.items ?? [];
   const changeFilters = (changed: AuditFilters) => onChange({ ...filters, ...changed });
   const { topic, actorId, range } = filters;
 

@@ -6,6 +6,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { useAction } from '@/components/feedback/useAction';
 import { TextField } from '@/components/forms/TextField';
 import { goBack } from '@/components/layout/Header';
+import { useAndroidBack } from '@/components/layout/useAndroidBack';
 import { useToast } from '@/components/overlays/Toast';
 import { sendMutation } from '@/core/api/requests';
 import { createRequiredText } from '@/core/forms/fieldSchemas';
@@ -52,6 +53,7 @@ export function SignUpScreen() {
 function AccountStep({ email, onBack }: { email: string; onBack: () => void }) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  useAndroidBack(onBack);
   const form = useAppForm({
     schema: accountSchema,
     defaultValues: { code: '', name: '', password: '' },

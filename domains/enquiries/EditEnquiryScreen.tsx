@@ -1,7 +1,6 @@
-import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { goBack, NavigationHeader } from '@/components/layout/Header';
-import { ScrollScreen } from '@/components/layout/Screen';
+import { goBack } from '@/components/layout/Header';
+import { PendingScreen } from '@/components/layout/PendingScreen';
 import { useToast } from '@/components/overlays/Toast';
 import { type Enquiry, useUpdateEnquiryMutation } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
@@ -15,11 +14,7 @@ const TITLE = 'Edit enquiry';
 export function EditEnquiryScreen({ enquiryId }: { enquiryId: string }) {
   const enquiry = useResource('getEnquiry', { id: enquiryId });
   if (enquiry.data) return <EditEnquiryForm enquiry={enquiry.data} />;
-  return (
-    <ScrollScreen header={<NavigationHeader closes title={TITLE} />}>
-      <ResourcePlaceholder resource={enquiry} subject="this enquiry" />
-    </ScrollScreen>
-  );
+  return <PendingScreen title={TITLE} resource={enquiry} subject="this enquiry" />;
 }
 
 function EditEnquiryForm({

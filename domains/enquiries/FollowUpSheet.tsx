@@ -2,10 +2,10 @@ import { useWatch } from 'react-hook-form';
 
 import { Column } from '@/components/base/Stack';
 import { Chip, ChipRow } from '@/components/controls/Chip';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { DateField } from '@/components/forms/DateField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/forms/TextField';
-import { useToast } from '@/components/overlays/Toast';
 import { useCreateFollowUpMutation } from '@/core/api/generated/endpoints';
 import { shiftDays } from '@/core/format/dates';
 import { useAppForm } from '@/core/forms/useAppForm';
@@ -22,7 +22,7 @@ const nextDatePresets = [
 
 export function FollowUpSheet({ enquiryId, onClose }: { enquiryId: string; onClose: () => void }) {
   const today = useToday();
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const [createFollowUp] = useCreateFollowUpMutation();
   const form = useAppForm({
     schema: followUpSchema,
@@ -30,8 +30,8 @@ export function FollowUpSheet({ enquiryId, onClose }: { enquiryId: string; onClo
     draftKey: `follow-up:${enquiryId}`,
     errorMessages: enquiryErrorMessages,
     async onSubmit(values, id) {
-      await createFollowUp({ id: enquiryId, newFollowUp: { id, ...values } }).unwrap();
-      showToast({ message: 'Follow-up added' });
+      const newFollowUp = { id, ...values };
+      showCreatedToast('Follow-up added', newFollowUp, await createFollowUp({ id: enquiryId, newFollowUp }).unwrap());
       onClose();
     },
   });

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { useToast } from '@/components/overlays/Toast';
 import { useCreateEnquiryMutation } from '@/core/api/generated/endpoints';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
@@ -12,15 +12,15 @@ import { enquirySchema } from './enquirySchemas';
 
 export function NewEnquiryScreen() {
   const today = useToday();
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const [createEnquiry] = useCreateEnquiryMutation();
   const form = useAppForm({
     schema: enquirySchema,
     defaultValues: { name: '', phone: '', email: '', course: '', source: 'walk_in', notes: '', nextFollowUp: '' },
     draftKey: 'enquiry:new',
     async onSubmit(values, id) {
-      await createEnquiry({ newEnquiry: { id, ...values } }).unwrap();
-      showToast({ message: 'Enquiry saved' });
+      const newEnquiry = { id, ...values };
+      showCreatedToast('Enquiry saved', newEnquiry, await createEnquiry({ newEnquiry }).unwrap());
       router.replace(`/enquiries/${id}`);
     },
   });

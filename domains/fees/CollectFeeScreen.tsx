@@ -4,13 +4,11 @@ import { useWatch } from 'react-hook-form';
 import { AppText } from '@/components/base/AppText';
 import { Avatar } from '@/components/base/Avatar';
 import { Notice } from '@/components/feedback/Notice';
-import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { NavigationHeader } from '@/components/layout/Header';
-import { ScrollScreen } from '@/components/layout/Screen';
+import { PendingScreen } from '@/components/layout/PendingScreen';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { useToast } from '@/components/overlays/Toast';
 import { type FeeAccount, type StudentFees, useCollectFeeMutation } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { useFormat } from '@/core/format/useFormat';
@@ -30,11 +28,7 @@ export function CollectFeeScreen({ studentId, academicYear }: { studentId: strin
   const fees = useResource('getStudentFees', { id: studentId });
   const initialAccount = findAccount(fees.data, academicYear) ?? fees.data?.accounts[0];
   if (fees.data && initialAccount) return <CollectFeeForm fees={fees.data} initialAccount={initialAccount} />;
-  return (
-    <ScrollScreen header={<NavigationHeader closes title={TITLE} />}>
-      <ResourcePlaceholder resource={fees} subject="this student’s fees" />
-    </ScrollScreen>
-  );
+  return <PendingScreen title={TITLE} resource={fees} subject="this student’s fees" />;
 }
 
 function findAccount(fees: StudentFees | undefined, academicYear: string | undefined) {
@@ -43,7 +37,7 @@ function findAccount(fees: StudentFees | undefined, academicYear: string | undef
 
 function CollectFeeForm({ fees, initialAccount }: { fees: StudentFees; initialAccount: FeeAccount }) {
   const today = useToday();
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const { formatMoney, formatNumber } = useFormat();
   const [collectFee] = useCollectFeeMutation();
   const form = useAppForm({
@@ -52,13 +46,9 @@ function CollectFeeForm({ fees, initialAccount }: { fees: StudentFees; initialAc
     draftKey: `fee:${fees.studentId}:${initialAccount.academicYear}`,
     errorMessages: feeErrorMessages,
     async onSubmit(values, id) {
-      const receipt = await collectFee({ id: fees.studentId, newFeeCollection: { id, ...values } }).unwrap();
-      // A retry after a lost response returns the first attempt's receipt, even if the amount was changed since.
-      showToast(
-        receipt.amount === values.amount
-          ? { message: 'Payment recorded' }
-          : { message: `This was already saved as ${formatMoney(receipt.amount)}. Check the receipt.`, tone: 'danger' },
-      );
+      const newFeeCollection = { id, ...values };
+      const receipt = await collectFee({ id: fees.studentId, newFeeCollection }).unwrap();
+      showCreatedToast('Payment recorded', newFeeCollection, receipt);
       router.replace(`/fees/receipts/${receipt.id}`);
     },
   });

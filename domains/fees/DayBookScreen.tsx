@@ -4,7 +4,6 @@ import Receipt from 'lucide-react-native/icons/receipt';
 import Share from 'lucide-react-native/icons/share';
 import { z } from 'zod';
 
-import { AppText } from '@/components/base/AppText';
 import { DateStepper } from '@/components/controls/DateStepper';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -22,7 +21,7 @@ import { useToday } from '@/core/session/clock';
 import { useAppDispatch } from '@/core/store/hooks';
 
 import { DayBookTotals } from './DayBookTotals';
-import { ReceiptRow } from './ReceiptRow';
+import { ReceiptAmount, ReceiptRow } from './ReceiptRow';
 import { buildDayBookRows } from './dayBookRows';
 import { feeModeLabels } from './labels';
 
@@ -81,7 +80,7 @@ export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
             receipt={receipt}
             title={receipt.studentName}
             detail={feeModeLabels[receipt.mode]}
-            trailing={<AppText variant="bodyStrong">{formatMoney(receipt.amount)}</AppText>}
+            trailing={<ReceiptAmount receipt={receipt} text={formatMoney(receipt.amount)} />}
           />
         )}
         empty={

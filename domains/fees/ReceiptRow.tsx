@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
+import { Column } from '@/components/base/Stack';
 import { ListRow } from '@/components/lists/ListRow';
 import type { FeeCollection } from '@/core/api/generated/endpoints';
 
@@ -12,13 +13,27 @@ import { feeModeIcons } from './labels';
 
 type Props = {
   receipt: FeeCollection;
-  title: string;
+  title: ReactNode;
   /** Follows the receipt number. */
   detail: string;
-  /** A void receipt shows its reason and a badge in place of `detail`, `trailing` and `action`. */
   trailing?: ReactNode;
+  /** A void receipt shows a badge in place of it, and its reason in place of `detail`. */
   action?: ReactNode;
 };
+
+/** Strikes `text` through when the receipt is void. */
+export function ReceiptAmount({ receipt, text }: { receipt: FeeCollection; text: string }) {
+  const isVoid = receipt.voidedAt !== null;
+  return (
+    <AppText
+      variant="bodyStrong"
+      color={isVoid ? 'muted' : 'text'}
+      style={isVoid && { textDecorationLine: 'line-through' }}
+    >
+      {text}
+    </AppText>
+  );
+}
 
 export function ReceiptRow({ receipt, title, detail, trailing, action }: Props) {
   const isVoid = receipt.voidedAt !== null;
@@ -34,7 +49,16 @@ export function ReceiptRow({ receipt, title, detail, trailing, action }: Props) 
         </>
       }
       leading={<IconTile icon={isVoid ? Ban : feeModeIcons[receipt.mode]} tone={isVoid ? 'neutral' : 'success'} />}
-      trailing={isVoid ? <Badge label="Void" /> : trailing}
+      trailing={
+        isVoid ? (
+          <Column gap="xs" style={{ alignItems: 'flex-end' }}>
+            {trailing}
+            <Badge label="Void" />
+          </Column>
+        ) : (
+          trailing
+        )
+      }
       action={!isVoid && action}
       onPress={() => router.push(`/fees/receipts/${receipt.id}`)}
     />

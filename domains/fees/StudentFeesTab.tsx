@@ -16,7 +16,7 @@ import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 
 import { BalanceCard } from './BalanceCard';
-import { ReceiptRow } from './ReceiptRow';
+import { ReceiptAmount, ReceiptRow } from './ReceiptRow';
 import { feeModeLabels } from './labels';
 import { useReceiptDocument } from './useReceiptDocument';
 
@@ -64,7 +64,7 @@ function ReceiptList({ receipts, latestYear }: { receipts: FeeCollection[]; late
         <ReceiptRow
           key={receipt.id}
           receipt={receipt}
-          title={formatMoney(receipt.amount)}
+          title={<ReceiptAmount receipt={receipt} text={formatMoney(receipt.amount)} />}
           detail={joinDetails(
             feeModeLabels[receipt.mode],
             formatShortDate(receipt.date, today),

@@ -2,14 +2,13 @@ import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 
 import { Avatar } from '@/components/base/Avatar';
-import { Row } from '@/components/base/Stack';
-import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { StepButtons } from '@/components/forms/StepButtons';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { ProgressBar } from '@/components/meters/ProgressBar';
-import { useToast } from '@/components/overlays/Toast';
 import { type Enquiry, type Section, useAdmitStudentMutation } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
@@ -42,7 +41,7 @@ function AdmissionSummary({ details }: { details: Admission }) {
 }
 
 export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enquiry?: Enquiry }) {
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const [admitStudent] = useAdmitStudentMutation();
   const form = useAppForm({
     schema: admissionSchema,
@@ -62,8 +61,9 @@ export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enqu
     draftKey: enquiry ? `admission:${enquiry.id}` : 'admission',
     errorMessages: studentErrorMessages,
     async onSubmit({ course: _course, ...details }, id) {
-      const student = await admitStudent({ newStudent: { ...details, id, enquiryId: enquiry?.id } }).unwrap();
-      showToast({ message: `Admitted as ${student.admissionNo}` });
+      const newStudent = { ...details, id, enquiryId: enquiry?.id };
+      const student = await admitStudent({ newStudent }).unwrap();
+      showCreatedToast(`Admitted as ${student.admissionNo}`, newStudent, student);
       router.replace(`/students/${student.id}`);
     },
   });
@@ -82,17 +82,12 @@ export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enqu
       submitLabel={step.actionLabel}
       toolbar={<ProgressBar percentage={((stepIndex + 1) / STEP_COUNT) * 100} />}
       footer={
-        <Row gap="sm" align="stretch">
-          {stepIndex > 0 && (
-            <Button
-              variant="tinted"
-              label="Previous"
-              disabled={form.isSubmitting}
-              onPress={() => setStepIndex(stepIndex - 1)}
-            />
-          )}
-          <Button grow label={step.actionLabel} isBusy={form.isSubmitting} onPress={completeStep} />
-        </Row>
+        <StepButtons
+          nextLabel={step.actionLabel}
+          isBusy={form.isSubmitting}
+          onNext={completeStep}
+          onPrevious={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+        />
       }
     >
       {step.id === 'personal' && enquiry && (
@@ -107,7 +102,9 @@ export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enqu
           <AdmissionSummary details={form.getValues()} />
         </>
       )}
-      {step.id !== 'personal' && !form.isSubmitted() && <DuplicateWarning details={form.getValues()} />}
+      {step.id !== 'personal' && !form.isSubmitting && !form.isSubmitted() && (
+        <DuplicateWarning details={form.getValues()} />
+      )}
     </FormScreen>
   );
 }

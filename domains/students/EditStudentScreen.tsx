@@ -1,9 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { goBack, NavigationHeader } from '@/components/layout/Header';
-import { ScrollScreen } from '@/components/layout/Screen';
+import { goBack } from '@/components/layout/Header';
+import { PendingScreen } from '@/components/layout/PendingScreen';
 import { useToast } from '@/components/overlays/Toast';
 import { type Student, useUpdateStudentMutation } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
@@ -55,9 +54,5 @@ export function EditStudentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const student = useResource('getStudent', { id });
   if (student.data) return <EditStudentForm student={student.data} />;
-  return (
-    <ScrollScreen header={<NavigationHeader closes title={TITLE} />}>
-      <ResourcePlaceholder resource={student} subject="this student" />
-    </ScrollScreen>
-  );
+  return <PendingScreen title={TITLE} resource={student} subject="this student" />;
 }

@@ -1,0 +1,22 @@
+import { Row } from '../base/Stack';
+import { Button } from '../controls/Button';
+import { useAndroidBack } from '../layout/useAndroidBack';
+
+type Props = {
+  nextLabel: string;
+  isBusy: boolean;
+  onNext: () => void;
+  /** Omit it on the first step. Android's back button calls it too. */
+  onPrevious?: () => void;
+};
+
+/** The footer of a form with steps. */
+export function StepButtons({ nextLabel, isBusy, onNext, onPrevious }: Props) {
+  useAndroidBack(isBusy ? undefined : onPrevious);
+  return (
+    <Row gap="sm" align="stretch">
+      {onPrevious && <Button variant="tinted" label="Previous" disabled={isBusy} onPress={onPrevious} />}
+      <Button grow label={nextLabel} isBusy={isBusy} onPress={onNext} />
+    </Row>
+  );
+}
