@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/tokens/layout';
 import { createStyles, useColors } from '@/tokens/theme';
@@ -22,7 +22,10 @@ export function InputBox({ hasError, leading, trailing, onFocus, onBlur, style, 
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         placeholderTextColor={colors.muted}
-        selectionColor={colors.primary}
+        // Android fills a selection with this colour as it is, so an opaque one would hide the text.
+        selectionColor={Platform.OS === 'android' ? colors.primaryShadow : colors.primary}
+        cursorColor={colors.primary}
+        selectionHandleColor={colors.primary}
         maxFontSizeMultiplier={2}
         style={[styles.input, inputProps.multiline && styles.multiline, style]}
         onFocus={(event) => {

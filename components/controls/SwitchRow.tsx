@@ -15,6 +15,7 @@ export function SwitchRow({ label, detail, value, onChange, disabled }: Props) {
     <Touchable
       role="switch"
       aria-label={label}
+      accessibilityHint={detail}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -62,6 +62,7 @@ function ScrollContent({ children, refreshes }: ScrollProps) {
     <ScrollView
       refreshControl={useRefreshControl(refreshes)}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[useContentInsets(), { gap: spacing.gap }]}
     >
       {children}

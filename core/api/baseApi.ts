@@ -21,10 +21,7 @@ function getRevocationReason({ status, code }: ApiError) {
   return status === 401 && code !== 'invalid_credentials' ? 'expired' : null;
 }
 
-export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
-  { body, headers, ...request },
-  thunkApi,
-) => {
+const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async ({ body, headers, ...request }, thunkApi) => {
   const readToken = () => (thunkApi.getState() as { session: SessionState }).session.credentials?.token;
   const token = readToken();
   try {

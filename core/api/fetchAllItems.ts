@@ -3,7 +3,8 @@ import type { AppThunk } from '@/core/store/store';
 import type { ArgsOf, ItemOf, Page, PagedQueryName } from './operations';
 import { fetchQuery } from './requests';
 
-const MAX_PAGE_LIMIT = 2000;
+/** The API's largest page. A picker that searches on the phone requests this many items. */
+export const MAX_PAGE_LIMIT = 2000;
 
 /** Follows `nextCursor` to the end of a list, reporting the item count after each page. */
 export function fetchAllItems<Name extends PagedQueryName>(

@@ -7,7 +7,7 @@ export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocke
 
 export type Position = { lat: number; lng: number; accuracyMetres: number | null };
 
-export type SharedFile = { name: string; content: string | Uint8Array; mimeType: 'text/csv' | 'application/zip' };
+type SharedFile = { name: string; content: string | Uint8Array; mimeType: 'text/csv' | 'application/zip' };
 
 /** `formPart` is what `FormData.append` takes to upload the file. */
 export type PickedFile = { name: string; size: number | null; formPart: Blob };

@@ -41,7 +41,7 @@ function createStoredValues(area: 'drafts' | 'preferences') {
     };
   }
 
-  return { area, reducer, saveValue, removeValue };
+  return { reducer, saveValue, removeValue };
 }
 
 /** Input that has not been submitted. */

@@ -2,21 +2,13 @@ import { useCallback } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 
-import { draftValues, preferenceValues } from './storedValues';
+import { preferenceValues } from './storedValues';
 
-function useStoredValue<Value>({ area, saveValue, removeValue }: typeof draftValues, key: string) {
+/** One of the account's choices on this phone. */
+export function usePreference<Value>(key: string) {
   const dispatch = useAppDispatch();
   return {
-    value: useAppSelector((state) => state[area][key] as Value | undefined),
-    save: useCallback((value: Value) => dispatch(saveValue(key, value)), [dispatch, saveValue, key]),
-    remove: useCallback(() => dispatch(removeValue(key)), [dispatch, removeValue, key]),
+    value: useAppSelector((state) => state.preferences[key] as Value | undefined),
+    save: useCallback((value: Value) => dispatch(preferenceValues.saveValue(key, value)), [dispatch, key]),
   };
-}
-
-export function useDraft<Value>(key: string) {
-  return useStoredValue<Value>(draftValues, key);
-}
-
-export function usePreference<Value>(key: string) {
-  return useStoredValue<Value>(preferenceValues, key);
 }
