@@ -12,6 +12,7 @@ import type { PagedResource } from '@/core/api/usePagedResource';
 import { spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
+import { ListCell } from './ListCell';
 import { ListGroupItem } from './ListGroup';
 
 type Props<Item> = {
@@ -44,6 +45,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={ListCell}
       keyExtractor={getKey}
       renderItem={({ item, index }) =>
         layout === 'cards' ? (

@@ -20,13 +20,15 @@ test('HR invites a member, who gets a link and is listed as invited', async ({ c
 test('HR revokes an invitation', async ({ college, openApp }) => {
   const invitee = { name: 'Bhavna Sethi', email: createUniqueEmail(), role: 'faculty' };
   const { id } = await college.hr.api.post<Staff>('/staff', invitee);
-  const page = await openApp(college.hr, `/staff/${id}`);
+  const page = await openApp(college.hr, '/staff');
+  await page.getByRole('button', { name: 'Bhavna Sethi' }).click();
 
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Revoke invitation' }).click();
   await page.getByRole('button', { name: 'Revoke', exact: true }).click();
 
   await expect(page.getByText('Invitation revoked')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Bhavna Sethi' })).toBeHidden();
   expect((await college.hr.api.send('GET', `/staff/${id}`)).status).toBe(404);
 });
 

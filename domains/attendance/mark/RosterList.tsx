@@ -6,6 +6,7 @@ import { cycleMark, type OpenClass } from '../drafts';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { useContentInsets } from '@/components/layout/Screen';
 import { type Refreshable, useRefreshControl } from '@/components/layout/useRefreshControl';
+import { ListCell } from '@/components/lists/ListCell';
 import { ListGroupItem } from '@/components/lists/ListGroup';
 import { useToast } from '@/components/overlays/Toast';
 import { useServices } from '@/core/device/ServicesContext';
@@ -37,6 +38,7 @@ export function RosterList({ openClass, query, header, refreshes }: Props) {
   return (
     <FlashList
       data={students}
+      CellRendererComponent={ListCell}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === students.length - 1}>
