@@ -4,7 +4,7 @@ import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { ScrollScreen } from '@/components/layout/Screen';
 import type { Dashboard } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
-import { useMe } from '@/core/session/MeContext';
+import { useCan } from '@/core/session/MeContext';
 import { useToday } from '@/core/session/clock';
 import { TodayClasses } from '@/domains/attendance/TodayClasses';
 
@@ -27,15 +27,15 @@ import { isSetupComplete } from './setupSteps';
 
 export function DashboardScreen() {
   const resource = useResource('getDashboard', undefined);
-  const isFaculty = useMe().staff.role === 'faculty';
+  const canMark = useCan('createAttendanceSession');
   const today = useToday();
   const dashboard = resource.data;
   const classes = dashboard?.date === today ? dashboard.classes : undefined;
   return (
     <ScrollScreen header={<DashboardHeader unreadCount={dashboard?.own.unreadCount ?? 0} />} refreshes={resource}>
       <OfflineNotice resource={resource} />
-      {/* Faculty can mark from the prefetched timetable when the Dashboard itself cannot load. */}
-      {(isFaculty || !!classes?.length) && <TodayClasses classes={classes} />}
+      {/* A class can be marked from the prefetched timetable when the Dashboard itself cannot load. */}
+      {canMark && <TodayClasses classes={classes} />}
       {dashboard ? (
         <RoleContent dashboard={dashboard} />
       ) : (

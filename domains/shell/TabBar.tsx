@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets, tabNames }: BottomTabBarProp
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}>
       {tabNames.slice(0, 2).map(renderTab)}
       <Touchable aria-label="Create" onPress={() => setIsCreating(true)} style={styles.createButton}>
         <Icon icon={Plus} color="onPrimary" size={26} />
