@@ -65,6 +65,7 @@ export const institutionMessages: ErrorMessages = {
   academic_year_excludes_today: 'The academic year must include today. Check this phone’s date and the time zone.',
   academic_year_too_long: 'An academic year can last two years at most',
   academic_year_overlap: 'These dates overlap an earlier academic year',
+  start_before_rollover: 'Students changed section or graduated after this date. Choose a later first day.',
   academic_years_pkey: 'An earlier academic year has this name',
 };
 

@@ -28,7 +28,7 @@ export const rolloverErrorMessages: ErrorMessages = {
   academic_year_name_taken: 'An earlier academic year has this name. Change it in step 1.',
   academic_year_not_started: 'The current academic year hasn’t begun yet.',
   section_missing: 'A section was just added. Check where its students go in step 2.',
-  range_too_long: 'An academic year can last five years at most. Change its last day in step 1.',
+  academic_year_too_long: 'An academic year can last two years at most. Change its last day in step 1.',
   start_too_early: ({ members }) =>
     `A class was just marked, so the new year can start on ${formatDate(String(members.earliestStartDate))} at the earliest. Change it in step 1.`,
 };

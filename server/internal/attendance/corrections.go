@@ -65,7 +65,8 @@ func (h Handler) CreateAttendanceCorrection(ctx context.Context, request api.Cre
 	}
 	correction, created, err := database.CreateOnce(ctx, h.DB, request.Body.ID,
 		func(tx pgx.Tx, id uuid.UUID) (api.AttendanceCorrection, error) {
-			return getCorrection(ctx, tx, actor, id)
+			return database.QueryOne[api.AttendanceCorrection](ctx, tx, selectCorrections+` AND corrections.id = $4 AND session_id = $5 AND requested_by = $3`,
+				actor.InstitutionID, actor.Role, actor.ID, id, request.ID)
 		},
 		func(tx pgx.Tx, id uuid.UUID) (api.AttendanceCorrection, error) {
 			if err := insertCorrection(ctx, tx, actor, id, request.ID, *request.Body); err != nil {

@@ -245,3 +245,11 @@ func TestCorrectionsArePaged(t *testing.T) {
 
 	assert.ElementsMatch(t, []int{1, 2}, []int{first.Items[0].Period, second.Items[0].Period})
 }
+
+func TestIDOfAnotherSessionsCorrectionIsRefused(t *testing.T) {
+	college := newFixture(t)
+	body := apitest.Object{"id": uuid.New(), "reason": "At the quiz", "entries": college.buildEntries("present")}
+	college.Faculty.Post(formatSessionPath(college.submitSession(yesterday, 1, "absent"))+"/corrections", body).ExpectStatus(http.StatusCreated)
+
+	college.Faculty.Post(formatSessionPath(college.submitSession(yesterday, 2, "absent"))+"/corrections", body).ExpectStatus(http.StatusConflict)
+}

@@ -12,6 +12,7 @@ import (
 	"rostra/internal/database"
 	"rostra/internal/jobs"
 	"rostra/internal/notifications"
+	"rostra/internal/sections"
 )
 
 const (
@@ -68,7 +69,8 @@ func sendInstitutionReminders(ctx context.Context, tx pgx.Tx, institutionID uuid
 		SELECT section_id, faculty_id, unmarked.period, subject, label FROM list_unmarked_classes($1, $2) AS unmarked
 		JOIN period_times ON period_times.institution_id = $1 AND period_times.period = unmarked.period
 		JOIN sections ON sections.institution_id = $1 AND sections.id = section_id
-		WHERE $2::date + end_time <= $3::timestamp`, institutionID, date, formatWallClock(endedBefore))
+		JOIN staff ON staff.institution_id = $1 AND staff.id = faculty_id
+		WHERE $2::date + end_time <= $3::timestamp AND `+sections.CanTeachCondition, institutionID, date, formatWallClock(endedBefore))
 	if err != nil {
 		return err
 	}

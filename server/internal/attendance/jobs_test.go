@@ -1,6 +1,7 @@
 package attendance_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -8,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"rostra/api"
+	"rostra/internal/apitest"
 	"rostra/internal/attendance"
 	"rostra/internal/jobs"
 )
@@ -53,6 +55,16 @@ func TestMarkedAndRunningClassesHaveNoReminder(t *testing.T) {
 	college.addWednesdayClass(1, "Optics")
 	college.addWednesdayClass(2, "Mechanics")
 	college.submitSession(today, 1, "present")
+
+	college.runJobs(t)
+
+	assert.Zero(t, college.countReminders())
+}
+
+func TestTeacherWhoMovedToHRGetsNoReminder(t *testing.T) {
+	college := newFixture(t)
+	college.addWednesdayClass(1, "Optics")
+	college.Management.Patch("/staff/"+college.Faculty.ID.String(), apitest.Object{"role": "hr"}).ExpectStatus(http.StatusOK)
 
 	college.runJobs(t)
 

@@ -42,7 +42,11 @@ const selectTeamFigures = `
 			WHERE leave_requests.institution_id = $1 AND status = 'approved' AND $2 BETWEEN from_date AND to_date AND active
 		) AS away_count,
 		(SELECT count(*) FROM staff WHERE institution_id = $1 AND active AND NOT invitation_pending) AS member_count,
-		(SELECT count(*) FROM worksheets WHERE institution_id = $1 AND date = $2) AS worksheet_count
+		(
+		    SELECT count(*) FROM worksheets
+		    JOIN staff ON (staff.institution_id, staff.id) = (worksheets.institution_id, staff_id)
+		    WHERE worksheets.institution_id = $1 AND date = $2 AND active
+		) AS worksheet_count
 	FROM leave_requests WHERE institution_id = $1 AND status = 'pending'`
 
 const selectSetup = `
@@ -75,6 +79,11 @@ func (h Handler) GetDashboard(ctx context.Context, _ api.GetDashboardRequestObje
 		return nil, err
 	}
 
+	// A member who moves to HR keeps their sections until the office hands them over.
+	if !actor.CanReadAll(api.TopicAttendance) {
+		dashboard.Classes = []api.AttendanceClass{}
+		return dashboard, nil
+	}
 	var err error
 	dashboard.Classes, err = attendance.ListTodayClasses(ctx, h.DB, actor)
 	return dashboard, err

@@ -81,3 +81,24 @@ func TestPendingLeaveReportsItsEarliestDate(t *testing.T) {
 	assert.Equal(t, 1, team.PendingLeaveCount)
 	assert.Equal(t, "2026-06-15", team.EarliestLeaveDate.String())
 }
+
+func TestTeacherWhoMovedToHRGetsNoClasses(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	college.AddStudent("Aarav Shah")
+
+	college.Management.Patch("/staff/"+college.Faculty.ID.String(), apitest.Object{"role": "hr"}).ExpectStatus(http.StatusOK)
+
+	assert.Empty(t, getDashboard(college.Faculty).Classes)
+}
+
+func TestWorksheetCountOmitsADeactivatedMember(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	college.Faculty.Post("/worksheets", apitest.Object{"date": "2026-06-10", "entries": []apitest.Object{{"activity": "Handover", "hours": 2}}}).
+		ExpectStatus(http.StatusCreated)
+
+	college.HR.Patch("/staff/"+college.Faculty.ID.String(), apitest.Object{"active": false}).ExpectStatus(http.StatusOK)
+
+	assert.Zero(t, getDashboard(college.HR).Team.WorksheetCount)
+}

@@ -63,6 +63,8 @@ func LockID(ctx context.Context, tx pgx.Tx, id uuid.UUID) error {
 
 // CreateOnce makes a create idempotent on the client-made clientID, which may be nil. It returns
 // the record that get finds for that id, or else calls create and reports created as true.
+// get must find only a record that the same request could have made, such as one of the same student.
+// Any other holder of the id then fails create with a unique violation.
 func CreateOnce[T any](
 	ctx context.Context, pool *pgxpool.Pool, clientID *uuid.UUID,
 	get, create func(tx pgx.Tx, id uuid.UUID) (T, error),

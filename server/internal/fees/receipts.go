@@ -40,7 +40,9 @@ func (h Handler) CollectFee(ctx context.Context, request api.CollectFeeRequestOb
 		return nil, err
 	}
 	receipt, created, err := database.CreateOnce(ctx, h.DB, request.Body.ID,
-		func(tx pgx.Tx, id uuid.UUID) (api.FeeCollection, error) { return getReceipt(ctx, tx, actor, id) },
+		func(tx pgx.Tx, id uuid.UUID) (api.FeeCollection, error) {
+			return database.QueryOne[api.FeeCollection](ctx, tx, selectReceipts+` AND receipts.id = $2 AND receipts.student_id = $3`, actor.InstitutionID, id, request.ID)
+		},
 		func(tx pgx.Tx, id uuid.UUID) (api.FeeCollection, error) {
 			if err := insertReceipt(ctx, tx, actor, request.ID, id, *request.Body); err != nil {
 				return api.FeeCollection{}, err

@@ -199,3 +199,11 @@ func TestVoidReceiptCannotBeEdited(t *testing.T) {
 
 	college.Admin.Patch("/fees/"+receipt.ID.String(), apitest.Object{"amount": 700}).ExpectProblem(http.StatusForbidden, "receipt_void")
 }
+
+func TestIDOfAnotherStudentsReceiptIsRefused(t *testing.T) {
+	t.Parallel()
+	college := newFixture(t)
+	payment := buildPayment(apitest.Object{"id": college.collectFee(nil).ID})
+
+	college.Admin.Post("/students/"+college.AddStudent("Kabir Shah").String()+"/fees", payment).ExpectStatus(http.StatusConflict)
+}

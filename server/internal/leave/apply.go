@@ -21,7 +21,7 @@ const maxSpanDays = 366
 func (h Handler) CreateLeaveRequest(ctx context.Context, request api.CreateLeaveRequestRequestObject) (api.CreateLeaveRequestResponseObject, error) {
 	actor := session.GetActor(ctx)
 	leaveRequest, created, err := database.CreateOnce(ctx, h.DB, request.Body.ID,
-		func(tx pgx.Tx, id uuid.UUID) (api.LeaveRequest, error) { return getRequest(ctx, tx, actor, id) },
+		func(tx pgx.Tx, id uuid.UUID) (api.LeaveRequest, error) { return getOwnRequest(ctx, tx, actor, id) },
 		func(tx pgx.Tx, id uuid.UUID) (api.LeaveRequest, error) {
 			return insertRequest(ctx, tx, actor, id, *request.Body)
 		})
@@ -101,4 +101,12 @@ func notifyReviewers(ctx context.Context, tx pgx.Tx, actor session.Actor, reques
 		return err
 	}
 	return notifications.Send(ctx, tx, buildRequestNotification(actor.InstitutionID, request, reviewerIDs))
+}
+
+func getOwnRequest(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.LeaveRequest, error) {
+	request, err := getRequest(ctx, tx, actor, id)
+	if err == nil && request.StaffID != actor.ID {
+		return api.LeaveRequest{}, pgx.ErrNoRows
+	}
+	return request, err
 }

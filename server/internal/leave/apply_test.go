@@ -159,3 +159,11 @@ func TestDayCountEqualsACountOfEachYearsWeekdays(t *testing.T) {
 		assert.Equal(check, expected, actual)
 	})
 }
+
+func TestIDOfAnotherMembersRequestIsRefused(t *testing.T) {
+	college := newCollege(t)
+	body := buildRequest("casual", "2026-06-15", "2026-06-15")
+	body["id"] = submitRequest(college.Faculty, body).ID
+
+	college.HR.Post("/leave-requests", body).ExpectStatus(http.StatusConflict)
+}

@@ -51,7 +51,9 @@ func (h Handler) ListStudentMarks(ctx context.Context, request api.ListStudentMa
 func (h Handler) CreateMark(ctx context.Context, request api.CreateMarkRequestObject) (api.CreateMarkResponseObject, error) {
 	actor := session.GetActor(ctx)
 	mark, created, err := database.CreateOnce(ctx, h.DB, request.Body.ID,
-		func(tx pgx.Tx, id uuid.UUID) (api.MarkRecord, error) { return lockMark(ctx, tx, actor, id) },
+		func(tx pgx.Tx, id uuid.UUID) (api.MarkRecord, error) {
+			return database.QueryOne[api.MarkRecord](ctx, tx, selectMarks+` AND id = $2 AND student_id = $3`, actor.InstitutionID, id, request.ID)
+		},
 		func(tx pgx.Tx, id uuid.UUID) (api.MarkRecord, error) {
 			return insertMark(ctx, tx, actor, id, request.ID, *request.Body)
 		})

@@ -134,3 +134,11 @@ func TestEditIsInTheStudentsHistory(t *testing.T) {
 
 	assert.Equal(t, 1, college.CountRows(`audit_entries WHERE student_id = $1 AND changes = '{"marks": {"before": 40, "after": 45}}'`, mark.StudentID))
 }
+
+func TestIDOfAnotherStudentsMarkIsRefused(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	mark := addMark(college, college.AddStudent("Diya Menon"), nil)
+
+	postMark(college.Admin, college.AddStudent("Kabir Shah"), apitest.Object{"id": mark.ID}).ExpectStatus(http.StatusConflict)
+}

@@ -10,6 +10,9 @@ import (
 
 const defaultLimit = 50
 
+// ErrInvalidCursor refuses a cursor that Trim cannot have returned.
+var ErrInvalidCursor = problem.InvalidField("invalid_cursor", "cursor", "must be the nextCursor of an earlier page")
+
 // Page is a request for up to Limit rows that sort after the row whose sort key is After.
 type Page[Key any] struct {
 	Limit int
@@ -29,7 +32,7 @@ func Parse[Key any](limit *int, cursor *string) (Page[Key], error) {
 	page.After = new(Key)
 	encoded, err := base64.RawURLEncoding.DecodeString(*cursor)
 	if err != nil || json.Unmarshal(encoded, page.After) != nil {
-		return page, problem.InvalidField("invalid_cursor", "cursor", "must be the nextCursor of an earlier page")
+		return page, ErrInvalidCursor
 	}
 	return page, nil
 }

@@ -11,6 +11,7 @@ import (
 	"rostra/internal/calendar"
 	"rostra/internal/database"
 	"rostra/internal/paging"
+	"rostra/internal/problem"
 )
 
 // SortKey holds the ORDER BY values of a row. Each list uses ID and the other fields that it sorts by.
@@ -40,6 +41,9 @@ func (q PageQuery[Row]) Run(ctx context.Context, db database.Querier, scope Scop
 	}
 	args := pgx.NamedArgs{"limit": page.QueryLimit()}
 	if after := page.After; after != nil {
+		if problem.CheckTwoDecimals("cursor", after.Amount) != nil {
+			return nil, nil, paging.ErrInvalidCursor
+		}
 		args["after_date"], args["after_number"], args["after_amount"] = after.Date, after.Number, after.Amount
 		args["after_text"], args["after_id"] = after.Text, after.ID
 	}

@@ -1,6 +1,7 @@
 package reports_test
 
 import (
+	"encoding/base64"
 	"encoding/json"
 	"net/http"
 	"testing"
@@ -107,4 +108,11 @@ func TestMalformedCursorIsRefused(t *testing.T) {
 	t.Parallel()
 
 	apitest.NewCollege(t).Admin.Get("/reports/balances?cursor=abc").ExpectProblem(http.StatusBadRequest, "invalid_cursor")
+}
+
+func TestCursorAmountWithAnExtremeExponentIsRefused(t *testing.T) {
+	t.Parallel()
+	cursor := base64.RawURLEncoding.EncodeToString([]byte(`{"Amount": 1e-1000}`))
+
+	apitest.NewCollege(t).Admin.Get("/reports/balances?cursor="+cursor).ExpectProblem(http.StatusBadRequest, "invalid_cursor")
 }

@@ -11,7 +11,6 @@ import (
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
-	"rostra/internal/events"
 	"rostra/internal/institution"
 	"rostra/internal/session"
 )
@@ -47,6 +46,9 @@ func (h Handler) RollOverYear(ctx context.Context, request api.RollOverYearReque
 		queueYear(batch, actor.InstitutionID, body, result)
 		queueMoves(batch, actor.InstitutionID, body, moves)
 		if err := tx.SendBatch(ctx, batch).Close(); err != nil {
+			return nil, err
+		}
+		if err := moveAdvancePayments(ctx, tx, actor, body); err != nil {
 			return nil, err
 		}
 		return api.RollOverYear201JSONResponse(result), recordRollover(ctx, tx, actor, body, moves, result)
@@ -136,9 +138,6 @@ func recordRollover(ctx context.Context, tx pgx.Tx, actor session.Actor, request
 		if err := audit.RecordAll(ctx, tx, actor, entry, "", changes...); err != nil {
 			return err
 		}
-	}
-	if err := events.Publish(ctx, tx, events.Event{InstitutionID: actor.InstitutionID, Topic: api.TopicFees, ID: actor.InstitutionID}); err != nil {
-		return err
 	}
 	entry.Topic, entry.Action = api.TopicInstitution, "academic_year.started"
 	entry.Before = map[string]any{"academicYear": request.FromAcademicYear}

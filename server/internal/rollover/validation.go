@@ -8,13 +8,16 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
-	"rostra/internal/calendar"
 	"rostra/internal/database"
+	"rostra/internal/institution"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
 
 func checkYear(ctx context.Context, tx pgx.Tx, actor session.Actor, college api.Institution, request api.NewRollover) error {
+	if err := institution.CheckYearDates(request.StartDate, request.EndDate, "endDate"); err != nil {
+		return err
+	}
 	earliestStartDate, err := getEarliestStartDate(ctx, tx, college)
 	if err != nil {
 		return err
@@ -25,10 +28,6 @@ func checkYear(ctx context.Context, tx pgx.Tx, actor session.Actor, college api.
 		return err
 	}
 	switch {
-	case !request.EndDate.After(request.StartDate):
-		return problem.InvalidField("academic_year_dates_reversed", "endDate", "must be after startDate")
-	case request.EndDate.DaysSince(request.StartDate) >= calendar.MaxRangeDays:
-		return problem.InvalidField("range_too_long", "endDate", fmt.Sprintf("the year exceeds %d days", calendar.MaxRangeDays))
 	case request.FromAcademicYear != college.AcademicYear:
 		return problem.Conflict("academic_year_changed", "fromAcademicYear is not the current academic year "+college.AcademicYear)
 	case actor.Today().Before(college.AcademicYearStart):
