@@ -5,17 +5,13 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
-	"strings"
 
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 
 	"rostra/api"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
-
-const minCompressedBytes = 16 << 10
 
 // Options are the router's dependencies.
 type Options struct {
@@ -31,8 +27,8 @@ func init() {
 	gin.SetMode(gin.ReleaseMode)
 }
 
-// NewRouter returns an engine that serves each operation of the contract.
-func NewRouter(options Options) (*gin.Engine, error) {
+// NewRouter returns a handler that serves each operation of the contract.
+func NewRouter(options Options) (http.Handler, error) {
 	operations, err := api.LoadOperations()
 	if err != nil {
 		return nil, err
@@ -43,7 +39,7 @@ func NewRouter(options Options) (*gin.Engine, error) {
 		return nil, fmt.Errorf("set TRUSTED_PROXIES: %w", err)
 	}
 	engine.Use(options.Observers...)
-	engine.Use(logRequests(options.Logger), setSecurityHeaders, compressResponses(), gin.CustomRecoveryWithWriter(nil, reportPanic))
+	engine.Use(logRequests(options.Logger), setSecurityHeaders, gin.CustomRecoveryWithWriter(nil, reportPanic))
 	engine.NoRoute(func(c *gin.Context) {
 		WriteError(c, problem.New(http.StatusNotFound, "unknown_route", "no operation has this method and path"))
 	})
@@ -56,18 +52,10 @@ func NewRouter(options Options) (*gin.Engine, error) {
 	api.RegisterHandlersWithOptions(engine.Group("", enforceContract(operations, options.Sessions)), handlers, api.GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeBindingError(c, err) },
 	})
-	return engine, nil
+	return compressResponses(engine)
 }
 
 func setSecurityHeaders(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 	c.Header("X-Content-Type-Options", "nosniff")
-}
-
-// compressResponses leaves out event streams, which gzip would buffer.
-func compressResponses() gin.HandlerFunc {
-	return gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithCustomShouldCompressFn(func(c *gin.Context) bool {
-		isStream := c.FullPath() == "/events" || strings.HasSuffix(c.FullPath(), "/stream")
-		return !isStream && strings.Contains(c.GetHeader("Accept-Encoding"), "gzip")
-	}))
 }
