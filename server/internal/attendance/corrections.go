@@ -72,7 +72,7 @@ func (h Handler) CreateAttendanceCorrection(ctx context.Context, request api.Cre
 			if err := insertCorrection(ctx, tx, actor, id, request.ID, *request.Body); err != nil {
 				return api.AttendanceCorrection{}, err
 			}
-			return announceCorrection(ctx, tx, actor, id)
+			return recordCorrectionStatus(ctx, tx, actor, id)
 		})
 	if created {
 		return api.CreateAttendanceCorrection201JSONResponse(correction), err
@@ -94,7 +94,7 @@ func (h Handler) DecideAttendanceCorrection(ctx context.Context, request api.Dec
 		if result.RowsAffected() == 0 {
 			return getRepeatedDecision(ctx, tx, actor, request.ID, status)
 		}
-		correction, err := announceCorrection(ctx, tx, actor, request.ID)
+		correction, err := recordCorrectionStatus(ctx, tx, actor, request.ID)
 		if err != nil || status == api.AttendanceCorrectionStatusDeclined {
 			return correction, err
 		}
@@ -147,9 +147,9 @@ func applyCorrection(ctx context.Context, tx pgx.Tx, actor session.Actor, correc
 	return err
 }
 
-// announceCorrection audits the request's current status and notifies the Admins of a pending request,
+// recordCorrectionStatus audits the request's current status and notifies the Admins of a pending request,
 // or the requester of a decided one.
-func announceCorrection(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.AttendanceCorrection, error) {
+func recordCorrectionStatus(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.AttendanceCorrection, error) {
 	correction, err := getCorrection(ctx, tx, actor, id)
 	if err != nil {
 		return correction, err

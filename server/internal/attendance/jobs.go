@@ -24,8 +24,8 @@ const (
 // ListJobs returns this package's scheduled work.
 func ListJobs() []jobs.Job {
 	return []jobs.Job{
-		{Name: "erase attendance locations", Schedule: "17 * * * *", Run: eraseLocations},
-		{Name: "remind of unmarked classes", Schedule: "*/5 * * * *", Run: sendReminders},
+		{Name: "erase_attendance_locations", Schedule: "17 * * * *", Run: eraseLocations},
+		{Name: "remind_of_unmarked_classes", Schedule: "*/5 * * * *", Run: sendReminders},
 	}
 }
 
@@ -37,24 +37,9 @@ func eraseLocations(ctx context.Context, tx pgx.Tx, now time.Time) error {
 }
 
 func sendReminders(ctx context.Context, tx pgx.Tx, now time.Time) error {
-	type institution struct {
-		ID       uuid.UUID
-		TimeZone string
-	}
-	institutions, err := database.QueryAll[institution](ctx, tx, `SELECT id, time_zone FROM institutions`)
-	if err != nil {
-		return err
-	}
-	for _, institution := range institutions {
-		location, err := calendar.LoadLocation(institution.TimeZone)
-		if err != nil {
-			return err
-		}
-		if err := sendInstitutionReminders(ctx, tx, institution.ID, now.In(location)); err != nil {
-			return fmt.Errorf("remind institution %s: %w", institution.ID, err)
-		}
-	}
-	return nil
+	return jobs.ForEachInstitution(ctx, tx, now, func(institutionID uuid.UUID, localNow time.Time) error {
+		return sendInstitutionReminders(ctx, tx, institutionID, localNow)
+	})
 }
 
 func sendInstitutionReminders(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, now time.Time) error {

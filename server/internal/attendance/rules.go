@@ -7,6 +7,7 @@ import (
 
 	"rostra/api"
 	"rostra/internal/calendar"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -17,17 +18,11 @@ func isLocked(actor session.Actor, date calendar.Date) bool {
 }
 
 func getDateOrToday(actor session.Actor, date *calendar.Date) calendar.Date {
-	if date == nil {
-		return actor.Today()
-	}
-	return *date
+	return optional.GetOr(date, actor.Today())
 }
 
 func getRevision(revision *int) int {
-	if revision == nil {
-		return 0
-	}
-	return *revision
+	return optional.GetOr(revision, 0)
 }
 
 func checkDistinctStudents(marks []api.AttendanceMark) error {

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"rostra/api"
+	"rostra/internal/optional"
 	"rostra/internal/reportquery"
 )
 
@@ -42,7 +43,7 @@ func (h Handler) ListAttendanceByStudent(ctx context.Context, request api.ListAt
 		return nil, err
 	}
 	rows, nextCursor, err := reportquery.PageQuery[countedStudentRow]{
-		SQL:   buildStudentPageQuery(scope, params.BelowTarget != nil && *params.BelowTarget),
+		SQL:   buildStudentPageQuery(scope, optional.GetOr(params.BelowTarget, false)),
 		Limit: params.Limit, Cursor: params.Cursor,
 		GetSortKey: func(row countedStudentRow) reportquery.SortKey {
 			return reportquery.SortKey{Number: *row.Percentage, ID: row.StudentID}

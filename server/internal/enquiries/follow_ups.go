@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
+	"rostra/internal/calendar"
 	"rostra/internal/database"
 	"rostra/internal/problem"
 	"rostra/internal/session"
@@ -56,8 +57,8 @@ func insertFollowUp(ctx context.Context, tx pgx.Tx, actor session.Actor, enquiry
 	if err := checkOpen(before); err != nil {
 		return err
 	}
-	if body.Date.After(actor.Today()) {
-		return problem.InvalidField("future_date", "date", fmt.Sprintf("%s is after today, %s", body.Date, actor.Today()))
+	if err := calendar.CheckNotFuture(body.Date, actor.Today()); err != nil {
+		return err
 	}
 	if body.NextDate != nil && body.NextDate.Before(body.Date) {
 		return problem.InvalidField("next_date_before_date", "nextDate", fmt.Sprintf("%s is before date %s", body.NextDate, body.Date))

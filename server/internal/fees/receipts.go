@@ -1,7 +1,6 @@
 package fees
 
 import (
-	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 	"rostra/internal/audit"
 	"rostra/internal/database"
 	"rostra/internal/numbering"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -135,7 +135,7 @@ func checkReceiptEdit(ctx context.Context, tx pgx.Tx, actor session.Actor, recei
 			return err
 		}
 	}
-	return checkPayment(actor, *cmp.Or(edit.Amount, &receipt.Amount), *cmp.Or(edit.Date, &receipt.Date))
+	return checkPayment(actor, optional.GetOr(edit.Amount, receipt.Amount), optional.GetOr(edit.Date, receipt.Date))
 }
 
 // recordReceiptChange audits the difference between before and the stored receipt, and returns the stored receipt.

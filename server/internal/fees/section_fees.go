@@ -1,7 +1,6 @@
 package fees
 
 import (
-	"cmp"
 	"context"
 	"slices"
 
@@ -10,6 +9,7 @@ import (
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -68,7 +68,7 @@ func (h Handler) SetSectionFee(ctx context.Context, request api.SetSectionFeeReq
 
 // resolveAcademicYear returns the requested year, or the current one when it is nil, and all years, latest first.
 func resolveAcademicYear(ctx context.Context, db database.Querier, actor session.Actor, requested *string) (string, []string, error) {
-	academicYear := *cmp.Or(requested, &actor.AcademicYear)
+	academicYear := optional.GetOr(requested, actor.AcademicYear)
 	academicYears, err := database.QueryValues[string](ctx, db,
 		`SELECT name FROM academic_years WHERE institution_id = $1 ORDER BY start_date DESC`, actor.InstitutionID)
 	if err != nil {

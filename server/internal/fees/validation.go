@@ -1,8 +1,6 @@
 package fees
 
 import (
-	"fmt"
-
 	"github.com/shopspring/decimal"
 
 	"rostra/internal/calendar"
@@ -13,8 +11,8 @@ import (
 var errUnknownYear = problem.InvalidField("unknown_academic_year", "academicYear", "must be an academic year of this student or institution")
 
 func checkPayment(actor session.Actor, amount decimal.Decimal, date calendar.Date) error {
-	if date.After(actor.Today()) {
-		return problem.InvalidField("future_date", "date", fmt.Sprintf("%s is after today, %s", date, actor.Today()))
+	if err := calendar.CheckNotFuture(date, actor.Today()); err != nil {
+		return err
 	}
 	return problem.CheckTwoDecimals("amount", amount)
 }

@@ -11,6 +11,7 @@ import (
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/notifications"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -32,7 +33,7 @@ func (h Handler) CreateLeaveRequest(ctx context.Context, request api.CreateLeave
 }
 
 func insertRequest(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID, input api.NewLeaveRequest) (api.LeaveRequest, error) {
-	halfDay := input.HalfDay != nil && *input.HalfDay
+	halfDay := optional.GetOr(input.HalfDay, false)
 	if err := checkDates(input, halfDay); err != nil {
 		return api.LeaveRequest{}, err
 	}

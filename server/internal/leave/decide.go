@@ -3,7 +3,6 @@ package leave
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -11,6 +10,7 @@ import (
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/notifications"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -80,10 +80,8 @@ func lockPendingRequest(ctx context.Context, tx pgx.Tx, actor session.Actor, id 
 func applyDecision(actor session.Actor, request api.LeaveRequest, decision api.LeaveDecision) api.LeaveRequest {
 	request.Status = api.LeaveStatus(decision.Status)
 	request.ReviewerID, request.ReviewerName, request.DecidedAt = &actor.ID, &actor.Name, &actor.Now
-	if decision.Comment != nil {
-		request.Comment = strings.TrimSpace(*decision.Comment)
-	}
-	if request.Status == api.LeaveStatusApproved && decision.AsUnpaid != nil && *decision.AsUnpaid {
+	request.Comment = optional.GetTrimmedOr(decision.Comment, request.Comment)
+	if request.Status == api.LeaveStatusApproved && optional.GetOr(decision.AsUnpaid, false) {
 		request.Type = api.LeaveTypeUnpaid
 	}
 	return request

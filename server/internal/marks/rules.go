@@ -3,12 +3,12 @@ package marks
 import (
 	"cmp"
 	"context"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/shopspring/decimal"
 
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -38,14 +38,6 @@ func checkMarks(marksField string, marks, maxMarks decimal.Decimal) error {
 	return nil
 }
 
-// normalizeLabel trims a term, exam or subject and collapses its inner white space.
-func normalizeLabel(label string) string {
-	return strings.Join(strings.Fields(label), " ")
-}
-
 func getAcademicYear(actor session.Actor, requested *string) string {
-	if requested == nil {
-		return actor.AcademicYear
-	}
-	return *requested
+	return optional.GetOr(requested, actor.AcademicYear)
 }

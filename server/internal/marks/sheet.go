@@ -12,6 +12,7 @@ import (
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/sections"
 	"rostra/internal/session"
@@ -80,7 +81,7 @@ func (h Handler) UpdateMarkSheet(ctx context.Context, request api.UpdateMarkShee
 }
 
 func newSheetKey(sectionID uuid.UUID, academicYear, term, exam, subject string) sheetKey {
-	return sheetKey{sectionID, academicYear, normalizeLabel(term), normalizeLabel(exam), normalizeLabel(subject)}
+	return sheetKey{sectionID, academicYear, plaintext.CollapseSpaces(term), plaintext.CollapseSpaces(exam), plaintext.CollapseSpaces(subject)}
 }
 
 // loadRows lists the students whose last section of the year this is, as student_balances has it, and

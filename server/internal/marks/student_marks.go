@@ -10,6 +10,8 @@ import (
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/optional"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -85,7 +87,7 @@ func (h Handler) UpdateMark(ctx context.Context, request api.UpdateMarkRequestOb
 		if err != nil {
 			return after, err
 		}
-		return after, finishWrite(ctx, tx, actor, after, audit.Entry{Action: "mark.updated", Before: newAuditFields(before), After: newAuditFields(after)})
+		return after, recordMarkWrite(ctx, tx, actor, after, audit.Entry{Action: "mark.updated", Before: newAuditFields(before), After: newAuditFields(after)})
 	})
 	return api.UpdateMark200JSONResponse(mark), err
 }
@@ -101,7 +103,7 @@ func (h Handler) DeleteMark(ctx context.Context, request api.DeleteMarkRequestOb
 		if _, err := tx.Exec(ctx, `DELETE FROM mark_records WHERE institution_id = $1 AND id = $2`, actor.InstitutionID, mark.ID); err != nil {
 			return err
 		}
-		return finishWrite(ctx, tx, actor, mark, audit.Entry{Action: "mark.deleted", Before: newAuditFields(mark)})
+		return recordMarkWrite(ctx, tx, actor, mark, audit.Entry{Action: "mark.deleted", Before: newAuditFields(mark)})
 	})
 }
 
@@ -122,32 +124,22 @@ func insertMark(ctx context.Context, tx pgx.Tx, actor session.Actor, id, student
 		FROM student_balances WHERE (institution_id, student_id, academic_year) = ($1, $2, $3)
 		RETURNING `+markColumns,
 		actor.InstitutionID, studentID, getAcademicYear(actor, body.AcademicYear), id,
-		normalizeLabel(body.Term), normalizeLabel(body.Exam), normalizeLabel(body.Subject), body.Marks, body.MaxMarks, actor.Now)
+		plaintext.CollapseSpaces(body.Term), plaintext.CollapseSpaces(body.Exam), plaintext.CollapseSpaces(body.Subject), body.Marks, body.MaxMarks, actor.Now)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return mark, problem.InvalidField("student_not_in_year", "academicYear", "the student was in no section in that academic year")
 	}
 	if err != nil {
 		return mark, err
 	}
-	return mark, finishWrite(ctx, tx, actor, mark, audit.Entry{Action: "mark.created", After: newAuditFields(mark)})
+	return mark, recordMarkWrite(ctx, tx, actor, mark, audit.Entry{Action: "mark.created", After: newAuditFields(mark)})
 }
 
 func applyEdit(mark api.MarkRecord, edit api.MarkEdit) api.MarkRecord {
-	if edit.Term != nil {
-		mark.Term = normalizeLabel(*edit.Term)
-	}
-	if edit.Exam != nil {
-		mark.Exam = normalizeLabel(*edit.Exam)
-	}
-	if edit.Subject != nil {
-		mark.Subject = normalizeLabel(*edit.Subject)
-	}
-	if edit.Marks != nil {
-		mark.Marks = *edit.Marks
-	}
-	if edit.MaxMarks != nil {
-		mark.MaxMarks = *edit.MaxMarks
-	}
+	mark.Term = plaintext.CollapseSpaces(optional.GetOr(edit.Term, mark.Term))
+	mark.Exam = plaintext.CollapseSpaces(optional.GetOr(edit.Exam, mark.Exam))
+	mark.Subject = plaintext.CollapseSpaces(optional.GetOr(edit.Subject, mark.Subject))
+	mark.Marks = optional.GetOr(edit.Marks, mark.Marks)
+	mark.MaxMarks = optional.GetOr(edit.MaxMarks, mark.MaxMarks)
 	return mark
 }
 
@@ -158,8 +150,8 @@ func lockMark(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID)
 	return database.QueryOne[api.MarkRecord](ctx, tx, selectMarks+` AND id = $2`, actor.InstitutionID, id)
 }
 
-// finishWrite rebuilds the results of mark's section, then completes entry and records it.
-func finishWrite(ctx context.Context, tx pgx.Tx, actor session.Actor, mark api.MarkRecord, entry audit.Entry) error {
+// recordMarkWrite rebuilds the results of mark's section, then completes entry and records it.
+func recordMarkWrite(ctx context.Context, tx pgx.Tx, actor session.Actor, mark api.MarkRecord, entry audit.Entry) error {
 	if err := RebuildResults(ctx, tx, actor.InstitutionID, mark.AcademicYear, []uuid.UUID{mark.SectionID}); err != nil {
 		return err
 	}

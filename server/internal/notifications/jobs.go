@@ -38,38 +38,26 @@ func ListJobs() []jobs.Job {
 // was down on the hour catches up. The deduplication key limits each recipient to one a day.
 func newDailyReminder(kind api.NotificationKind, localHour int, build reminderBuilder) jobs.Job {
 	sendReminders := func(ctx context.Context, tx pgx.Tx, now time.Time) error {
-		institutions, err := database.QueryAll[api.Institution](ctx, tx, `SELECT id, time_zone FROM institutions`)
-		if err != nil {
-			return err
-		}
-		for _, institution := range institutions {
-			location, err := calendar.LoadLocation(institution.TimeZone)
-			if err != nil {
-				return err
-			}
-			localNow := now.In(location)
+		return jobs.ForEachInstitution(ctx, tx, now, func(institutionID uuid.UUID, localNow time.Time) error {
 			if localNow.Hour() < localHour {
-				continue
+				return nil
 			}
 			today := calendar.DateOf(localNow)
-			reminder, err := build(ctx, tx, institution.ID, today)
+			reminder, err := build(ctx, tx, institutionID, today)
 			if err != nil {
 				return err
 			}
-			reminder.InstitutionID, reminder.Kind, reminder.CreatedAt = institution.ID, kind, now
+			reminder.InstitutionID, reminder.Kind, reminder.CreatedAt = institutionID, kind, now
 			reminder.DeduplicationKey = fmt.Sprintf("%s:%s", kind, today)
-			if err := Send(ctx, tx, reminder); err != nil {
-				return err
-			}
-		}
-		return nil
+			return Send(ctx, tx, reminder)
+		})
 	}
 	return jobs.Job{Name: string(kind), Schedule: reminderSchedule, Run: sendReminders}
 }
 
 func buildFollowUpReminder(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, today calendar.Date) (Notification, error) {
 	dueCount, err := database.QueryValue[int](ctx, tx, `
-		SELECT count(*) FROM enquiries WHERE institution_id = $1 AND status IN ('new', 'contacted', 'interested') AND next_follow_up <= $2`,
+		SELECT count(*) FROM enquiries WHERE institution_id = $1 AND is_open AND next_follow_up <= $2`,
 		institutionID, today)
 	if err != nil || dueCount == 0 {
 		return Notification{}, err

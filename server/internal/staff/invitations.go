@@ -10,6 +10,7 @@ import (
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/passwordlinks"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -29,7 +30,7 @@ func Invite(ctx context.Context, tx pgx.Tx, actor session.Actor, publicURL strin
 		SELECT $1, $2, $3, $4, btrim(coalesce($5, '')), $6, $7, true, $8
 		WHERE NOT EXISTS (SELECT FROM accounts WHERE id = $2) AND NOT EXISTS (SELECT FROM staff WHERE id = $2)
 		RETURNING id`,
-		actor.InstitutionID, id, strings.TrimSpace(invitee.Name), normalizeEmail(invitee.Email), invitee.Phone, invitee.Role, invitee.DepartmentID, actor.Now)
+		actor.InstitutionID, id, strings.TrimSpace(invitee.Name), plaintext.NormalizeEmail(invitee.Email), invitee.Phone, invitee.Role, invitee.DepartmentID, actor.Now)
 	if err != nil {
 		return api.Staff{}, err
 	}
@@ -109,8 +110,4 @@ func lockInvitee(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UU
 
 func sendInvitation(ctx context.Context, tx pgx.Tx, actor session.Actor, publicURL string, member api.Staff) error {
 	return passwordlinks.SendInvitation(ctx, tx, actor, publicURL, member.ID, member.Name, member.Email)
-}
-
-func normalizeEmail(email string) string {
-	return strings.ToLower(strings.TrimSpace(email))
 }

@@ -2,14 +2,15 @@ package staff
 
 import (
 	"context"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/passwordlinks"
+	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -47,21 +48,11 @@ func (h Handler) UpdateStaff(ctx context.Context, request api.UpdateStaffRequest
 }
 
 func applyEdit(member api.Staff, edit api.StaffEdit) api.Staff {
-	if edit.Name != nil {
-		member.Name = strings.TrimSpace(*edit.Name)
-	}
-	if edit.Email != nil {
-		member.Email = normalizeEmail(*edit.Email)
-	}
-	if edit.Phone != nil {
-		member.Phone = strings.TrimSpace(*edit.Phone)
-	}
-	if edit.Role != nil {
-		member.Role = *edit.Role
-	}
-	if edit.Active != nil {
-		member.Active = *edit.Active
-	}
+	member.Name = optional.GetTrimmedOr(edit.Name, member.Name)
+	member.Email = plaintext.NormalizeEmail(optional.GetOr(edit.Email, member.Email))
+	member.Phone = optional.GetTrimmedOr(edit.Phone, member.Phone)
+	member.Role = optional.GetOr(edit.Role, member.Role)
+	member.Active = optional.GetOr(edit.Active, member.Active)
 	if edit.DepartmentID.IsNull() {
 		member.DepartmentID = nil
 	} else if edit.DepartmentID.IsSpecified() {

@@ -8,6 +8,7 @@ import (
 
 	"rostra/api"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/paging"
 	"rostra/internal/session"
 )
@@ -55,7 +56,7 @@ func (h Handler) ListTasks(ctx context.Context, request api.ListTasksRequestObje
 		memberFilter += ` AND assigner_id = @assigner`
 	}
 	filter := memberFilter + ` AND (@status::text IS NULL OR status = @status)`
-	if params.Due != nil && *params.Due {
+	if optional.GetOr(params.Due, false) {
 		filter += ` AND ` + isUnfinished + ` AND due_date <= @today`
 	}
 	if params.Q != nil {

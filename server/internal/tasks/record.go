@@ -41,7 +41,7 @@ func recordChange(ctx context.Context, tx pgx.Tx, actor session.Actor, saved cha
 	if err := audit.Record(ctx, tx, actor, entry); err != nil {
 		return err
 	}
-	return notifyCounterpart(ctx, tx, actor, saved)
+	return notifyAssigneeOrAssigner(ctx, tx, actor, saved)
 }
 
 func listAuditedFields(task api.Task) map[string]any {
@@ -51,8 +51,8 @@ func listAuditedFields(task api.Task) map[string]any {
 	}
 }
 
-// notifyCounterpart tells a new assignee, or the assigner of a completed task, unless that is the actor.
-func notifyCounterpart(ctx context.Context, tx pgx.Tx, actor session.Actor, saved change) error {
+// notifyAssigneeOrAssigner tells a new assignee, or the assigner of a completed task, unless that is the actor.
+func notifyAssigneeOrAssigner(ctx context.Context, tx pgx.Tx, actor session.Actor, saved change) error {
 	task := saved.after
 	notification := notifications.Notification{InstitutionID: actor.InstitutionID, Route: "/tasks/" + task.ID.String(), CreatedAt: actor.Now}
 	recipientID := actor.ID

@@ -2,10 +2,10 @@ package tasks
 
 import (
 	"fmt"
-	"strings"
 
 	"rostra/api"
 	"rostra/internal/calendar"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -29,15 +29,9 @@ func applyEdit(actor session.Actor, task api.Task, edit api.TaskEdit) (api.Task,
 		}
 		task.DueDate = *edit.DueDate
 	}
-	if edit.Title != nil {
-		task.Title = strings.TrimSpace(*edit.Title)
-	}
-	if edit.Description != nil {
-		task.Description = strings.TrimSpace(*edit.Description)
-	}
-	if edit.Priority != nil {
-		task.Priority = *edit.Priority
-	}
+	task.Title = optional.GetTrimmedOr(edit.Title, task.Title)
+	task.Description = optional.GetTrimmedOr(edit.Description, task.Description)
+	task.Priority = optional.GetOr(edit.Priority, task.Priority)
 	if edit.AssigneeID != nil && *edit.AssigneeID != task.AssigneeID {
 		if task.Status == api.TaskStatusDone {
 			return task, problem.Conflict("task_done", "a done task cannot be reassigned")

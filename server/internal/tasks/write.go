@@ -9,6 +9,7 @@ import (
 
 	"rostra/api"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
@@ -28,10 +29,7 @@ func (h Handler) CreateTask(ctx context.Context, request api.CreateTaskRequestOb
 // UpdateTask edits, cancels or reports progress on a task.
 func (h Handler) UpdateTask(ctx context.Context, request api.UpdateTaskRequestObject) (api.UpdateTaskResponseObject, error) {
 	actor := session.GetActor(ctx)
-	var note string
-	if request.Body.Note != nil {
-		note = strings.TrimSpace(*request.Body.Note)
-	}
+	note := optional.GetTrimmedOr(request.Body.Note, "")
 	task, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (api.Task, error) {
 		before, err := lockTask(ctx, tx, actor, request.ID)
 		if err != nil {
@@ -96,8 +94,9 @@ func insertTask(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUI
 	}
 	_, err := tx.Exec(ctx, `
 		INSERT INTO tasks (institution_id, id, title, description, assignee_id, assigner_id, due_date, priority, created_at, updated_at)
-		VALUES ($1, $2, $3, btrim(coalesce($4, ''), E' \n'), $5, $6, $7, coalesce($8, 'normal'), $9, $9)`,
-		actor.InstitutionID, id, strings.TrimSpace(input.Title), input.Description, input.AssigneeID, actor.ID, input.DueDate, input.Priority, actor.Now)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, coalesce($8, 'normal'), $9, $9)`,
+		actor.InstitutionID, id, strings.TrimSpace(input.Title), optional.GetTrimmedOr(input.Description, ""),
+		input.AssigneeID, actor.ID, input.DueDate, input.Priority, actor.Now)
 	if err != nil {
 		return api.Task{}, err
 	}

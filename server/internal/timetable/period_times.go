@@ -13,6 +13,11 @@ import (
 	"rostra/internal/session"
 )
 
+// SelectPeriodTimes is the query of institution $1's periods in order, as api.PeriodTime rows.
+const SelectPeriodTimes = `
+	SELECT period, to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time
+	FROM period_times WHERE institution_id = $1 ORDER BY period`
+
 // ListPeriodTimes returns the institution's periods in order.
 func (h Handler) ListPeriodTimes(ctx context.Context, _ api.ListPeriodTimesRequestObject) (api.ListPeriodTimesResponseObject, error) {
 	items, err := loadPeriodTimes(ctx, h.DB, session.GetActor(ctx))
@@ -58,9 +63,7 @@ func lockTimetables(ctx context.Context, tx pgx.Tx, actor session.Actor) error {
 }
 
 func loadPeriodTimes(ctx context.Context, db database.Querier, actor session.Actor) ([]api.PeriodTime, error) {
-	return database.QueryAll[api.PeriodTime](ctx, db, `
-		SELECT period, to_char(start_time, 'HH24:MI') AS start_time, to_char(end_time, 'HH24:MI') AS end_time
-		FROM period_times WHERE institution_id = $1 ORDER BY period`, actor.InstitutionID)
+	return database.QueryAll[api.PeriodTime](ctx, db, SelectPeriodTimes, actor.InstitutionID)
 }
 
 // checkPeriodOrder compares times as strings, which orders HH:MM correctly.
