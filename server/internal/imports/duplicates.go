@@ -49,12 +49,12 @@ func loadKnownStudents(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID) 
 	for _, student := range stored {
 		storedIdentity := newIdentity(student)
 		storedIdentity.isStored = true
-		known.add(storedIdentity)
+		known.addStudent(storedIdentity)
 	}
 	return known, err
 }
 
-func (k knownStudents) add(student *identity) {
+func (k knownStudents) addStudent(student *identity) {
 	if student.admissionNo != "" {
 		k.byAdmissionNo[student.admissionNo] = student
 	}

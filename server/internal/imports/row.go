@@ -88,8 +88,8 @@ func (r *rowReader) getIdentifier(field api.ImportField) string {
 	return wholeNumberPattern.ReplaceAllString(dashPattern.ReplaceAllString(norm.NFKC.String(r.getText(field)), "-"), "$1")
 }
 
-// validate returns value and adds an error with code when it violates the contract's schemaName.
-func (r *rowReader) validate(field api.ImportField, value, schemaName string, code api.ImportErrorCode) string {
+// validateCell returns value and adds an error with code when it violates the contract's schemaName.
+func (r *rowReader) validateCell(field api.ImportField, value, schemaName string, code api.ImportErrorCode) string {
 	if getContractSchemas()[schemaName].Value.VisitJSON(value) != nil {
 		r.addError(field, code, "")
 	}
@@ -105,7 +105,7 @@ func (r *rowReader) readName() string {
 	if name == "" {
 		r.addError(api.ImportFieldName, api.ImportErrorCodeValueRequired, "")
 	}
-	return r.validate(api.ImportFieldName, name, "Name", api.ImportErrorCodeValueTooLong)
+	return r.validateCell(api.ImportFieldName, name, "Name", api.ImportErrorCodeValueTooLong)
 }
 
 func (r *rowReader) readPhone(field api.ImportField) string {
@@ -114,11 +114,11 @@ func (r *rowReader) readPhone(field api.ImportField) string {
 	if exponentPattern.MatchString(phone) {
 		r.addError(field, api.ImportErrorCodePhoneRounded, "")
 	}
-	return r.validate(field, phone, "OptionalPhone", api.ImportErrorCodeInvalidPhone)
+	return r.validateCell(field, phone, "OptionalPhone", api.ImportErrorCodeInvalidPhone)
 }
 
 func (r *rowReader) readEmail() string {
-	return r.validate(api.ImportFieldEmail, r.getText(api.ImportFieldEmail), "OptionalEmail", api.ImportErrorCodeInvalidEmail)
+	return r.validateCell(api.ImportFieldEmail, r.getText(api.ImportFieldEmail), "OptionalEmail", api.ImportErrorCodeInvalidEmail)
 }
 
 func truncateValue(value string) string {

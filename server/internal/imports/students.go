@@ -78,7 +78,7 @@ func checkStudentRows(ctx context.Context, tx pgx.Tx, actor session.Actor, file 
 			row.addError(api.ImportFieldAdmissionNo, api.ImportErrorCodeAdmissionNoTaken, numberHolder)
 		}
 		if file.classifyRow(row, api.ImportPerson{Name: student.Name, Description: rowSection.Label}, isDuplicate) {
-			known.add(candidate)
+			known.addStudent(candidate)
 			records = append(records, student)
 		}
 	}
@@ -93,10 +93,10 @@ func readPersonalDetails(row *rowReader) api.Student {
 	}
 	return api.Student{
 		ID: uuid.Must(uuid.NewV7()), AdmissionNo: admissionNo, Name: row.readName(), Dob: row.readDate(api.ImportFieldDob),
-		Gender: row.validate(api.ImportFieldGender, cmp.Or(gendersByKey[buildKey(gender)], gender), "StudentGender", tooLong),
+		Gender: row.validateCell(api.ImportFieldGender, cmp.Or(gendersByKey[buildKey(gender)], gender), "StudentGender", tooLong),
 		Phone:  row.readPhone(api.ImportFieldPhone), Email: row.readEmail(),
-		Address:       row.validate(api.ImportFieldAddress, row.getCell(api.ImportFieldAddress), "StudentAddress", tooLong),
-		GuardianName:  row.validate(api.ImportFieldGuardianName, row.getText(api.ImportFieldGuardianName), "GuardianName", tooLong),
+		Address:       row.validateCell(api.ImportFieldAddress, row.getCell(api.ImportFieldAddress), "StudentAddress", tooLong),
+		GuardianName:  row.validateCell(api.ImportFieldGuardianName, row.getText(api.ImportFieldGuardianName), "GuardianName", tooLong),
 		GuardianPhone: row.readPhone(api.ImportFieldGuardianPhone),
 	}
 }

@@ -29,7 +29,7 @@ func newInvitee(overrides apitest.Object) apitest.Object {
 	return body
 }
 
-func invite(college *apitest.College, overrides apitest.Object) api.Staff {
+func inviteMember(college *apitest.College, overrides apitest.Object) api.Staff {
 	return apitest.Decode[api.Staff](college.Management.Post("/staff", newInvitee(overrides)).ExpectStatus(http.StatusCreated))
 }
 
@@ -43,7 +43,7 @@ func acceptInvitation(college *apitest.College, recipient string, mailIndex int)
 func TestInviteeSetsAPasswordAndSignsIn(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	invitee := invite(college, apitest.Object{"email": " Bhavna@Example.com "})
+	invitee := inviteMember(college, apitest.Object{"email": " Bhavna@Example.com "})
 	require.True(t, acceptInvitation(college, inviteeEmail, 0))
 
 	response := college.Anonymous.Post("/auth/sign-in", apitest.Object{"email": inviteeEmail, "password": apitest.Password})
@@ -90,7 +90,7 @@ func TestHRCannotInviteManagement(t *testing.T) {
 func TestHRCannotResendOrRevokeAManagementInvitation(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	path := getPath(invite(college, apitest.Object{"role": "management"}).ID) + "/invitation"
+	path := getPath(inviteMember(college, apitest.Object{"role": "management"}).ID) + "/invitation"
 
 	college.HR.Post(path, nil).ExpectProblem(http.StatusForbidden, "management_required")
 	college.HR.Delete(path).ExpectProblem(http.StatusForbidden, "management_required")
@@ -99,7 +99,7 @@ func TestHRCannotResendOrRevokeAManagementInvitation(t *testing.T) {
 func TestResendReplacesTheEarlierLink(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	invitee := invite(college, nil)
+	invitee := inviteMember(college, nil)
 
 	college.HR.Post(getPath(invitee.ID)+"/invitation", nil).ExpectStatus(http.StatusNoContent)
 
@@ -110,7 +110,7 @@ func TestResendReplacesTheEarlierLink(t *testing.T) {
 func TestRevokeDeletesTheInviteeAndTheirLink(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	invitee := invite(college, nil)
+	invitee := inviteMember(college, nil)
 
 	college.HR.Delete(getPath(invitee.ID) + "/invitation").ExpectStatus(http.StatusNoContent)
 
@@ -128,7 +128,7 @@ func TestRevokeRefusesAnAcceptedInvitation(t *testing.T) {
 func TestRevokeRefusesAnInviteeWithTimetableSlots(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	invitee := invite(college, nil)
+	invitee := inviteMember(college, nil)
 	sectionID := college.AddSection("B.Sc Physics", 2, "A", invitee.ID)
 	college.Exec(`INSERT INTO timetable_slots VALUES ($1, $2, 1, 1, 'Optics', $3, '2026-06-01')`, college.ID, sectionID, invitee.ID)
 
@@ -138,7 +138,7 @@ func TestRevokeRefusesAnInviteeWithTimetableSlots(t *testing.T) {
 func TestChangingAPendingEmailMovesTheInvitation(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	invitee := invite(college, nil)
+	invitee := inviteMember(college, nil)
 
 	college.HR.Patch(getPath(invitee.ID), apitest.Object{"email": "sethi@example.com"}).ExpectStatus(http.StatusOK)
 
@@ -149,7 +149,7 @@ func TestChangingAPendingEmailMovesTheInvitation(t *testing.T) {
 func TestReactivatingAnInviteeSendsANewLink(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	path := getPath(invite(college, nil).ID)
+	path := getPath(inviteMember(college, nil).ID)
 	college.HR.Patch(path, apitest.Object{"active": false}).ExpectStatus(http.StatusOK)
 
 	college.HR.Patch(path, apitest.Object{"active": true}).ExpectStatus(http.StatusOK)

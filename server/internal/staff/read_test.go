@@ -33,7 +33,7 @@ func TestDirectoryFilters(t *testing.T) {
 	college := apitest.NewCollege(t)
 	formerMember := college.AddMember("Zoë Muñoz", api.RoleFaculty)
 	college.HR.Patch(getPath(formerMember.ID), apitest.Object{"active": false}).ExpectStatus(http.StatusOK)
-	invite(college, apitest.Object{"email": "bhavna@lakeside.example", "role": "admin"})
+	inviteMember(college, apitest.Object{"email": "bhavna@lakeside.example", "role": "admin"})
 
 	for query, expected := range map[string][]string{
 		"q=MU%C3%91+zoe":           {"Zoë Muñoz"},

@@ -111,7 +111,7 @@ func TestReactivationRequiresANewSignIn(t *testing.T) {
 func TestAPendingInvitationDoesNotReplaceTheLastManagementMember(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	invite(college, apitest.Object{"role": "management"})
+	inviteMember(college, apitest.Object{"role": "management"})
 
 	response := college.Management.Patch(getPath(college.Management.ID), apitest.Object{"active": false})
 
