@@ -16,6 +16,7 @@ export const attendanceErrorMessages: ErrorMessages = {
   section_not_assigned: 'You are no longer assigned to this section. Ask the office to add you, then submit again.',
   future_date: 'This date hasn’t started yet. Submit again on the day.',
   no_changes: 'These marks are the same as the saved ones.',
+  correction_outdated: 'These marks were changed after the request. Decline it, and edit the class if needed.',
   correction_decided: 'Another Admin has already decided this request.',
 };
 

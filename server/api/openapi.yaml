@@ -5539,7 +5539,7 @@ paths:
     parameters:
       - $ref: '#/components/parameters/PathId'
     post:
-      description: Repeating a decision changes nothing. The opposite one is refused with `correction_decided`.
+      description: Repeating a decision changes nothing. The opposite one is refused with `correction_decided`. Applying over an entry that was edited after the request is refused with `correction_outdated`.
       operationId: decideAttendanceCorrection
       requestBody:
         content:

@@ -28,7 +28,9 @@ paths:
     post:
       operationId: decideAttendanceCorrection
       summary: Apply or decline a correction request
-      description: Repeating a decision changes nothing. The opposite one is refused with `correction_decided`.
+      description: >-
+        Repeating a decision changes nothing. The opposite one is refused with `correction_decided`.
+        Applying over an entry that was edited after the request is refused with `correction_outdated`.
       tags: [attendance]
       x-roles: [admin]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/AttendanceCorrectionDecision' } } } }

@@ -13,6 +13,7 @@ import (
 	"rostra/internal/audit"
 	"rostra/internal/database"
 	"rostra/internal/notifications"
+	"rostra/internal/optional"
 	"rostra/internal/paging"
 	"rostra/internal/problem"
 	"rostra/internal/session"
@@ -138,12 +139,24 @@ func insertCorrection(ctx context.Context, tx pgx.Tx, actor session.Actor, id, s
 	return err
 }
 
+// applyCorrection refuses to overwrite a mark that was edited after the request, which shows the earlier mark.
 func applyCorrection(ctx context.Context, tx pgx.Tx, actor session.Actor, correction api.AttendanceCorrection) error {
+	saved, err := lockSession(ctx, tx, actor, correction.SessionID)
+	if err != nil {
+		return err
+	}
 	marks := make([]api.AttendanceMark, len(correction.Changes))
+	expectedStatuses := map[uuid.UUID]api.AttendanceStatus{}
 	for index, change := range correction.Changes {
 		marks[index] = api.AttendanceMark{StudentID: change.StudentID, Status: change.After}
+		expectedStatuses[change.StudentID] = optional.GetOr(change.Before, "")
 	}
-	_, err := editSession(ctx, tx, actor, correction.SessionID, edit{ID: correction.ID, Marks: marks})
+	for _, change := range listChanges(saved.Entries, marks) {
+		if optional.GetOr(change.Before, "") != expectedStatuses[change.StudentID] {
+			return problem.Conflict("correction_outdated", fmt.Sprintf("the entry of student %s was edited after the request", change.StudentID))
+		}
+	}
+	_, err = editSession(ctx, tx, actor, correction.SessionID, edit{ID: correction.ID, Marks: marks})
 	return err
 }
 

@@ -253,3 +253,19 @@ func TestIDOfAnotherSessionsCorrectionIsRefused(t *testing.T) {
 
 	college.Faculty.Post(formatSessionPath(college.submitSession(yesterday, 2, "absent"))+"/corrections", body).ExpectStatus(http.StatusConflict)
 }
+
+func TestCorrectionDoesNotOverwriteALaterEdit(t *testing.T) {
+	college := newFixture(t)
+	saved, decisionPath := college.requestCorrection(1)
+	college.editSession(college.Admin, saved, "late").ExpectStatus(http.StatusOK)
+
+	college.Admin.Post(decisionPath, apitest.Object{"status": "applied"}).ExpectProblem(http.StatusConflict, "correction_outdated")
+}
+
+func TestCorrectionThatALaterEditAlreadyMadeCanBeApplied(t *testing.T) {
+	college := newFixture(t)
+	saved, decisionPath := college.requestCorrection(1)
+	college.editSession(college.Admin, saved, "present").ExpectStatus(http.StatusOK)
+
+	college.Admin.Post(decisionPath, apitest.Object{"status": "applied"}).ExpectStatus(http.StatusOK)
+}
