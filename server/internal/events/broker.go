@@ -15,14 +15,16 @@ import (
 )
 
 const (
-	subscriptionBufferSize = 512
+	// minDeliveryInterval bounds the writes to each stream, whose total would otherwise be events × streams.
+	minDeliveryInterval    = 80 * time.Millisecond
+	subscriptionBufferSize = 128
 	reconnectDelay         = 500 * time.Millisecond
 	// ListenerApplicationName identifies the listener's connection in pg_stat_activity.
 	ListenerApplicationName = "rostra-listener"
 )
 
-// subscription receives its institution's events. A nil event means that events may have been missed.
-type subscription chan *Event
+// subscription receives its institution's messages in batches, which all subscriptions share.
+type subscription chan []*message
 
 // Broker listens for events on one connection and distributes them to this process's streams.
 type Broker struct {
@@ -32,6 +34,9 @@ type Broker struct {
 
 	mutex         sync.Mutex
 	subscriptions map[uuid.UUID]map[subscription]struct{}
+	// batches holds the undelivered messages by institution.
+	batches    map[uuid.UUID][]*message
+	hasBatches chan struct{}
 	// stopped is closed when Run returns, which ends all streams.
 	stopped   chan struct{}
 	listening chan struct{}
@@ -42,6 +47,8 @@ func NewBroker(pool *pgxpool.Pool, sessions *session.Manager, logger *slog.Logge
 	return &Broker{
 		pool: pool, sessions: sessions, logger: logger,
 		subscriptions: map[uuid.UUID]map[subscription]struct{}{},
+		batches:       map[uuid.UUID][]*message{},
+		hasBatches:    make(chan struct{}, 1),
 		stopped:       make(chan struct{}),
 		listening:     make(chan struct{}),
 	}
@@ -50,6 +57,7 @@ func NewBroker(pool *pgxpool.Pool, sessions *session.Manager, logger *slog.Logge
 // Run listens until ctx is cancelled and reconnects whenever the connection fails.
 func (b *Broker) Run(ctx context.Context) {
 	defer close(b.stopped)
+	go b.deliverUntilDone(ctx)
 	signalListening := sync.OnceFunc(func() { close(b.listening) })
 	for {
 		err := b.listen(ctx, signalListening)
@@ -98,7 +106,7 @@ func (b *Broker) listen(ctx context.Context, onListening func()) error {
 			return err
 		}
 		b.mutex.Lock()
-		b.deliver(event.InstitutionID, &event)
+		b.enqueue(event.InstitutionID, newMessage(&event))
 		b.mutex.Unlock()
 	}
 }
@@ -107,34 +115,60 @@ func (b *Broker) requestRefetch() {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	for institutionID := range b.subscriptions {
-		b.deliver(institutionID, nil)
+		b.enqueue(institutionID, refetchMessage)
 	}
 }
 
-// deliver never blocks: a subscription with a full buffer is closed, and its client reconnects and
-// refetches. The caller holds b.mutex.
-func (b *Broker) deliver(institutionID uuid.UUID, event *Event) {
-	for events := range b.subscriptions[institutionID] {
+// enqueue adds to the institution's next batch. The caller holds b.mutex.
+func (b *Broker) enqueue(institutionID uuid.UUID, queued *message) {
+	b.batches[institutionID] = append(b.batches[institutionID], queued)
+	select {
+	case b.hasBatches <- struct{}{}:
+	default:
+	}
+}
+
+// deliverUntilDone delivers a lone event at once, and the events of a burst once per minDeliveryInterval.
+func (b *Broker) deliverUntilDone(ctx context.Context) {
+	for {
 		select {
-		case events <- event:
-		default:
-			delete(b.subscriptions[institutionID], events)
-			close(events)
+		case <-ctx.Done():
+			return
+		case <-b.hasBatches:
+			b.deliverBatches()
+			time.Sleep(minDeliveryInterval)
 		}
 	}
 }
 
-func (b *Broker) subscribe(institutionID uuid.UUID) (events subscription, unsubscribe func()) {
+// deliverBatches never blocks: a subscription with a full buffer is closed, and its client reconnects and refetches.
+func (b *Broker) deliverBatches() {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	for institutionID, batch := range b.batches {
+		for subscribed := range b.subscriptions[institutionID] {
+			select {
+			case subscribed <- batch:
+			default:
+				delete(b.subscriptions[institutionID], subscribed)
+				close(subscribed)
+			}
+		}
+	}
+	clear(b.batches)
+}
+
+func (b *Broker) subscribe(institutionID uuid.UUID) (batches subscription, unsubscribe func()) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	if b.subscriptions[institutionID] == nil {
 		b.subscriptions[institutionID] = map[subscription]struct{}{}
 	}
-	events = make(subscription, subscriptionBufferSize)
-	b.subscriptions[institutionID][events] = struct{}{}
-	return events, func() {
+	batches = make(subscription, subscriptionBufferSize)
+	b.subscriptions[institutionID][batches] = struct{}{}
+	return batches, func() {
 		b.mutex.Lock()
 		defer b.mutex.Unlock()
-		delete(b.subscriptions[institutionID], events)
+		delete(b.subscriptions[institutionID], batches)
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"io"
 	"net/http"
+	"strings"
 	"time"
 
 	"rostra/api"
@@ -18,8 +19,20 @@ const (
 	frameWriteTimeout = 10 * time.Second
 
 	heartbeatFrame = ": heartbeat\n\n"
-	refetchFrame   = "data: {}\n\n"
 )
+
+// message is an event with its frame, formatted once for all streams.
+type message struct {
+	event *Event
+	frame string
+}
+
+// refetchMessage has no event. It tells clients that events may have been missed.
+var refetchMessage = &message{frame: "data: {}\n\n"}
+
+func newMessage(event *Event) *message {
+	return &message{event: event, frame: fmt.Sprintf("data: {\"topic\":%q,\"id\":%q}\n\n", event.Topic, event.ID)}
+}
 
 // Handler serves the caller's event stream.
 type Handler struct {
@@ -56,7 +69,7 @@ func (b *Broker) serveStream(ctx context.Context, w http.ResponseWriter, matches
 		return
 	}
 	actor := session.GetActor(ctx)
-	events, unsubscribe := b.subscribe(actor.InstitutionID)
+	batches, unsubscribe := b.subscribe(actor.InstitutionID)
 	defer unsubscribe()
 	heartbeat := time.NewTicker(heartbeatInterval)
 	defer heartbeat.Stop()
@@ -72,12 +85,11 @@ func (b *Broker) serveStream(ctx context.Context, w http.ResponseWriter, matches
 			return
 		case <-heartbeat.C:
 			frame = heartbeatFrame
-		case event, open := <-events:
+		case batch, open := <-batches:
 			if !open {
 				return
 			}
-			frame = formatFrame(event, actor, matches)
-			checkAccess = event == nil || event.mayChangeAccessOf(actor)
+			frame, checkAccess = joinFrames(batch, actor, matches)
 		}
 		if checkAccess && b.hasLostAccess(ctx, actor) {
 			return
@@ -85,15 +97,17 @@ func (b *Broker) serveStream(ctx context.Context, w http.ResponseWriter, matches
 	}
 }
 
-// formatFrame returns "" for an event that the stream leaves out.
-func formatFrame(event *Event, actor session.Actor, matches func(Event) bool) string {
-	if event == nil {
-		return refetchFrame
+// joinFrames returns the frames of batch that the stream carries, and whether actor's access may have changed.
+func joinFrames(batch []*message, actor session.Actor, matches func(Event) bool) (frames string, checkAccess bool) {
+	selected := make([]string, 0, len(batch))
+	for _, message := range batch {
+		event := message.event
+		if event == nil || (event.isVisibleTo(actor) && matches(*event)) {
+			selected = append(selected, message.frame)
+		}
+		checkAccess = checkAccess || event == nil || event.mayChangeAccessOf(actor)
 	}
-	if !event.isVisibleTo(actor) || !matches(*event) {
-		return ""
-	}
-	return fmt.Sprintf("data: {\"topic\":%q,\"id\":%q}\n\n", event.Topic, event.ID)
+	return strings.Join(selected, ""), checkAccess
 }
 
 // hasLostAccess is false during a database outage, when no events flow that could leak.
