@@ -13,13 +13,14 @@ CREATE TABLE staff (
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL,
     sort_name text COLLATE "C" GENERATED ALWAYS AS (normalize_text(name)) STORED,
-    search_text text GENERATED ALWAYS AS (normalize_text(name || ' ' || email) || ' ' || extract_digits(phone)) STORED,
+    search_text text GENERATED ALWAYS AS (' ' || normalize_text(name || ' ' || email) || ' ' || extract_digits(phone)) STORED,
     PRIMARY KEY (institution_id, id),
     CONSTRAINT staff_email_taken UNIQUE (institution_id, email),
     FOREIGN KEY (institution_id, department_id) REFERENCES departments DEFERRABLE
 );
 CREATE UNIQUE INDEX ON staff (id);
 CREATE INDEX ON staff (institution_id, sort_name, id);
+CREATE INDEX ON staff (institution_id, department_id);
 
 CREATE TABLE audit_entries (
     institution_id uuid NOT NULL REFERENCES institutions ON DELETE CASCADE,

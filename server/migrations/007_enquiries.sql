@@ -19,15 +19,17 @@ CREATE TABLE enquiries (
     created_on date NOT NULL,
     created_at timestamptz NOT NULL,
     version integer NOT NULL DEFAULT 1,
-    search_text text GENERATED ALWAYS AS (normalize_text(name) || ' ' || extract_digits(phone)) STORED,
+    search_text text GENERATED ALWAYS AS (' ' || normalize_text(name) || ' ' || extract_digits(phone)) STORED,
     is_open boolean GENERATED ALWAYS AS (status IN ('new', 'contacted', 'interested')) STORED,
     PRIMARY KEY (institution_id, id),
     FOREIGN KEY (institution_id, created_by) REFERENCES staff DEFERRABLE,
     CHECK ((status = 'converted') = (student_id IS NOT NULL))
 );
-CREATE INDEX ON enquiries (institution_id, created_on);
+CREATE INDEX ON enquiries (institution_id, created_on, id);
 CREATE INDEX ON enquiries (institution_id, created_at, id);
 CREATE INDEX ON enquiries (institution_id, status);
+CREATE INDEX ON enquiries (institution_id, created_by);
+CREATE INDEX ON enquiries (institution_id, student_id) WHERE student_id IS NOT NULL;
 CREATE INDEX ON enquiries (institution_id, next_follow_up, id) WHERE is_open;
 CREATE INDEX ON enquiries (institution_id, right(extract_digits(phone), 7)) WHERE is_open;
 CREATE INDEX ON enquiries USING gin (institution_id, search_text gin_trgm_ops);
@@ -46,3 +48,4 @@ CREATE TABLE follow_ups (
     FOREIGN KEY (institution_id, staff_id) REFERENCES staff DEFERRABLE
 );
 CREATE INDEX ON follow_ups (institution_id, enquiry_id);
+CREATE INDEX ON follow_ups (institution_id, staff_id);

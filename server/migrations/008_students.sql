@@ -20,7 +20,7 @@ CREATE TABLE students (
     version integer NOT NULL DEFAULT 1,
     sort_name text COLLATE "C" GENERATED ALWAYS AS (normalize_text(name)) STORED,
     search_text text GENERATED ALWAYS AS (
-        normalize_text(name || ' ' || admission_no) || ' ' || extract_digits(admission_no)
+        ' ' || normalize_text(name || ' ' || admission_no) || ' ' || extract_digits(admission_no)
         || ' ' || extract_digits(phone) || ' ' || extract_digits(guardian_phone)
     ) STORED,
     PRIMARY KEY (institution_id, id),
@@ -30,8 +30,8 @@ CREATE TABLE students (
 );
 CREATE INDEX ON students (institution_id, sort_name, id);
 CREATE INDEX ON students (institution_id, status, sort_name, id);
-CREATE INDEX ON students (institution_id, section_id);
-CREATE INDEX ON students (institution_id, admission_date);
+CREATE INDEX ON students (institution_id, section_id, status);
+CREATE INDEX ON students (institution_id, admission_date, id);
 -- The last ten digits identify a phone with or without its country code or trunk prefix.
 CREATE INDEX ON students (institution_id, right(extract_digits(phone), 10));
 CREATE INDEX ON students USING gin (institution_id, search_text gin_trgm_ops);
@@ -52,4 +52,4 @@ CREATE TABLE section_memberships (
     CONSTRAINT membership_dates_reversed CHECK (from_date <= until_date),
     CONSTRAINT membership_overlap EXCLUDE USING gist (student_id WITH =, institution_id WITH =, daterange(from_date, until_date) WITH &&)
 );
-CREATE INDEX ON section_memberships (institution_id, section_id);
+CREATE INDEX ON section_memberships (institution_id, section_id, from_date) INCLUDE (until_date, student_id);

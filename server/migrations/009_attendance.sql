@@ -25,17 +25,19 @@ CREATE TABLE attendance_sessions (
     FOREIGN KEY (institution_id, section_id) REFERENCES sections DEFERRABLE,
     FOREIGN KEY (institution_id, marked_by) REFERENCES staff DEFERRABLE
 );
-CREATE INDEX ON attendance_sessions (institution_id, date);
+CREATE INDEX ON attendance_sessions (institution_id, date, period) INCLUDE (section_id, subject, present_count, absent_count, late_count);
+CREATE INDEX ON attendance_sessions (institution_id, marked_by, date);
 CREATE INDEX ON attendance_sessions (submitted_at) WHERE lat IS NOT NULL;
 
+-- student_id is checked by the foreign key of attendance_bitmaps, where each entry has a row. A key of
+-- its own would make deleting each student scan all entries.
 CREATE TABLE attendance_entries (
     institution_id uuid NOT NULL,
     session_id uuid NOT NULL,
     student_id uuid NOT NULL,
     status text NOT NULL CHECK (status IN ('present', 'absent', 'late')),
     PRIMARY KEY (institution_id, session_id, student_id),
-    FOREIGN KEY (institution_id, session_id) REFERENCES attendance_sessions ON DELETE CASCADE,
-    FOREIGN KEY (institution_id, student_id) REFERENCES students DEFERRABLE
+    FOREIGN KEY (institution_id, session_id) REFERENCES attendance_sessions ON DELETE CASCADE
 );
 CREATE INDEX ON attendance_entries (institution_id, session_id, student_id) WHERE status = 'absent';
 

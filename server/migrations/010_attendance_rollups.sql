@@ -12,10 +12,10 @@ CREATE TABLE attendance_bitmaps (
     -- Set for the statuses present and late.
     attended_bits bit(2928) NOT NULL,
     PRIMARY KEY (institution_id, student_id, year_start, section_id),
-    FOREIGN KEY (institution_id, student_id) REFERENCES students ON DELETE CASCADE,
+    FOREIGN KEY (institution_id, student_id) REFERENCES students DEFERRABLE,
     FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE
 ) WITH (fillfactor = 70);
-CREATE INDEX ON attendance_bitmaps (institution_id, year_start, section_id);
+CREATE INDEX ON attendance_bitmaps (institution_id, section_id, year_start);
 
 CREATE TABLE attendance_day_totals (
     institution_id uuid NOT NULL,
@@ -26,6 +26,7 @@ CREATE TABLE attendance_day_totals (
     PRIMARY KEY (institution_id, date, section_id),
     FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE
 );
+CREATE INDEX ON attendance_day_totals (institution_id, section_id, date);
 
 CREATE FUNCTION get_year_start(value date) RETURNS date
 LANGUAGE sql IMMUTABLE PARALLEL SAFE

@@ -43,7 +43,8 @@ CREATE TABLE fee_collections (
     FOREIGN KEY (institution_id, academic_year) REFERENCES academic_years ON UPDATE CASCADE DEFERRABLE,
     FOREIGN KEY (institution_id, collected_by) REFERENCES staff DEFERRABLE
 );
-CREATE INDEX ON fee_collections (institution_id, date) INCLUDE (amount, mode, voided_at);
+CREATE INDEX ON fee_collections (institution_id, date, length(receipt_no), receipt_no) INCLUDE (amount, mode, voided_at);
+CREATE INDEX ON fee_collections (institution_id, collected_by);
 CREATE INDEX ON fee_collections (institution_id, student_id, academic_year) INCLUDE (amount, voided_at);
 
 -- One row per student and academic year in which they belonged to a section. The fee is that of

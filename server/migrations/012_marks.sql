@@ -39,7 +39,7 @@ CREATE TABLE exam_results (
     -- Marks below 40%, from 40%, from 60%, from 75% and from 90%.
     band_counts integer[] NOT NULL,
     first_entered_at timestamptz NOT NULL,
-    PRIMARY KEY (institution_id, academic_year, section_id, term, exam, subject),
+    PRIMARY KEY (institution_id, section_id, academic_year, term, exam, subject),
     FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE,
     FOREIGN KEY (institution_id, academic_year) REFERENCES academic_years ON UPDATE CASCADE ON DELETE CASCADE
 );

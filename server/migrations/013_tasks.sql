@@ -14,7 +14,7 @@ CREATE TABLE tasks (
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
-    search_text text GENERATED ALWAYS AS (normalize_text(title)) STORED,
+    search_text text GENERATED ALWAYS AS (' ' || normalize_text(title)) STORED,
     -- Ascending order lists unfinished tasks by earliest due date, then finished ones by latest.
     sort_rank integer GENERATED ALWAYS AS (
         CASE WHEN status IN ('open', 'in_progress') THEN due_date - DATE '2200-01-01' ELSE DATE '2200-01-01' - due_date END
@@ -25,6 +25,8 @@ CREATE TABLE tasks (
 );
 CREATE INDEX ON tasks (institution_id, assignee_id, due_date);
 CREATE INDEX ON tasks (institution_id, assigner_id, due_date);
+CREATE INDEX ON tasks (institution_id, sort_rank, id);
+CREATE INDEX ON tasks (institution_id, due_date) INCLUDE (status, assignee_id, assigner_id) WHERE status IN ('open', 'in_progress');
 
 -- assignee_id and progress are the task's values after the event.
 CREATE TABLE task_events (
@@ -42,3 +44,5 @@ CREATE TABLE task_events (
     FOREIGN KEY (institution_id, actor_id) REFERENCES staff DEFERRABLE,
     FOREIGN KEY (institution_id, assignee_id) REFERENCES staff DEFERRABLE
 );
+CREATE INDEX ON task_events (institution_id, actor_id);
+CREATE INDEX ON task_events (institution_id, assignee_id);

@@ -24,3 +24,4 @@ CREATE TABLE worksheet_entries (
     FOREIGN KEY (institution_id, worksheet_id) REFERENCES worksheets ON DELETE CASCADE,
     FOREIGN KEY (institution_id, task_id) REFERENCES tasks DEFERRABLE
 );
+CREATE INDEX ON worksheet_entries (institution_id, task_id) WHERE task_id IS NOT NULL;

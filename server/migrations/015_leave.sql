@@ -23,6 +23,9 @@ CREATE TABLE leave_requests (
 );
 CREATE INDEX ON leave_requests (institution_id, status, from_date);
 CREATE INDEX ON leave_requests (institution_id, staff_id, from_date);
+CREATE INDEX ON leave_requests (institution_id, from_date, id);
+CREATE INDEX ON leave_requests (institution_id, to_date) WHERE status IN ('pending', 'approved');
+CREATE INDEX ON leave_requests (institution_id, reviewer_id);
 
 -- The days that an approved paid request deducts from each calendar year's allowance.
 CREATE TABLE leave_charges (
@@ -34,6 +37,7 @@ CREATE TABLE leave_charges (
     PRIMARY KEY (institution_id, staff_id, year, leave_request_id),
     FOREIGN KEY (institution_id, leave_request_id) REFERENCES leave_requests ON DELETE CASCADE
 );
+CREATE INDEX ON leave_charges (institution_id, leave_request_id);
 
 -- get_leave_allowance returns the paid days that each member has in a calendar year.
 CREATE FUNCTION get_leave_allowance() RETURNS numeric

@@ -38,9 +38,10 @@ func listClasses(ctx context.Context, db database.Querier, actor session.Actor, 
 				present_count + absent_count + late_count AS student_count
 			FROM attendance_sessions
 			WHERE institution_id = $1 AND date = $2 AND (
-				marked_by = $3 OR section_id IN (TABLE unscheduled_sections) OR (section_id, period) IN (
-					SELECT section_id, period FROM timetable_slots
-					WHERE institution_id = $1 AND faculty_id = $3 AND weekday = $4 AND valid_from <= $2))
+				marked_by = $3 OR section_id = ANY (ARRAY(SELECT section_id FROM section_faculty WHERE institution_id = $1 AND staff_id = $3)) AND (
+					section_id IN (TABLE unscheduled_sections) OR (section_id, period) IN (
+						SELECT section_id, period FROM timetable_slots
+						WHERE institution_id = $1 AND faculty_id = $3 AND weekday = $4 AND valid_from <= $2)))
 			UNION ALL
 			SELECT section_id, period, subject, NULL, 0, 0, 0, (SELECT count(*) FROM list_roster($1, unmarked.section_id, $2))
 			FROM list_unmarked_classes($1, $2) AS unmarked

@@ -17,24 +17,31 @@ func selectEndedClasses(ctx context.Context, scope reportquery.Scope) string {
 	actor := session.GetActor(ctx)
 	scope.Args["today"], scope.Args["time_of_day"] = actor.Today(), actor.Now.Format(time.TimeOnly)
 	sectionFilter := scope.FilterSections("section_id")
-	// A period is marked when any student of the section has its bit, which spares a join to every session.
+	// One membership that covers the whole range spares merging all of a section's memberships.
 	return `
 		WITH teaching_days AS (
-			SELECT date, extract(isodow FROM date)::integer AS weekday, get_year_start(date) AS year_start
-			FROM ` + reportquery.RangeDates + `
+			SELECT date, extract(isodow FROM date)::integer AS weekday FROM ` + reportquery.RangeDates + `
 			WHERE date <= @today AND NOT EXISTS (
 				SELECT FROM holidays WHERE institution_id = @institution_id AND date BETWEEN from_date AND to_date
 			)
-		), occupancy AS (
-			SELECT section_id, range_agg(daterange(from_date, until_date)) AS occupied_dates
-			FROM section_memberships WHERE institution_id = @institution_id` + sectionFilter + ` GROUP BY section_id
+		), occupancy AS MATERIALIZED (
+			SELECT id AS section_id, coalesce(
+				(
+					SELECT '{(,)}'::datemultirange FROM list_roster(@institution_id, sections.id, @from)
+					WHERE until_date IS NULL OR until_date > @to LIMIT 1
+				), (
+					SELECT range_agg(daterange(from_date, until_date)) FROM section_memberships
+					WHERE institution_id = @institution_id AND section_id = sections.id
+				)) AS occupied_dates
+			FROM sections WHERE institution_id = @institution_id` + scope.FilterSections("id") + `
 		), marked AS (
-			SELECT section_id, year_start, bit_or(entry_bits) AS marked_bits FROM ` + bitmapsInRange + sectionFilter + ` GROUP BY section_id, year_start
+			SELECT section_id, date, bit_or(1 << period) AS marked_periods FROM attendance_sessions
+			WHERE institution_id = @institution_id AND date BETWEEN @from AND @to` + sectionFilter + ` GROUP BY section_id, date
 		), section_days AS MATERIALIZED (
-			SELECT section_id, date, weekday, substring(marked_bits FROM get_attendance_bit_index(date, 1) + 1 FOR 8) AS marked_periods
-			FROM teaching_days JOIN occupancy ON occupied_dates @> date LEFT JOIN marked USING (section_id, year_start)
+			SELECT section_id, date, weekday, coalesce(marked_periods, 0) AS marked_periods
+			FROM teaching_days JOIN occupancy ON occupied_dates @> date LEFT JOIN marked USING (section_id, date)
 		)
-		SELECT section_id, date, period, subject, faculty_id, coalesce(get_bit(marked_periods, period - 1) = 1, false) AS is_marked
+		SELECT section_id, date, period, subject, faculty_id, marked_periods & (1 << period) <> 0 AS is_marked
 		FROM section_days JOIN timetable_slots USING (section_id, weekday)
 		WHERE institution_id = @institution_id AND date >= valid_from AND (
 			date < @today OR period IN (SELECT period FROM period_times WHERE institution_id = @institution_id AND end_time <= @time_of_day::time)

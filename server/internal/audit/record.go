@@ -46,14 +46,12 @@ func Record(ctx context.Context, tx pgx.Tx, actor session.Actor, entry Entry) er
 	if err != nil {
 		return fmt.Errorf("diff %s: %w", entry.Action, err)
 	}
-	_, err = tx.Exec(ctx, `
+	batch := &pgx.Batch{}
+	batch.Queue(`
 		INSERT INTO audit_entries (institution_id, actor_id, topic, action, record_id, record_label, student_id, changes, created_at)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
 		actor.InstitutionID, actor.ID, entry.Topic, entry.Action, entry.RecordID, entry.RecordLabel, entry.StudentID, changes, actor.Now)
-	if err != nil {
-		return fmt.Errorf("insert audit entry %s: %w", entry.Action, err)
-	}
-	return events.Publish(ctx, tx, events.Event{
+	return events.PublishAfter(ctx, tx, batch, events.Event{
 		InstitutionID: actor.InstitutionID, Topic: entry.Topic, ID: entry.RecordID, OwnerIDs: entry.OwnerIDs,
 	})
 }

@@ -30,12 +30,10 @@ func RecordAll(ctx context.Context, tx pgx.Tx, actor session.Actor, entry Entry,
 		}
 		studentIDs[index], changes[index] = change.StudentID, fields
 	}
-	_, err := tx.Exec(ctx, `
+	batch := &pgx.Batch{}
+	batch.Queue(`
 		INSERT INTO audit_entries (institution_id, actor_id, topic, action, record_id, record_label, created_at, student_id, changes)
 		SELECT $1, $2, $3, $4, $5, $6, $7, * FROM unnest($8::uuid[], $9::jsonb[])`,
 		actor.InstitutionID, actor.ID, entry.Topic, entry.Action, entry.RecordID, entry.RecordLabel, actor.Now, studentIDs, changes)
-	if err != nil {
-		return fmt.Errorf("insert audit entries %s: %w", entry.Action, err)
-	}
-	return events.Publish(ctx, tx, events.Event{InstitutionID: actor.InstitutionID, Topic: entry.Topic, ID: entry.RecordID, Scope: eventScope})
+	return events.PublishAfter(ctx, tx, batch, events.Event{InstitutionID: actor.InstitutionID, Topic: entry.Topic, ID: entry.RecordID, Scope: eventScope})
 }

@@ -36,6 +36,8 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config.ConnConfig.RuntimeParams["jit"] = "off"
 	// The default of 4 models a spinning disk, and makes the planner scan all students to join one section.
 	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
+	// The default of 4 MB makes a report that groups 50,000 students spill to disk.
+	config.ConnConfig.RuntimeParams["work_mem"] = "16MB"
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {

@@ -84,14 +84,14 @@ func (h Handler) ListEnquiries(ctx context.Context, request api.ListEnquiriesReq
 func (h Handler) GetEnquiryCounts(ctx context.Context, _ api.GetEnquiryCountsRequestObject) (api.GetEnquiryCountsResponseObject, error) {
 	actor := session.GetActor(ctx)
 	counts, err := database.QueryOne[api.EnquiryCounts](ctx, h.DB, `
-		SELECT count(*) AS total,
+		SELECT coalesce(sum(count), 0) AS total,
 			(SELECT count(*) FROM enquiries WHERE institution_id = @institution_id AND `+dueCondition+`) AS due,
-			count(*) FILTER (WHERE status = 'new') AS new,
-			count(*) FILTER (WHERE status = 'contacted') AS contacted,
-			count(*) FILTER (WHERE status = 'interested') AS interested,
-			count(*) FILTER (WHERE status = 'converted') AS converted,
-			count(*) FILTER (WHERE status = 'lost') AS lost
-		FROM enquiries WHERE institution_id = @institution_id`,
+			coalesce(sum(count) FILTER (WHERE status = 'new'), 0) AS new,
+			coalesce(sum(count) FILTER (WHERE status = 'contacted'), 0) AS contacted,
+			coalesce(sum(count) FILTER (WHERE status = 'interested'), 0) AS interested,
+			coalesce(sum(count) FILTER (WHERE status = 'converted'), 0) AS converted,
+			coalesce(sum(count) FILTER (WHERE status = 'lost'), 0) AS lost
+		FROM (SELECT status, count(*) FROM enquiries WHERE institution_id = @institution_id GROUP BY status) AS statuses`,
 		pgx.NamedArgs{"institution_id": actor.InstitutionID, "today": actor.Today()})
 	return api.GetEnquiryCounts200JSONResponse(counts), err
 }

@@ -29,11 +29,17 @@ type Event struct {
 
 // Publish delivers event to every server when tx commits.
 func Publish(ctx context.Context, tx pgx.Tx, event Event) error {
+	return PublishAfter(ctx, tx, &pgx.Batch{}, event)
+}
+
+// PublishAfter runs the statements of batch and then Publish, in one round trip.
+func PublishAfter(ctx context.Context, tx pgx.Tx, batch *pgx.Batch, event Event) error {
 	payload, err := json.Marshal(event)
 	if err != nil {
 		return err
 	}
-	if _, err := tx.Exec(ctx, `SELECT pg_notify($1, $2)`, channelName, string(payload)); err != nil {
+	batch.Queue(`SELECT pg_notify($1, $2)`, channelName, string(payload))
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return fmt.Errorf("publish %s event: %w", event.Topic, err)
 	}
 	return nil

@@ -53,6 +53,21 @@ func TestStreamOmitsOtherInstitutions(t *testing.T) {
 	assert.Equal(t, ownID, *stream.ReadEvent().ID)
 }
 
+func TestStreamDeliversABurstInOrder(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	stream := college.Admin.OpenStream("/events")
+
+	var publishedIDs []uuid.UUID
+	for range 20 {
+		publishedIDs = append(publishedIDs, publishEvent(t, college, api.TopicStudents))
+	}
+
+	for _, id := range publishedIDs {
+		assert.Equal(t, id, *stream.ReadEvent().ID)
+	}
+}
+
 func TestStreamEndsOnSignOut(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)

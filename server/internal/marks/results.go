@@ -87,16 +87,19 @@ func (h Handler) ListMarkLabels(ctx context.Context, request api.ListMarkLabelsR
 	labels, err := database.QueryOne[api.MarkLabels](ctx, h.DB, `
 		SELECT ARRAY(SELECT name FROM academic_years WHERE institution_id = $1 ORDER BY start_date DESC) AS academic_years,
 			to_jsonb(ARRAY(
-				SELECT jsonb_build_object('term', min(term), 'exam', min(exam)) FROM exam_results WHERE institution_id = $1 AND academic_year = $2
+				SELECT jsonb_build_object('term', min(term), 'exam', min(exam)) FROM (
+					SELECT term, exam, min(first_entered_at) AS first_entered_at FROM exam_results
+					WHERE institution_id = $1 AND academic_year = $2 GROUP BY term, exam
+				) AS spellings
 				GROUP BY lower(term), lower(exam) ORDER BY min(first_entered_at) DESC, lower(term) DESC, lower(exam) DESC
 			)) AS exams,
 			ARRAY(
 				SELECT min(subject) FROM (
-					SELECT section_id, subject FROM timetable_slots WHERE institution_id = $1
-					UNION ALL
-					SELECT section_id, subject FROM exam_results WHERE institution_id = $1 AND academic_year = $2
-				) AS subjects
-				WHERE $3::uuid IS NULL OR section_id = $3 GROUP BY lower(subject) ORDER BY lower(subject)
+					SELECT subject FROM timetable_slots WHERE institution_id = $1 AND ($3::uuid IS NULL OR section_id = $3)
+					UNION
+					SELECT subject FROM exam_results WHERE institution_id = $1 AND academic_year = $2 AND ($3::uuid IS NULL OR section_id = $3)
+				) AS spellings
+				GROUP BY lower(subject) ORDER BY lower(subject)
 			) AS subjects`, actor.InstitutionID, getAcademicYear(actor, request.Params.AcademicYear), request.Params.SectionID)
 	return api.ListMarkLabels200JSONResponse(labels), err
 }

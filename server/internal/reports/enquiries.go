@@ -77,7 +77,7 @@ func buildEnquiryGroupQuery(scope reportquery.Scope) string {
 			sum(count) AS count, sum(converted_count) AS converted_count,
 			compute_percentage(sum(converted_count)::bigint, sum(count)::bigint) AS conversion_rate
 		FROM (` + strings.Join(groupQueries, ` UNION ALL `) + `) AS groups
-		LEFT JOIN staff ON staff.institution_id = @institution_id AND dimension = 'staff' AND staff.id::text = value
+		LEFT JOIN staff ON staff.institution_id = @institution_id AND staff.id = CASE WHEN dimension = 'staff' THEN value::uuid END
 		GROUP BY dimension, key ORDER BY dimension, count DESC, label, key`
 }
 

@@ -46,6 +46,16 @@ func TestSearchNeedsEveryWord(t *testing.T) {
 	assert.Empty(t, listNames(college, "/students?q=elena+shah"))
 }
 
+func TestTwoLettersMatchTheStartOfAWord(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	for _, name := range []string{"Asha Rao", "Diya Shah", "Shreya Nair"} {
+		college.AddStudent(name)
+	}
+
+	assert.Equal(t, []string{"Diya Shah", "Shreya Nair"}, listNames(college, "/students?q=sh"))
+}
+
 func TestListHidesOtherInstitutions(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
