@@ -9,9 +9,10 @@ export function getMonthToDate(today: string): DateRange {
   return { from: getMonthRange(today).from, to: today };
 }
 
-/** The academic year up to today. One that has not begun is only today. */
+/** The academic year up to today. An early rollover puts `academicYearStart` in the future: the year before applies. */
 function getYearToDate(today: string, academicYearStart: string): DateRange {
-  return { from: academicYearStart < today ? academicYearStart : today, to: today };
+  const from = [academicYearStart, shiftMonths(academicYearStart, -12)].find((start) => start <= today);
+  return { from: from ?? today, to: today };
 }
 
 export function listRangePresets(today: string, academicYearStart: string): RangePreset[] {
