@@ -5,6 +5,7 @@ import MailPlus from 'lucide-react-native/icons/mail-plus';
 
 import type { DashboardSetup } from '@/core/api/generated/endpoints';
 
+/** In dependency order: a section lists its faculty, and a student joins a section. */
 export function listSetupSteps({ departmentCount, sectionCount, hasColleagues, hasStudents }: DashboardSetup) {
   return [
     {
@@ -16,20 +17,20 @@ export function listSetupSteps({ departmentCount, sectionCount, hasColleagues, h
       route: '/departments',
     },
     {
-      title: 'Create sections',
-      hint: 'Course, year and faculty',
-      result: `${sectionCount} created`,
-      isDone: sectionCount > 0,
-      icon: Layers,
-      route: '/sections',
-    },
-    {
       title: 'Invite staff',
       hint: 'They get a link by email',
       result: 'Invited',
       isDone: hasColleagues,
       icon: MailPlus,
       route: '/staff',
+    },
+    {
+      title: 'Create sections',
+      hint: 'Course, year and faculty',
+      result: `${sectionCount} created`,
+      isDone: sectionCount > 0,
+      icon: Layers,
+      route: '/sections',
     },
     {
       title: 'Add students',
