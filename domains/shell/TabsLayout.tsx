@@ -1,4 +1,6 @@
+import { useRoute } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
+import { useNavigationState } from 'expo-router/react-navigation';
 
 import { TabRoutesContext } from '@/components/layout/Header';
 import { BottomBarContext } from '@/components/layout/Screen';
@@ -7,16 +9,21 @@ import { useMe } from '@/core/session/MeContext';
 import { TabBar } from './TabBar';
 import { tabNamesByRole } from './tabs';
 
-/** Holds every role's tabs. A module that is not among the member's four opens here with a back button. */
+/**
+ * Holds every role's tabs. A module that is not among the member's four opens here with a back button.
+ * A link from a pushed screen mounts a second instance of this layout, which has a back button and no tab bar.
+ */
 export function TabsLayout() {
   const tabNames = tabNamesByRole[useMe().staff.role];
+  const routeKey = useRoute().key;
+  const isStackRoot = useNavigationState((state) => state.routes[0]?.key === routeKey);
   return (
-    <TabRoutesContext value={tabNames}>
-      <BottomBarContext value>
+    <TabRoutesContext value={isStackRoot ? tabNames : []}>
+      <BottomBarContext value={isStackRoot}>
         <Tabs
           backBehavior="history"
           screenOptions={{ headerShown: false }}
-          tabBar={(props) => <TabBar {...props} tabNames={tabNames} />}
+          tabBar={(props) => isStackRoot && <TabBar {...props} tabNames={tabNames} />}
         >
           <Tabs.Screen name="index" />
         </Tabs>

@@ -83,7 +83,9 @@ export function StudentListScreen() {
   };
   const students = usePagedResource('listStudents', args);
   const sections = useResource('listSections', undefined).data?.items;
-  const activeCount = sections?.reduce((sum, section) => sum + section.studentCount, 0);
+  const activeCount = sections
+    ?.filter((section) => !sectionId || section.id === sectionId)
+    .reduce((sum, section) => sum + section.studentCount, 0);
   const isFiltered =
     !!(args.q || args.departmentId || args.year || sectionId) || (args.status ?? 'active') !== 'active';
 

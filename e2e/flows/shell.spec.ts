@@ -1,3 +1,4 @@
+import { selectMenuAction } from '../support/actionMenu';
 import { expect, test } from '../support/fixtures';
 import { signInToDemoCollege } from '../support/members';
 
@@ -15,3 +16,13 @@ for (const [role, expectedTabs] of TABS_BY_ROLE) {
     await expect(page.getByRole('tab')).toHaveText(expectedTabs);
   });
 }
+
+test('a tab’s screen that is opened from a pushed screen goes back to it', async ({ college, openApp }) => {
+  const page = await openApp(college.admin, `/sections/${college.sectionId}`);
+  await selectMenuAction(page, 'Students');
+  await page.getByRole('heading', { name: 'Students', exact: true }).waitFor();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('heading', { name: 'B.Sc Physics 1 A' })).toBeVisible();
+});
