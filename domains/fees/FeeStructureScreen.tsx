@@ -34,7 +34,7 @@ export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }
 
   return (
     <Screen
-      header={<NavigationHeader title="Fee structure" subtitle={`Per student for ${academicYear}`} />}
+      header={<NavigationHeader title="Section fees" subtitle={`Per student for ${academicYear}`} />}
       toolbar={
         academicYears.length > 1 && (
           <ChipRow>

@@ -20,7 +20,8 @@ import { type ResultGroup, useSearchResults } from './useSearchResults';
 export function SearchScreen() {
   const { text, setText, query } = useSearchText();
   const groups = useSearchResults(query);
-  const scope = groups.map((group) => group.title.toLowerCase()).join(', ');
+  const subjects = groups.map((group) => group.title.toLowerCase());
+  const scope = `${subjects.slice(0, -1).join(', ')} and ${subjects.at(-1)}`;
   return (
     <ScrollScreen
       header={<NavigationHeader title="Search" />}

@@ -5,7 +5,7 @@ import type { Me } from '@/core/api/generated/endpoints';
 
 const NEW_PASSWORD = 'three unrelated words';
 
-test('acceptance 1: a new user signs up, completes setup and is Management', async ({ openApp }) => {
+test('Acceptance check 1: a new user signs up, completes setup and is Management', async ({ openApp }) => {
   const page = await openApp(null);
 
   await setUpCollege(page, createUniqueEmail(), NEW_PASSWORD);
