@@ -10,13 +10,11 @@ import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
-import { useAction } from '@/components/feedback/useAction';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ActionMenu } from '@/components/overlays/ActionMenu';
-import { useToast } from '@/components/overlays/Toast';
-import { type Task, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
+import type { Task } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
@@ -27,29 +25,13 @@ import { TaskHistory } from './TaskHistory';
 import { TaskNoteSheet } from './TaskNoteSheet';
 import { TaskDetails, TaskSummary } from './TaskSummary';
 import { COMPLETE_PROGRESS, deriveProgress, deriveStatus, isUnfinished } from './taskRules';
-import { statusLabels, taskErrorMessages } from './taskText';
+import { statusLabels } from './taskText';
+import { useProgressEditor } from './useProgressEditor';
 
 const statusOptions = (['open', 'in_progress', 'done'] as const).map((value) => ({
   value,
   label: statusLabels[value],
 }));
-
-/** The progress that the assignee has chosen, which is kept apart from the task's until it is saved. */
-function useProgressEditor(task: Task) {
-  const [updateTask] = useUpdateTaskMutation();
-  const showToast = useToast();
-  // A choice applies to one version of the task, so it stays on screen until the saved task arrives.
-  const [choice, setChoice] = useState<{ progress: number; version: number }>();
-  const save = useAction(async (progress: number) => {
-    await updateTask({ id: task.id, taskEdit: { progress } }).unwrap();
-    showToast({ message: progress === COMPLETE_PROGRESS ? 'Task done' : `Progress saved at ${progress}%` });
-  }, taskErrorMessages);
-  return {
-    progress: choice?.version === task.version ? choice.progress : task.progress,
-    setProgress: (progress: number) => setChoice({ progress, version: task.version }),
-    save,
-  };
-}
 
 function LoadedTaskScreen({ task, resource }: { task: Task; resource: Resource<Task> }) {
   const staffId = useMe().staff.id;

@@ -88,3 +88,15 @@ test('a deactivated member’s open tasks are reassigned from their profile', as
   await expect(page.getByText('1 task reassigned')).toBeVisible();
   expect((await college.admin.api.get<Task>(`/tasks/${task.id}`)).assigneeName).toBe('Leela Pillai');
 });
+
+test('going back with unsaved progress asks before discarding it', async ({ college, openApp }) => {
+  await assignTask(college);
+  const page = await openApp(college.faculty, '/work');
+  await page.getByRole('button', { name: /Exam seating plan/ }).click();
+  await page.getByRole('tab', { name: 'Done' }).click();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('button', { name: /^0% Exam seating plan/ })).toBeVisible();
+});
