@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -32,6 +33,15 @@ export function SectionTimetableView(props: Props) {
         icon={CalendarDays}
         title="No timetable yet"
         message="Admin or Management fills in this section’s week."
+      />
+    );
+  if (props.timetable.slots.length === 0 && props.faculty.data?.items.length === 0)
+    return (
+      <EmptyState
+        icon={Users}
+        title="Choose the faculty first"
+        message="Each period of the timetable is taught by one of this section’s faculty."
+        action={{ label: 'Choose faculty', onPress: () => router.push(`/sections/${props.sectionId}/edit`) }}
       />
     );
   return (

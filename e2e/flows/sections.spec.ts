@@ -98,3 +98,12 @@ test('a deleted holiday comes back with Undo', async ({ college, openApp }) => {
 
   await expect(page.getByRole('button', { name: 'Sports Day' })).toBeVisible();
 });
+
+test('the timetable of a section without faculty leads to choosing them', async ({ college, openApp }) => {
+  const sectionId = await addSection(college, { name: 'B', facultyIds: [] });
+  const page = await openApp(college.admin, `/sections/${sectionId}`);
+
+  await page.getByRole('button', { name: 'Choose faculty' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Edit section' })).toBeVisible();
+});
