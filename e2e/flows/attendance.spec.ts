@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { disconnectApi } from '../screenshots/network';
-import { admitStudent, type College } from '../support/college';
+import { addMember, admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import type { AttendanceSession, AttendanceSessionList } from '@/core/api/generated/endpoints';
@@ -137,4 +137,10 @@ test('an Admin applies a correction request, which the history then shows', asyn
   await expect(faculty.getByRole('button', { name: 'Student 01, Late' })).toBeVisible();
   await pressButton(faculty, 'History');
   await expect(faculty.getByLabel('Student 01, from Absent to Late')).toBeVisible();
+});
+
+test('faculty whom no section lists are told that the office adds them', async ({ college, openApp }) => {
+  const page = await openApp(await addMember(college, 'Meera Iyer', 'faculty'));
+
+  await expect(page.getByRole('heading', { name: 'You have no sections yet' })).toBeVisible();
 });
