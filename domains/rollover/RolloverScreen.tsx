@@ -23,7 +23,7 @@ export function RolloverScreen() {
     return (
       <StartedYear
         title={`${result.academicYear} is set up`}
-        message="Students are in their new sections. You can now admit this year’s first-year students."
+        message="Students join their new class lists from its first day. You can now admit its first-year students."
       >
         <RolloverCounts result={result} />
       </StartedYear>

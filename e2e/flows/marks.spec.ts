@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-
 import { admitStudent, type College } from '../support/college';
 import { expect, test } from '../support/fixtures';
 import type { MarkRecord, StudentMarks } from '@/core/api/generated/endpoints';
@@ -32,7 +31,7 @@ async function openSheet(page: Page) {
   await page.getByRole('button', { name: 'Open class list' }).click();
 }
 
-test('acceptance 12: faculty see no edit control for marks, and a direct write is refused', async ({
+test('Acceptance check 12: faculty see no edit control for marks, and a direct write is refused', async ({
   college,
   openApp,
 }) => {
