@@ -52,9 +52,17 @@ export function MonthCalendar({ month, onMonthChange, getDayState, selectedDate,
           onPress={() => onMonthChange(shiftMonths(range.from, 1))}
         />
       </Row>
-      <View style={styles.grid}>
+      <View testID="weekday-columns" style={styles.grid}>
         {weekdayInitials.map((initial, index) => (
-          <AppText key={index} aria-hidden variant="caption" color="muted" align="center" style={styles.weekday}>
+          <AppText
+            key={index}
+            aria-hidden
+            variant="caption"
+            color="muted"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={styles.weekday}
+          >
             {initial}
           </AppText>
         ))}
@@ -98,7 +106,7 @@ const COLUMN_PERCENTAGE = 14.28;
 
 const useStyles = createStyles((colors) => ({
   header: { marginTop: -8, marginRight: -10 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6 },
   weekday: { width: `${COLUMN_PERCENTAGE}%`, marginBottom: 4 },
   cell: { width: `${COLUMN_PERCENTAGE}%`, height: sizes.touchTarget, padding: 2 },
   day: {

@@ -31,7 +31,7 @@ export function WeekOverview({ days, periods, slots, getSlotColor, selectedWeekd
   const colors = useColors();
   return (
     <Card style={styles.card}>
-      <Row role="tablist" gap="none" align="stretch">
+      <Row testID="weekday-columns" role="tablist" gap="none" align="stretch">
         {days.map(({ weekday, isToday, dayOfMonth, holidayName }) => {
           const isSelected = weekday === selectedWeekday;
           const classCount = slots.filter((slot) => slot.weekday === weekday).length;

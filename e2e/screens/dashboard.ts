@@ -1,4 +1,5 @@
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 
 export const scenes: Scene[] = [
   { name: 'management', role: 'management', path: '/' },
@@ -20,5 +21,5 @@ export const scenes: Scene[] = [
     path: '/search',
     steps: (page) => page.getByRole('searchbox').fill('shah'),
   },
-  { name: 'unknown-link', role: 'management', path: '/unknown' },
+  { name: 'search-no-results', role: 'management', path: '/search', steps: searchWithoutResults },
 ];

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-
 import { selectMenuAction } from '../support/actionMenu';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 import type { EnquiryList } from '@/core/api/generated/endpoints';
 
 function createPathLookup(status: string) {
@@ -36,4 +36,5 @@ export const scenes: Scene[] = [
   { name: 'mark-lost', role: 'admin', path: createPathLookup('contacted'), steps: openLostSheet },
   { name: 'new', role: 'admin', path: '/enquiries/new', steps: submitShortPhone },
   { name: 'edit', role: 'admin', path: async (api) => `${await createPathLookup('new')(api)}/edit` },
+  { name: 'no-results', role: 'admin', path: '/enquiries', steps: searchWithoutResults },
 ];

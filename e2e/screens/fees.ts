@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
-
 import { selectMenuAction } from '../support/actionMenu';
 import { TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 import type { FeeCollectionList, StudentFees } from '@/core/api/generated/endpoints';
 
 async function listTodayReceipts(api: HttpClient) {
@@ -52,4 +52,5 @@ export const scenes: Scene[] = [
     path: '/fees/structure',
     steps: (page) => page.getByRole('button', { name: /B\.Com Year 1/ }).click(),
   },
+  { name: 'no-results', role: 'admin', path: '/fees/collect', steps: searchWithoutResults },
 ];

@@ -1,5 +1,5 @@
 import type { Scene } from '../support/scene';
-import type { LeaveQueue, LeaveRequestList } from '@/core/api/generated/endpoints';
+import type { LeaveQueue, LeaveRequestList, StaffList } from '@/core/api/generated/endpoints';
 
 export const scenes: Scene[] = [
   { name: 'requests', role: 'hr', path: '/leave' },
@@ -21,5 +21,10 @@ export const scenes: Scene[] = [
     name: 'rejected',
     role: 'admin',
     path: async (api) => `/leave/${(await api.get<LeaveRequestList>('/leave-requests?status=rejected')).items[0]?.id}`,
+  },
+  {
+    name: 'staff',
+    role: 'hr',
+    path: async (api) => `/leave/staff/${(await api.get<StaffList>('/staff?q=Nikhil Das')).items[0]?.id}`,
   },
 ];

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-
 import { TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
@@ -26,6 +25,7 @@ export const scenes: Scene[] = [
     path: `/reports?${fullYear}`,
     steps: (page) => page.getByRole('tab', { name: 'Day' }).click(),
   },
+  { name: 'filters', role: 'management', path: '/reports/attendance', steps: pressButton('Filters') },
   { name: 'export', role: 'management', path: '/reports', steps: pressButton('Export CSV') },
   { name: 'custom-period', role: 'management', path: '/reports', steps: pressButton('Custom') },
   { name: 'enquiries', role: 'admin', path: `/reports/enquiries?${fullYear}` },
@@ -49,4 +49,5 @@ export const scenes: Scene[] = [
     steps: (page) => page.getByText('13', { exact: true }).scrollIntoViewIfNeeded(),
   },
   { name: 'student-attendance', role: 'faculty', path: findAttendanceTab },
+  { name: 'enrolment-rows', role: 'admin', path: '/reports/rows/enrolment' },
 ];

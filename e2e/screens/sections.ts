@@ -1,6 +1,6 @@
-
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 import type { SectionList } from '@/core/api/generated/endpoints';
 
 async function findSection(api: HttpClient) {
@@ -30,4 +30,6 @@ export const scenes: Scene[] = [
     steps: (page) => page.getByRole('tab', { name: 'Faculty' }).click(),
   },
   { name: 'edit', role: 'admin', path: async (api) => `${await findSection(api)}/edit` },
+  { name: 'new', role: 'admin', path: '/sections/new' },
+  { name: 'no-results', role: 'admin', path: '/sections', steps: searchWithoutResults },
 ];

@@ -1,6 +1,6 @@
-
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 import type { StaffList } from '@/core/api/generated/endpoints';
 
 function findProfile(query: string, suffix = '') {
@@ -25,4 +25,5 @@ export const scenes: Scene[] = [
   },
   { name: 'invite', role: 'management', path: '/staff/invite' },
   { name: 'edit', role: 'hr', path: findProfile('q=faculty@', '/edit') },
+  { name: 'no-results', role: 'hr', path: '/staff', steps: searchWithoutResults },
 ];

@@ -4,6 +4,7 @@ import { completeGuardianStep, completePersonalStep } from '../support/admission
 import type { HttpClient } from '../support/http';
 import { pickOption } from '../support/pickers';
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 import type { EnquiryList, StudentList } from '@/core/api/generated/endpoints';
 
 function findStudentPath(status: string, suffix = '') {
@@ -17,7 +18,7 @@ async function openMenu(page: Page) {
 
 export const scenes: Scene[] = [
   { name: 'list', role: 'admin', path: '/students' },
-  { name: 'no-results', role: 'faculty', path: '/students', steps: (page) => page.getByRole('searchbox').fill('zzz') },
+  { name: 'no-results', role: 'faculty', path: '/students', steps: searchWithoutResults },
   { name: 'personal', role: 'admin', path: findStudentPath('active') },
   { name: 'former', role: 'management', path: findStudentPath('graduated'), steps: openMenu },
   {

@@ -1,10 +1,15 @@
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 import type { Me, StaffList, TaskList } from '@/core/api/generated/endpoints';
 
 async function findTaskPath(api: HttpClient, relation: 'assigneeId' | 'assignerId') {
   const { staff } = await api.get<Me>('/me');
   return `/tasks/${(await api.get<TaskList>(`/tasks?${relation}=${staff.id}`)).items[0]?.id}`;
+}
+
+async function findFacultyId(api: HttpClient) {
+  return (await api.get<StaffList>('/staff?q=Nikhil Das')).items[0]?.id;
 }
 
 export const scenes: Scene[] = [
@@ -15,7 +20,17 @@ export const scenes: Scene[] = [
   {
     name: 'profile',
     role: 'hr',
-    path: async (api) => `/staff/${(await api.get<StaffList>('/staff?q=Nikhil Das')).items[0]?.id}`,
+    path: async (api) => `/staff/${await findFacultyId(api)}`,
   },
   { name: 'new', role: 'hr', path: '/tasks/new' },
+  { name: 'staff', role: 'hr', path: async (api) => `/tasks?assigneeId=${await findFacultyId(api)}` },
+  {
+    name: 'no-results',
+    role: 'faculty',
+    path: '/work',
+    async steps(page) {
+      await page.getByRole('button', { name: /^Search/ }).click();
+      await searchWithoutResults(page);
+    },
+  },
 ];

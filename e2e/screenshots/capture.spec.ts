@@ -1,23 +1,23 @@
-import { readdirSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
 import { createEmptyCollege, type EmptyCollege, signUp } from '../support/college';
 import { expect, test } from '../support/fixtures';
-import { anonymousApi, type Member, signInToDemoCollege } from '../support/members';
+import { type Member, signInToDemoCollege } from '../support/members';
 import type { Scene } from '../support/scene';
 
-import { disconnectApi, failRequests, holdRequests, trackRequests } from './network';
+import { listControlViolations } from './accessibility';
+import { disconnectApi, failRequests, holdRequests, lengthenNames, trackRequests } from './network';
 import { OUTPUT_DIRECTORY, SCHEMES, SIZES, type State, STATES, VIEWPORTS } from './options';
+import { loadScenes, resolvePath } from './scenes';
+import { scaleText } from './textScale';
 
-const SCENES_DIRECTORY = path.join(__dirname, '../screens');
+const LARGE_TEXT_SCALE = 2;
 const REDRAW_DELAY_MS = 300;
 /** Longer than the app takes to draw its skeletons, and to write its cache. */
 const STATE_DELAY_MS = 1500;
 
-const loadModule = createRequire(__filename);
 let emptyCollege: Promise<EmptyCollege> | undefined;
 
 /** Steps and looked-up records need the demo data, so such scenes lack some states. */
@@ -39,6 +39,7 @@ async function showState(page: Page, route: string, scene: Scene, state: State) 
   const waitUntilIdle = trackRequests(page);
   if (state === 'loading') await holdRequests(page);
   if (state === 'failed') await failRequests(page);
+  if (state === 'long-names') await lengthenNames(page);
   await page.goto(route);
   if (state === 'loading') {
     await expect(page.locator('#root > *').first()).toBeAttached();
@@ -60,27 +61,27 @@ async function showState(page: Page, route: string, scene: Scene, state: State) 
 async function captureVariants(page: Page, moduleName: string, fileName: string, state: State) {
   for (const size of SIZES) {
     await page.setViewportSize(VIEWPORTS[size]);
+    await page.waitForTimeout(REDRAW_DELAY_MS);
+    if (size === 'large-text') await scaleText(page, LARGE_TEXT_SCALE);
     for (const colorScheme of SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(REDRAW_DELAY_MS);
       const directory = path.join(OUTPUT_DIRECTORY, moduleName, `${state}-${colorScheme}-${size}`);
       await page.screenshot({ path: path.join(directory, fileName) });
     }
+    expect.soft(await listControlViolations(page), `controls at size ${size}`).toEqual([]);
   }
 }
 
-for (const sourceName of readdirSync(SCENES_DIRECTORY)) {
-  const moduleName = path.parse(sourceName).name;
-  const scenes: Scene[] = loadModule(path.join(SCENES_DIRECTORY, sourceName)).scenes;
-  for (const scene of scenes) {
-    for (const state of STATES.filter((candidate) => hasState(scene, candidate))) {
-      test(`${moduleName}/${scene.name} ${state}`, async ({ openApp }) => {
-        const member = await findMember(scene, state);
-        const route = typeof scene.path === 'string' ? scene.path : await scene.path(member?.api ?? anonymousApi);
-        const page = await openApp(member, 'about:blank', scene.storage);
-        await showState(page, route, scene, state);
-        await captureVariants(page, moduleName, `${scene.name}.png`, state);
-      });
-    }
+for (const { moduleName, scene } of loadScenes()) {
+  for (const state of STATES.filter((candidate) => hasState(scene, candidate))) {
+    test(`${moduleName}/${scene.name} ${state}`, async ({ openApp }) => {
+      const member = await findMember(scene, state);
+      const route = await resolvePath(scene);
+      const page = await openApp(member, 'about:blank', scene.storage);
+      await showState(page, route, scene, state);
+      await captureVariants(page, moduleName, `${scene.name}.png`, state);
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+    });
   }
 }

@@ -3,6 +3,9 @@ import { expect, type Page, type Request, type Route } from '@playwright/test';
 import { API_URL } from '../support/environment';
 
 const QUIET_PERIOD_MS = 500;
+const LONG_NAME_LENGTH = 60;
+const LONG_NAME_SUFFIX = ' Venkatanarasimha Rajagopalan Krishnamurthy Subramaniam Iyer';
+const NAME_KEY_PATTERN = /^(name|title|subject)$|Name$/;
 
 function isStream(url: URL): boolean {
   return url.pathname === '/events' || url.pathname.endsWith('/stream');
@@ -60,5 +63,23 @@ export async function failRequests(page: Page) {
         requestId: 'SCREENSHOT',
       },
     }),
+  );
+}
+
+function lengthenName(key: string, value: unknown): unknown {
+  if (typeof value !== 'string' || value === '' || !NAME_KEY_PATTERN.test(key)) return value;
+  return `${value}${LONG_NAME_SUFFIX}`.slice(0, LONG_NAME_LENGTH);
+}
+
+/** Extends each name, title and subject in the API's JSON responses to 60 characters. */
+export async function lengthenNames(page: Page) {
+  await page.route(
+    (url) => url.origin === API_URL && !isStream(url),
+    async (route) => {
+      const response = await route.fetch();
+      if (response.headers()['content-type']?.startsWith('application/json') !== true)
+        return route.fulfill({ response });
+      return route.fulfill({ response, json: JSON.parse(await response.text(), lengthenName) });
+    },
   );
 }
