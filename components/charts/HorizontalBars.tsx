@@ -49,7 +49,12 @@ export function HorizontalBarRow({ bar, maximum, target, labelVariant }: RowProp
           {valueText}
         </AppText>
       </Row>
-      <ProgressBar percentage={(100 * value) / maximum} color={color} target={target && (100 * target) / maximum} />
+      <ProgressBar
+        percentage={(100 * value) / maximum}
+        color={color}
+        target={target && (100 * target) / maximum}
+        isAnimated={false}
+      />
       {!!detail && (
         <AppText variant="caption" color="muted">
           {detail}

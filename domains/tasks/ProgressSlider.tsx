@@ -58,7 +58,7 @@ export function ProgressSlider({ value, onChange }: { value: number; onChange: (
           style={styles.target}
         >
           <View style={styles.track}>
-            <ProgressBar percentage={value} />
+            <ProgressBar percentage={value} isAnimated={false} />
             <View style={[styles.thumb, { left: `${value}%` }]} />
           </View>
         </View>

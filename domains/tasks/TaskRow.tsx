@@ -11,14 +11,16 @@ import type { ColorName } from '@/tokens/colors';
 import { COMPLETE_PROGRESS, isOverdue, isUnfinished } from './taskRules';
 import { describeDueDate, priorityLabels, statusLabels, statusTones } from './taskText';
 
-export function TaskRing({ task, progress = task.progress, size }: { task: Task; progress?: number; size: number }) {
+type RingProps = { task: Task; progress?: number; size: number; isAnimated?: boolean };
+
+export function TaskRing({ task, progress = task.progress, ...ringProps }: RingProps) {
   const today = useToday();
   function selectColor(): ColorName {
     if (task.status === 'cancelled') return 'neutralFill';
     if (progress === COMPLETE_PROGRESS) return 'successFill';
     return isOverdue(task, today) ? 'dangerFill' : 'primary';
   }
-  return <ProgressRing percentage={progress} label={`${progress}%`} size={size} color={selectColor()} />;
+  return <ProgressRing percentage={progress} label={`${progress}%`} color={selectColor()} {...ringProps} />;
 }
 
 function TaskBadge({ task }: { task: Task }) {
@@ -35,7 +37,7 @@ export function TaskRow({ task, counterpart }: { task: Task; counterpart: 'assig
   return (
     <ListRow
       title={task.title}
-      leading={<TaskRing task={task} size={56} />}
+      leading={<TaskRing task={task} size={56} isAnimated={false} />}
       subtitle={
         <>
           {isOverdue(task, today) ? (

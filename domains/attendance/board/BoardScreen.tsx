@@ -7,7 +7,6 @@ import { useState } from 'react';
 
 import { RefusedSubmits } from '../RefusedSubmits';
 import { useDateButton } from '../useDateButton';
-import { useIsNarrow } from '../useIsNarrow';
 import { Badge } from '@/components/base/Badge';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { FilterChip } from '@/components/controls/FilterChip';
@@ -15,6 +14,7 @@ import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { PagedList } from '@/components/lists/PagedList';
 import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';

@@ -1,18 +1,21 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 
 import { type OpenClass, selectStatus } from '../drafts';
 import { getStatusStyle } from '../statusStyles';
-import { useIsNarrow } from '../useIsNarrow';
 import { AppText } from '@/components/base/AppText';
 import { Avatar } from '@/components/base/Avatar';
 import { Icon } from '@/components/base/Icon';
 import { Column } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import type { RosterStudent } from '@/core/api/generated/endpoints';
 import { useAppSelector } from '@/core/store/hooks';
 import { radii, spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
+
+const PRESSED_SCALE = 0.88;
 
 type Props = { openClass: OpenClass; student: RosterStudent; onCycle: (studentId: string) => void };
 
@@ -22,7 +25,15 @@ export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }
   const backgroundColor = useColors()[`${tone}Tint`];
   const isNarrow = useIsNarrow();
   const Container = openClass.canMark ? Touchable : View;
-  const pressProps = { onPress: () => onCycle(student.id), accessibilityHint: 'Cycles Present, Absent and Late' };
+  const statusScale = useSharedValue(1);
+  const statusScaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: statusScale.get() }] }));
+
+  // A press starts the animation, so a recycled row does not play it. Reanimated skips it when the system reduces motion.
+  function cycleStatus() {
+    onCycle(student.id);
+    statusScale.set(withSequence(withTiming(PRESSED_SCALE, { duration: 60 }), withTiming(1, { duration: 140 })));
+  }
+  const pressProps = { onPress: cycleStatus, accessibilityHint: 'Cycles Present, Absent and Late' };
   return (
     <Container
       accessible
@@ -39,12 +50,12 @@ export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }
           {student.admissionNo}
         </AppText>
       </Column>
-      <View style={[styles.status, { backgroundColor }]}>
+      <Animated.View style={[styles.status, { backgroundColor }, statusScaleStyle]}>
         <Icon icon={icon} color={tone} size={16} />
         <AppText variant="captionStrong" color={tone} maxFontSizeMultiplier={1.4}>
           {label}
         </AppText>
-      </View>
+      </Animated.View>
     </Container>
   );
 });
