@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -37,6 +38,20 @@ export function Chip({ label, isSelected, onPress, opensPicker, accessibilityLab
   );
 }
 
+type IconChipProps = Pick<Props, 'label' | 'isSelected' | 'onPress'> & { icon: LucideIcon; isExpanded: boolean };
+
+/** A round chip that shows or hides further controls. */
+export function IconChip({ icon, label, isSelected, isExpanded, onPress }: IconChipProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} aria-expanded={isExpanded} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, styles.iconChip, isSelected && styles.selected]}>
+        <Icon icon={icon} color={isSelected ? 'background' : 'text'} size={17} />
+      </View>
+    </Touchable>
+  );
+}
+
 /** One line of chips that scrolls to the screen's edges. */
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -61,12 +76,14 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  iconChip: { paddingHorizontal: 0 },
   selected: { backgroundColor: colors.text, borderColor: colors.text },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen, marginVertical: -spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },

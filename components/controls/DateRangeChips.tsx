@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 
 import { DateField } from '../forms/DateField';
@@ -45,8 +45,8 @@ function CustomRangeSheet({ value, onChange, onClose }: Props & { onClose: () =>
   );
 }
 
-/** A row of range presets, and a chip for a custom range. */
-export function DateRangeChips({ value, onChange }: Props) {
+/** A row of range presets, and a chip for a custom range. `leading` starts the row. */
+export function DateRangeChips({ value, onChange, leading }: Props & { leading?: ReactNode }) {
   const today = useToday();
   const presets = listRangePresets(today, useMe().institution.academicYearStart);
   const [pressedLabel, setPressedLabel] = useState<string>();
@@ -60,6 +60,7 @@ export function DateRangeChips({ value, onChange }: Props) {
     <>
       {/* The key scrolls the row back to its start, where a custom range is shown. */}
       <ChipRow key={selected ? 'preset' : 'custom'}>
+        {leading}
         {!selected && (
           <Chip label={formatDateRange(value, today)} isSelected opensPicker onPress={() => setIsSheetOpen(true)} />
         )}

@@ -1,7 +1,7 @@
 import { useToast } from '../overlays/Toast';
 import { type CsvCell, encodeCsv } from '@/core/csv/encodeCsv';
 import { useServices } from '@/core/device/ServicesContext';
-import { pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
 
 import { useAction } from './useAction';
 
@@ -16,11 +16,12 @@ export function useCsvExport<Args extends unknown[]>(
   buildTable: (onProgress: (rowCount: number) => void, ...args: Args) => CsvTable | Promise<CsvTable>,
 ) {
   const { documents } = useServices();
+  const { formatCount } = useFormat();
   const showToast = useToast();
 
   function showProgress(rowCount: number) {
     if (rowCount >= PROGRESS_THRESHOLD)
-      showToast({ message: `Exporting… ${pluralize(rowCount, 'row')} so far`, tone: 'neutral' });
+      showToast({ message: `Exporting… ${formatCount(rowCount, 'row')} so far`, tone: 'neutral' });
   }
 
   return useAction(async (...args: Args) => {

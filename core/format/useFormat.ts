@@ -18,6 +18,9 @@ function createNumberFormatters(locale: string, currency: string) {
   return {
     formatMoney: (amount: number) => (Number.isInteger(amount) ? wholeFormat : fractionFormat).format(amount),
     formatNumber: (value: number) => numberFormat.format(value),
+    /** Like `pluralize`, with digit grouping, for a count that can reach the thousands. */
+    formatCount: (count: number, singular: string, plural = `${singular}s`) =>
+      `${numberFormat.format(count)} ${count === 1 ? singular : plural}`,
   };
 }
 

@@ -13,7 +13,6 @@ import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
 import { formatSlotKey, openClassScreen } from '@/domains/attendance/classSlot';
 import { ReportListScreen } from '@/domains/reports/ReportListScreen';
-import { useCountFormat } from '@/domains/reports/useCountFormat';
 import { openReport, useReportFilter } from '@/domains/reports/useReportFilter';
 
 import { AttendanceFilters } from './AttendanceFilters';
@@ -42,8 +41,7 @@ function ReportClassRow({ row, trailing }: { row: MarkedClass | UnmarkedClass; t
 }
 
 export function MarkedClassesScreen() {
-  const formatCount = useCountFormat();
-  const { formatNumber } = useFormat();
+  const { formatCount, formatNumber } = useFormat();
   const target = useMe().institution.attendanceTarget;
   const filter = useReportFilter();
   const { subject } = useLocalSearchParams<{ subject?: string }>();
@@ -73,7 +71,7 @@ export function MarkedClassesScreen() {
 }
 
 export function UnmarkedByFacultyScreen() {
-  const formatCount = useCountFormat();
+  const { formatCount } = useFormat();
   const filter = useReportFilter();
   return (
     <ReportListScreen
@@ -112,7 +110,7 @@ export function UnmarkedByFacultyScreen() {
 }
 
 export function UnmarkedClassesScreen() {
-  const formatCount = useCountFormat();
+  const { formatCount } = useFormat();
   const filter = useReportFilter();
   const { facultyId } = useLocalSearchParams<{ facultyId?: string }>();
   return (

@@ -4,7 +4,6 @@ import { Badge } from '@/components/base/Badge';
 import { StatCard } from '@/components/meters/StatCard';
 import type { DashboardOfficeFigures, DashboardOwnFigures, DashboardTeamFigures } from '@/core/api/generated/endpoints';
 import { shiftDays } from '@/core/format/dates';
-import { pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 
@@ -31,13 +30,13 @@ export function TasksCard({ own: { dueTaskCount, overdueTaskCount } }: OwnProps)
 }
 
 export function CollectionsCard({ office: { collectedTotal, receiptCount } }: OfficeProps) {
-  const { formatMoney } = useFormat();
+  const { formatCount, formatMoney } = useFormat();
   return (
     <StatCard
       label="Collected today"
       value={formatMoney(collectedTotal)}
       footer={
-        receiptCount > 0 ? <Badge tone="success" label={pluralize(receiptCount, 'receipt')} /> : 'No receipts yet'
+        receiptCount > 0 ? <Badge tone="success" label={formatCount(receiptCount, 'receipt')} /> : 'No receipts yet'
       }
       onPress={() => router.push(dashboardRoutes.collections)}
     />
@@ -60,7 +59,7 @@ export function AdmissionsCard({ office: { weekAdmissionCount, previousWeekAdmis
   const change = weekAdmissionCount - previousWeekAdmissionCount;
   return (
     <StatCard
-      label="Admitted in 7 days"
+      label="7-day admissions"
       value={String(weekAdmissionCount)}
       footer={
         change === 0 ? (
@@ -104,7 +103,7 @@ export function TeamWorksheetsCard({ team: { worksheetCount } }: TeamProps) {
     <StatCard
       label="Staff worksheets"
       value={String(worksheetCount)}
-      footer="submitted today"
+      footer="Submitted today"
       onPress={() => router.push(dashboardRoutes.teamWorksheets)}
     />
   );

@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import type { DayBook } from '@/core/api/generated/endpoints';
-import { joinDetails, pluralize } from '@/core/format/text';
+import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 
 import { feeModeIcons, feeModeLabels } from './labels';
@@ -16,7 +16,7 @@ export function DayBookTotals({
 }: {
   dayBook: DayBook;
 }) {
-  const { formatMoney } = useFormat();
+  const { formatCount, formatMoney } = useFormat();
   return (
     <>
       <Card variant="hero" style={{ gap: 0 }}>
@@ -27,7 +27,7 @@ export function DayBookTotals({
           {formatMoney(total)}
         </AppText>
         <AppText variant="caption" color="onPrimaryMuted">
-          {joinDetails(pluralize(receiptCount, 'receipt'), voidCount > 0 && `${voidCount} void, not counted`)}
+          {joinDetails(formatCount(receiptCount, 'receipt'), voidCount > 0 && `${voidCount} void, not counted`)}
         </AppText>
       </Card>
       {receiptCount > 0 && (
@@ -38,7 +38,7 @@ export function DayBookTotals({
               <ListRow
                 key={line.mode}
                 title={feeModeLabels[line.mode]}
-                subtitle={pluralize(line.receiptCount, 'receipt')}
+                subtitle={formatCount(line.receiptCount, 'receipt')}
                 leading={<IconTile icon={feeModeIcons[line.mode]} />}
                 trailing={<AppText variant="bodyStrong">{formatMoney(line.total)}</AppText>}
               />
@@ -50,7 +50,7 @@ export function DayBookTotals({
               <ListRow
                 key={line.staffId}
                 title={line.name}
-                subtitle={joinDetails(pluralize(line.receiptCount, 'receipt'), `${formatMoney(line.cashTotal)} cash`)}
+                subtitle={joinDetails(formatCount(line.receiptCount, 'receipt'), `${formatMoney(line.cashTotal)} cash`)}
                 leading={<Avatar name={line.name} />}
                 trailing={<AppText variant="bodyStrong">{formatMoney(line.total)}</AppText>}
               />

@@ -17,7 +17,6 @@ import { describeError, isApiError, isTransientError } from '@/core/api/errors';
 import { api, type ImportReport } from '@/core/api/generated/endpoints';
 import { operations } from '@/core/api/generated/operations';
 import type { PickedFile } from '@/core/device/services';
-import { pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useAppDispatch } from '@/core/store/hooks';
@@ -69,6 +68,7 @@ function PreviewFailure({ error, onRetry }: { error: unknown; onRetry: () => voi
 type Props = { kind: ImportKind; file: PickedFile; onPickFile: () => void; onImported: (report: ImportReport) => void };
 
 export function ImportPreview({ kind, file, onPickFile, onImported }: Props) {
+  const { formatCount } = useFormat();
   const dispatch = useAppDispatch();
   const [uploadPercentage, setUploadPercentage] = useState(0);
   const form = useAppForm({
@@ -91,7 +91,7 @@ export function ImportPreview({ kind, file, onPickFile, onImported }: Props) {
 
   const isAnswered = report !== undefined && !hasOpenQuestion(report);
   const readyCount = isAnswered ? report.validCount : 0;
-  const submitLabel = readyCount > 0 ? `${kind.verb} ${pluralize(readyCount, kind.noun)}` : kind.verb;
+  const submitLabel = readyCount > 0 ? `${kind.verb} ${formatCount(readyCount, kind.noun)}` : kind.verb;
   const needsAnotherFile = !isLoading && (isAnswered ? readyCount === 0 : report === undefined);
 
   return (

@@ -20,7 +20,7 @@ import type { ImportReport } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { useServices } from '@/core/device/ServicesContext';
 import type { PickedFile } from '@/core/device/services';
-import { pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
 
 import { ImportPreview } from './ImportPreview';
 import { RowErrorList } from './RowErrorList';
@@ -59,8 +59,9 @@ function ImportIntroduction({ kind, onPickFile }: { kind: ImportKind; onPickFile
 }
 
 function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport }) {
+  const { formatCount } = useFormat();
   const skipped =
-    report.duplicateCount > 0 ? ` ${pluralize(report.duplicateCount, 'row was', 'rows were')} already here.` : '';
+    report.duplicateCount > 0 ? ` ${formatCount(report.duplicateCount, 'row was', 'rows were')} already here.` : '';
   return (
     <ScrollScreen
       header={<NavigationHeader closes title={kind.title} />}
@@ -68,7 +69,7 @@ function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport
     >
       <EmptyState
         icon={CircleCheckBig}
-        title={`${pluralize(report.validCount, kind.noun)} ${kind.pastVerb}`}
+        title={`${formatCount(report.validCount, kind.noun)} ${kind.pastVerb}`}
         message={(report.validCount > 0 ? kind.outcome : '') + skipped}
       />
       <RowErrorList kind={kind} report={report} />

@@ -5,7 +5,6 @@ import { useState } from 'react';
 
 import { Badge } from '@/components/base/Badge';
 import { Column } from '@/components/base/Stack';
-import { DateRangeChips } from '@/components/controls/DateRangeChips';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -16,11 +15,10 @@ import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
 
 import { CallButton } from './CallButton';
+import { ReportFilters } from './ReportFilters';
 import { ReportListScreen } from './ReportListScreen';
-import { DepartmentChips } from './ReportScreen';
 import { attentionColumns } from './csvColumns';
-import { useCountFormat } from './useCountFormat';
-import { changeReportFilter, useReportFilter } from './useReportFilter';
+import { useReportFilter } from './useReportFilter';
 
 function AttentionListRow({ row, formatMoney }: { row: AttentionRow; formatMoney: (amount: number) => string }) {
   return (
@@ -40,8 +38,7 @@ function AttentionListRow({ row, formatMoney }: { row: AttentionRow; formatMoney
 }
 
 export function AttentionScreen() {
-  const formatCount = useCountFormat();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatCount, formatMoney, formatNumber } = useFormat();
   const { attendanceTarget } = useMe().institution;
   const filter = useReportFilter();
   const [reason, setReason] = useState<AttentionReason>();
@@ -51,18 +48,15 @@ export function AttentionScreen() {
       title="Need attention"
       filter={filter}
       toolbar={
-        <>
-          <DateRangeChips value={filter} onChange={changeReportFilter} />
-          <DepartmentChips filter={filter}>
-            <FilterChip
-              label="Reason"
-              allLabel="Any reason"
-              options={listOptions(reasonLabels)}
-              value={reason}
-              onChange={setReason}
-            />
-          </DepartmentChips>
-        </>
+        <ReportFilters filter={filter} hasOtherFilter={reason !== undefined}>
+          <FilterChip
+            label="Reason"
+            allLabel="Any reason"
+            options={listOptions(reasonLabels)}
+            value={reason}
+            onChange={setReason}
+          />
+        </ReportFilters>
       }
       operation="listStudentsNeedingAttention"
       args={{ ...filter, reason }}

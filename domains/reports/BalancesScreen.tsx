@@ -8,15 +8,13 @@ import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 
 import { CallButton } from './CallButton';
+import { DepartmentChips } from './ReportFilters';
 import { ReportListScreen } from './ReportListScreen';
-import { DepartmentChips } from './ReportScreen';
 import { balanceColumns } from './csvColumns';
-import { useCountFormat } from './useCountFormat';
 import { useReportFilter } from './useReportFilter';
 
 export function BalancesScreen() {
-  const formatCount = useCountFormat();
-  const { formatMoney } = useFormat();
+  const { formatCount, formatMoney } = useFormat();
   const today = useToday();
   const { departmentId } = useReportFilter();
   const filter = { from: today, to: today, departmentId };

@@ -7,7 +7,6 @@ import { BreakdownCard } from './BreakdownCard';
 import { TimeSeriesCard } from './TimeSeriesCard';
 import { compareAmounts } from './comparison';
 import { abbreviateNumber } from './timeSeries';
-import { useCountFormat } from './useCountFormat';
 import { openReport, type ReportFilter } from './useReportFilter';
 
 type Props = { report: CollectionReport; filter: ReportFilter };
@@ -38,8 +37,7 @@ export function CollectionTrendCard({ report, filter }: Props) {
 }
 
 export function CollectionModeCard({ report, filter }: Props) {
-  const formatCount = useCountFormat();
-  const { formatMoney } = useFormat();
+  const { formatCount, formatMoney } = useFormat();
   return (
     <BreakdownCard
       title="Collections by mode"

@@ -15,7 +15,6 @@ import type { AttentionPage, OutstandingBalancePage } from '@/core/api/generated
 import { useFormat } from '@/core/format/useFormat';
 import { useCan, useMe } from '@/core/session/MeContext';
 
-import { useCountFormat } from './useCountFormat';
 import { openReport, type ReportFilter } from './useReportFilter';
 
 const reportLinks = [
@@ -75,8 +74,7 @@ type CallListProps = { filter: ReportFilter; attention?: AttentionPage; balances
 
 /** The two lists of people to call. Each row opens before its figures have loaded, too. */
 export function CallListLinks({ filter, attention, balances }: CallListProps) {
-  const formatCount = useCountFormat();
-  const { formatMoney, formatNumber } = useFormat();
+  const { formatCount, formatMoney, formatNumber } = useFormat();
   const { attendanceTarget } = useMe().institution;
   return (
     <ListGroup>

@@ -8,11 +8,11 @@ function getPreviousRange({ from, to }: DateRange): DateRange {
   return { from: shiftDays(from, -countDaysBetween(from, to) - 1), to: shiftDays(from, -1) };
 }
 
-/** "1–15 Oct, against 16–30 Sep". A long previous range is given by its length, which reads faster. */
+/** "1–15 Oct vs 16–30 Sep". A long previous range is given by its length, which reads faster. */
 export function describeComparedRanges(range: DateRange, today: string) {
   const dayCount = countDaysBetween(range.from, range.to) + 1;
   const previous = dayCount > 31 ? `the ${dayCount} days before` : formatDateRange(getPreviousRange(range), today);
-  return `${formatDateRange(range, today)}, against ${previous}`;
+  return `${formatDateRange(range, today)} vs ${previous}`;
 }
 
 function describeDifference(difference: number, formatSize: (size: number) => string): Change {
@@ -25,7 +25,7 @@ function describeDifference(difference: number, formatSize: (size: number) => st
 
 export function comparePercentages(current: number | null, previous: number | null) {
   if (current === null || previous === null) return undefined;
-  return describeDifference(current - previous, (size) => `${size.toFixed(1)} points`);
+  return describeDifference(current - previous, (size) => `${size.toFixed(1)} pts`);
 }
 
 export function compareCounts(current: number, previous: number, formatNumber: (value: number) => string) {

@@ -5,13 +5,11 @@ import { formatFileName } from './csvSources';
 import { abbreviateNumber, createMonthPoints, sumCountsByMonth } from './timeSeries';
 
 test('the previous range has the same length and ends the day before', () => {
-  expect(describeComparedRanges({ from: '2026-10-01', to: '2026-10-15' }, '2026-10-15')).toBe(
-    '1–15 Oct, against 16–30 Sep',
-  );
+  expect(describeComparedRanges({ from: '2026-10-01', to: '2026-10-15' }, '2026-10-15')).toBe('1–15 Oct vs 16–30 Sep');
 });
 
 test('percentages differ in points', () => {
-  expect(comparePercentages(87.6, 88.8)).toEqual({ direction: -1, label: '−1.2 points' });
+  expect(comparePercentages(87.6, 88.8)).toEqual({ direction: -1, label: '−1.2 pts' });
 });
 
 test('a missing percentage has no comparison', () => {

@@ -31,16 +31,16 @@ import { buildStaffTable, type SortKey, sortLabels, sortRows, sumRows } from './
 import { formatHours } from './worksheetRules';
 
 function Totals({ rows }: { rows: StaffReportRow[] }) {
-  const { formatNumber } = useFormat();
+  const { formatCount, formatNumber } = useFormat();
   const totals = sumRows(rows);
   return (
     <Row wrap align="stretch">
       <StatCard
         label="Hours logged"
         value={formatNumber(totals.hours)}
-        footer={pluralize(totals.worksheetCount, 'worksheet')}
+        footer={formatCount(totals.worksheetCount, 'worksheet')}
       />
-      <StatCard label="Leave taken" value={pluralize(totals.leaveDays, 'day')} footer="Approved, all types" />
+      <StatCard label="Leave taken" value={formatCount(totals.leaveDays, 'day')} footer="Approved, all types" />
       <StatCard label="Tasks done" value={formatNumber(totals.doneTaskCount)} />
       <StatCard label="Tasks overdue" value={formatNumber(totals.overdueTaskCount)} />
     </Row>

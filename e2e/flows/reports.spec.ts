@@ -30,7 +30,10 @@ async function exportCsv(page: Page, label?: string) {
   return Papa.parse<Record<string, string>>(content, { header: true }).data;
 }
 
-test('acceptance 11: today’s collections total 2,000 and the export has both rows', async ({ college, openApp }) => {
+test('Acceptance check 11: today’s collections total 2,000 and the export has both rows', async ({
+  college,
+  openApp,
+}) => {
   const student = await admitStudent(college, 'दिया मेनन');
   await collectFee(college, student.id, 500);
   await collectFee(college, student.id, 1500);
@@ -38,7 +41,7 @@ test('acceptance 11: today’s collections total 2,000 and the export has both r
 
   await page.getByRole('radio', { name: 'Today' }).click();
 
-  await expect(page.getByText('15 Oct, against 14 Oct')).toBeVisible();
+  await expect(page.getByText('15 Oct vs 14 Oct')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Collections ₹2,000' })).toBeVisible();
   const rows = await exportCsv(page, 'Receipts');
   expect(rows.map((row) => `${row.Student} ${row.Amount}`).sort()).toEqual(['दिया मेनन 1500', 'दिया मेनन 500']);

@@ -3,19 +3,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { ReportListScreen } from '../ReportListScreen';
 import { enquiryColumns } from '../csvColumns';
 import { dimensionLabels } from '../enquiryGroups';
-import { useCountFormat } from '../useCountFormat';
 import { useReportFilter } from '../useReportFilter';
 import { Badge } from '@/components/base/Badge';
 import { ListRow } from '@/components/lists/ListRow';
 import type { EnquiryDimension } from '@/core/api/generated/endpoints';
 import { formatShortDate } from '@/core/format/dates';
 import { formatPercentage, joinDetails } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 import { enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from '@/domains/enquiries/labels';
 
-
 export function EnquiryRowsScreen() {
-  const formatCount = useCountFormat();
+  const { formatCount } = useFormat();
   const today = useToday();
   const filter = useReportFilter();
   const { dimension, groupKey, label } = useLocalSearchParams<{

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { ReportListScreen } from '../ReportListScreen';
 import { receiptColumns } from '../csvColumns';
-import { useCountFormat } from '../useCountFormat';
 import { useReportFilter } from '../useReportFilter';
 import { AppText } from '@/components/base/AppText';
 import { IconTile } from '@/components/base/IconTile';
@@ -14,10 +13,8 @@ import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
 import { feeModeIcons, feeModeLabels } from '@/domains/fees/labels';
 
-
 export function ReceiptRowsScreen() {
-  const formatCount = useCountFormat();
-  const { formatMoney } = useFormat();
+  const { formatCount, formatMoney } = useFormat();
   const today = useToday();
   const filter = useReportFilter();
   const { mode } = useLocalSearchParams<{ mode?: FeeMode }>();

@@ -2,14 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { ReportListScreen } from '../ReportListScreen';
 import { reportStudentColumns } from '../csvColumns';
-import { useCountFormat } from '../useCountFormat';
 import { useReportFilter } from '../useReportFilter';
 import { Avatar } from '@/components/base/Avatar';
 import { ListRow } from '@/components/lists/ListRow';
 import type { ReportStudent } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
-
+import { useFormat } from '@/core/format/useFormat';
 
 const studentListProps = {
   columns: reportStudentColumns,
@@ -25,7 +24,7 @@ const studentListProps = {
 };
 
 export function AdmissionRowsScreen() {
-  const formatCount = useCountFormat();
+  const { formatCount } = useFormat();
   const filter = useReportFilter();
   const { course } = useLocalSearchParams<{ course?: string }>();
   return (
@@ -44,7 +43,7 @@ export function AdmissionRowsScreen() {
 }
 
 export function EnrolmentRowsScreen() {
-  const formatCount = useCountFormat();
+  const { formatCount } = useFormat();
   const filter = useReportFilter();
   const { year } = useLocalSearchParams<{ year?: string }>();
   return (
