@@ -8,6 +8,9 @@ import type { ColorName } from '@/tokens/colors';
 import { radii, sizes, spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
+/** Keeps a one-word label from breaking in a third of a row. */
+const SHARED_ROW_MAX_FONT_SCALE = 1.5;
+
 const colorsByVariant = {
   primary: { background: 'primaryFill', content: 'onPrimary' },
   tinted: { background: 'primaryTint', content: 'primary' },
@@ -58,7 +61,12 @@ export function Button({
       ]}
     >
       {isBusy ? <ActivityIndicator color={colors[content]} /> : icon && <Icon icon={icon} color={content} size={18} />}
-      <AppText variant={background ? 'bodyStrong' : 'captionStrong'} color={content} align="center">
+      <AppText
+        variant={background ? 'bodyStrong' : 'captionStrong'}
+        color={content}
+        align="center"
+        maxFontSizeMultiplier={grow ? SHARED_ROW_MAX_FONT_SCALE : 2}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -6,6 +6,7 @@ import { AppText } from '../base/AppText';
 import { IconTile } from '../base/IconTile';
 import { Column } from '../base/Stack';
 import { Button } from '../controls/Button';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { spacing } from '@/tokens/layout';
 
 type Props = {
@@ -18,10 +19,15 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, message, action, compact }: Props) {
+  const isNarrow = useIsNarrow();
   return (
     <Column
       gap="sm"
-      style={{ alignItems: 'center', paddingHorizontal: spacing.card, paddingVertical: compact ? spacing.card : 56 }}
+      style={{
+        alignItems: 'center',
+        paddingHorizontal: spacing.card,
+        paddingVertical: compact || isNarrow ? spacing.card : 56,
+      }}
     >
       <View style={{ marginBottom: compact ? 0 : spacing.gap }}>
         <IconTile icon={icon} size={compact ? 52 : 96} />

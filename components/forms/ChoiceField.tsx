@@ -20,13 +20,7 @@ export function ChoiceField<Input extends FieldValues, Output>({
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
-      <Row
-        role="radiogroup"
-        aria-label={label}
-        wrap
-        gap="none"
-        style={{ columnGap: spacing.sm, marginVertical: -spacing.xs }}
-      >
+      <Row role="radiogroup" aria-label={label} wrap gap="none" style={{ columnGap: 6, marginVertical: -spacing.xs }}>
         {options.map((option) => (
           <Chip
             key={option.value}

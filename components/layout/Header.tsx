@@ -8,6 +8,11 @@ import { Column, Row } from '../base/Stack';
 import { IconButton } from '../controls/IconButton';
 import { sizes } from '@/tokens/layout';
 
+import { useIsNarrow } from './useIsNarrow';
+
+/** A header does not scroll away, so at full scale it would take the content's room. */
+const MAX_FONT_SCALE = 1.3;
+
 /** The names of the routes that the tab bar shows for the member's role. */
 export const TabRoutesContext = createContext<string[]>([]);
 
@@ -27,22 +32,28 @@ export function NavigationHeader({
   closes,
   onBack = goBack,
 }: Props & { closes?: boolean; onBack?: () => void }) {
+  const isNarrow = useIsNarrow();
   return (
-    <Row style={{ minHeight: sizes.touchTarget }}>
+    <Row gap={isNarrow ? 'sm' : 'gap'} style={{ minHeight: sizes.touchTarget }}>
       <IconButton icon={closes ? X : ChevronLeft} label={closes ? 'Close' : 'Back'} onPress={onBack} />
       <Column gap="none" grow>
         {!!title && (
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant={isNarrow ? 'heading' : 'title'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}
         {!!subtitle && (
-          <AppText variant="caption" color="muted" numberOfLines={2}>
+          <AppText variant="caption" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={2}>
             {subtitle}
           </AppText>
         )}
       </Column>
-      {actions && <Row gap="sm">{actions}</Row>}
+      {actions && <Row gap={isNarrow ? 'xs' : 'sm'}>{actions}</Row>}
     </Row>
   );
 }
@@ -55,7 +66,7 @@ export function LargeHeader({ title, subtitle, actions }: Props) {
   return (
     <Row gap="sm">
       <Column gap="none" grow>
-        <AppText variant="captionStrong" color="muted" numberOfLines={1}>
+        <AppText variant="captionStrong" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
           {subtitle || ' '}
         </AppText>
         <AppText role="heading" variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>

@@ -34,6 +34,7 @@ export function InputRow({ title, subtitle, error, inputWidth, onNext, ...inputP
       trailing={
         <View style={{ width: inputWidth, marginVertical: -spacing.xs }}>
           <InputBox
+            maxFontSizeMultiplier={1.3}
             aria-label={title}
             hasError={!!error}
             keyboardType="decimal-pad"

@@ -1,12 +1,14 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
-import { Column } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
 import { spacing } from '@/tokens/layout';
+
+/** At the default text size. With less room than this for the text, `trailing` moves under it. */
+const MIN_TEXT_WIDTH = 100;
 
 type Props = {
   title: ReactNode;
@@ -21,22 +23,26 @@ type Props = {
 };
 
 export function ListRow({ title, subtitle, leading, trailing, action, onPress }: Props) {
+  const { fontScale } = useWindowDimensions();
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Container {...(onPress && { onPress })} style={styles.content}>
         {leading}
-        <Column gap="none" grow>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText variant="caption" color="muted" numberOfLines={4}>
-              {subtitle}
+        <View style={styles.body}>
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {title}
             </AppText>
-          )}
-        </Column>
-        {trailing === undefined && onPress && !action ? <Icon icon={ChevronRight} color="muted" size={18} /> : trailing}
+            {!!subtitle && (
+              <AppText variant="caption" color="muted" numberOfLines={4}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {trailing}
+        </View>
+        {trailing === undefined && onPress && !action && <Icon icon={ChevronRight} color="muted" size={18} />}
       </Container>
       {action && <View style={styles.action}>{action}</View>}
     </View>
@@ -54,5 +60,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
   action: { flexDirection: 'row', gap: spacing.xs, marginLeft: -spacing.xs, paddingRight: 10 },
 });

@@ -5,6 +5,7 @@ import { Touchable } from '@/components/base/Touchable';
 import type { AuditEntry } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 import type { useFormat } from '@/core/format/useFormat';
+import { spacing } from '@/tokens/layout';
 
 import { ChangePreview } from './ChangePreview';
 import { describeChange, describeIdentifier, describeRecord } from './describeEntry';
@@ -25,7 +26,7 @@ export function AuditEntryRow({ entry, format, onPress }: Props) {
         <IconTile icon={icon} tone={tone} />
         <Column gap="xs" grow>
           <Column gap="none">
-            <Row spread gap="sm">
+            <Row spread wrap gap="none" style={{ columnGap: spacing.sm }}>
               <AppText variant="bodyStrong">{describeIdentifier(entry.action)}</AppText>
               {initialAmount && (
                 <AppText variant="bodyStrong">{describeChange(initialAmount, format.formatMoney).after}</AppText>

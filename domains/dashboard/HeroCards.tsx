@@ -29,7 +29,7 @@ export function AttendanceHero({ summary }: { summary: AttendanceDaySummary }) {
         />
         <Column gap="xs" grow>
           {isLive && <Badge tone="onPrimary" icon={Radio} label="Live" />}
-          <AppText variant="heading" color="onPrimary">
+          <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.6}>
             Attendance today
           </AppText>
           <AppText variant="caption" color="onPrimaryMuted">

@@ -4,6 +4,7 @@ import { AppText } from '@/components/base/AppText';
 import { IconTile } from '@/components/base/IconTile';
 import { Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import type { Role } from '@/core/api/generated/endpoints';
 import { useMe } from '@/core/session/MeContext';
 import type { Destination } from '@/domains/shell/destinations';
@@ -31,6 +32,7 @@ const shortcutsByRole: Record<Role, Destination[]> = {
 
 export function Shortcuts() {
   const shortcuts = shortcutsByRole[useMe().staff.role];
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="none" spread align="flex-start" style={{ marginVertical: spacing.xs, marginHorizontal: -spacing.xs }}>
       {shortcuts.map(({ label, icon, tone, route }) => (
@@ -39,8 +41,13 @@ export function Shortcuts() {
           onPress={() => router.push(route)}
           style={{ flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 }}
         >
-          <IconTile icon={icon} tone={tone} size={52} />
-          <AppText variant="badge" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+          <IconTile icon={icon} tone={tone} size={isNarrow ? 44 : 52} />
+          <AppText
+            variant={isNarrow ? 'small' : 'badge'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+          >
             {label}
           </AppText>
         </Touchable>

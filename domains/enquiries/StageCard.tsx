@@ -30,6 +30,7 @@ export function StageCard({ status }: { status: Exclude<EnquiryStatus, 'lost'> }
                 color={index === currentIndex ? 'text' : 'muted'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.3}
                 style={{ minWidth: MIN_STAGE_WIDTH }}
               >
                 {enquiryStatusLabels[stage]}

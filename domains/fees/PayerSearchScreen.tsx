@@ -18,12 +18,7 @@ export function PayerSearchScreen() {
     <Screen
       header={<NavigationHeader closes title="Collect fee" subtitle="Who is paying?" />}
       toolbar={
-        <SearchField
-          autoFocus
-          placeholder="Name, admission number or phone"
-          value={search.text}
-          onChange={search.setText}
-        />
+        <SearchField autoFocus placeholder="Name, number or phone" value={search.text} onChange={search.setText} />
       }
     >
       <PagedList

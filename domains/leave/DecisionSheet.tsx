@@ -98,9 +98,8 @@ export function DecisionSheet({ review: { request, charges }, status, onClose }:
       <TextField
         form={form}
         name="comment"
-        label="Comment"
+        label="Comment (optional)"
         kind="multiline"
-        placeholder="Optional"
         hint={`${request.staffName} will see this.`}
       />
     </FormSheet>

@@ -47,7 +47,7 @@ export function MarksSummary({ exams }: { exams: ExamTotal[] }) {
 }
 
 function ChangeBadge({ points }: { points: number }) {
-  const distance = `${Math.abs(points).toFixed(1)} points`;
+  const distance = `${Math.abs(points).toFixed(1)} pts`;
   if (points === 0) return <Badge label="No change" />;
   return points > 0 ? (
     <Badge tone="success" icon={TrendingUp} label={`Up ${distance}`} />

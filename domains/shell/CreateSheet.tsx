@@ -47,7 +47,7 @@ export function CreateSheet({ onClose }: { onClose: () => void }) {
             }}
           >
             <IconTile icon={icon} tone={tone} size={52} />
-            <AppText variant="captionStrong" align="center">
+            <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
               {label}
             </AppText>
           </Touchable>

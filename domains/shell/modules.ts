@@ -69,7 +69,7 @@ export const modules = {
     roles: officeRoles,
   },
   dayBook: { label: 'Day book', icon: ReceiptText, tone: 'warning', route: '/fees/day-book', roles: officeRoles },
-  feeStructure: { label: 'Section fees', icon: Wallet, tone: 'warning', route: '/fees/structure', roles: officeRoles },
+  feeStructure: { label: 'Fee structure', icon: Wallet, tone: 'warning', route: '/fees/structure', roles: officeRoles },
   staff: { label: 'Staff', icon: Users, tone: 'warning', route: '/staff', roles: allRoles },
   leave: { label: 'Leave', icon: CalendarDays, tone: 'danger', route: '/leave', roles: allRoles },
   teamWorksheets: {

@@ -23,7 +23,7 @@ function TaskFields({ form }: { form: AppForm<TaskValues, TaskValues> }) {
   return (
     <>
       <TextField form={form} name="title" label="Title" placeholder="What needs doing?" next="description" />
-      <TextField form={form} name="description" label="Description" kind="multiline" placeholder="Optional" />
+      <TextField form={form} name="description" label="Description (optional)" kind="multiline" />
       <StaffField form={form} name="assigneeId" label="Assignee" />
       <DateField form={form} name="dueDate" label="Due date" minimum={today} />
       <ChoiceField form={form} name="priority" label="Priority" options={listOptions(priorityLabels)} />

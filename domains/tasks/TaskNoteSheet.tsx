@@ -38,7 +38,7 @@ export function TaskNoteSheet({ taskId, purpose, onClose }: Props) {
   return (
     <FormSheet isDestructive form={form} title="Cancel this task?" submitLabel="Cancel task" onClose={onClose}>
       <AppText color="muted">A cancelled task can’t be reopened.</AppText>
-      <TextField form={form} name="note" label="Reason" kind="multiline" placeholder="Optional" />
+      <TextField form={form} name="note" label="Reason (optional)" kind="multiline" />
     </FormSheet>
   );
 }

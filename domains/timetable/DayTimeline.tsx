@@ -16,6 +16,9 @@ import { createStyles, useColors } from '@/tokens/theme';
 import type { GetSlotColor } from './slotColors';
 import { findSlot } from './week';
 
+/** Leaves the subject room beside the times. */
+const TIME_MAX_FONT_SCALE = 1.3;
+
 type Props = {
   weekday: number;
   periods: PeriodTime[];
@@ -47,10 +50,10 @@ export function DayTimeline({
         return (
           <Row key={period} gap="gap">
             <Column gap="none" accessible aria-label={`${startTime} to ${endTime}`}>
-              <AppText variant="mono" color={isNow ? 'primary' : 'text'}>
+              <AppText variant="mono" maxFontSizeMultiplier={TIME_MAX_FONT_SCALE} color={isNow ? 'primary' : 'text'}>
                 {startTime}
               </AppText>
-              <AppText variant="mono" color="muted">
+              <AppText variant="mono" maxFontSizeMultiplier={TIME_MAX_FONT_SCALE} color="muted">
                 {endTime}
               </AppText>
             </Column>

@@ -93,8 +93,8 @@ export function EntrySheet({ day: { date, entries }, index, onClose }: Props) {
         clearable
         form={form}
         name="taskId"
-        label="Task"
-        placeholder="Optional"
+        label="Task (optional)"
+        placeholder="Choose a task"
         options={taskOptions}
         emptyContent={
           <ResourceView resource={tasks} subject="your tasks" skeleton={<ListSkeleton rowCount={2} />}>
