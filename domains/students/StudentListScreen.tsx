@@ -124,7 +124,7 @@ export function StudentListScreen() {
       }
       toolbar={
         <>
-          <SearchField placeholder="Name, admission number or phone" value={search.text} onChange={search.setText} />
+          <SearchField placeholder="Name, number or phone" value={search.text} onChange={search.setText} />
           <ChipRow>
             {sectionId ? (
               <SectionFilter value={sectionId} onChange={setSection} />
