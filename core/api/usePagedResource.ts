@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { AppDispatch } from '@/core/store/store';
 
 import type { ApiError } from './errors';
+import { MAX_PAGE_LIMIT } from './fetchAllItems';
 import { api } from './generated/endpoints';
 import { operations } from './generated/operations';
 import type { ArgsOf, ItemOf, Page, PagedQueryName, ResultOf } from './operations';
@@ -17,13 +18,21 @@ export type PagedResource<Item, FirstPage = unknown> = Resource<FirstPage> & {
   loadMore: () => void;
 };
 
+type PageParam = { cursor: string; limit: number };
+
+/** Each page doubles the list, so a change refetches few pages however far the list was scrolled. */
+function getNextPageParam({ nextCursor }: Page, pages: Page[]): PageParam | null {
+  const itemCount = pages.reduce((total, page) => total + page.items.length, 0);
+  return nextCursor === null ? null : { cursor: nextCursor, limit: Math.min(itemCount, MAX_PAGE_LIMIT) };
+}
+
 const pagedApi = api.injectEndpoints({
   endpoints: (build) => ({
-    listPages: build.infiniteQuery<Page, { name: PagedQueryName; args: unknown }, string | null>({
-      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: (lastPage) => lastPage.nextCursor },
+    listPages: build.infiniteQuery<Page, { name: PagedQueryName; args: unknown }, PageParam | null>({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam },
       providesTags: (_result, _error, { name }) => operations[name].topics,
-      async queryFn({ queryArg: { name, args }, pageParam: cursor }, { dispatch }) {
-        const pageArgs = cursor === null ? args : { ...(args as object), cursor };
+      async queryFn({ queryArg: { name, args }, pageParam }, { dispatch }) {
+        const pageArgs = pageParam === null ? args : { ...(args as object), ...pageParam };
         try {
           return { data: await (dispatch as AppDispatch)(fetchQuery(name, pageArgs as ArgsOf<PagedQueryName>)) };
         } catch (error) {
