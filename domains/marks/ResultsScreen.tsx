@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Share from 'lucide-react-native/icons/share';
@@ -27,7 +27,8 @@ function formatExam({ term, exam }: ExamLabel) {
 
 export function ResultsScreen() {
   const currentYear = useMe().institution.academicYear;
-  const [filters, setFilters] = useState<GetResultsReportArgs>({});
+  const params = useLocalSearchParams<{ departmentId?: string }>();
+  const [filters, setFilters] = useState<GetResultsReportArgs>({ departmentId: params.departmentId });
   const { academicYear, term, exam, departmentId, sectionId } = filters;
   const report = useResource('getResultsReport', filters);
   const earlierYears =

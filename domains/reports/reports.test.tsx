@@ -59,3 +59,12 @@ test('the register opens on a section and shows attended out of marked classes',
 
   expect(await screen.findByLabelText('1 June: 5 of 6')).toBeOnTheScreen();
 });
+
+test('the results open with the department of the overview', async () => {
+  const { server } = await renderApp('/reports/results?departmentId=physics');
+  await screen.findByText('Couldn’t load results');
+
+  const request = server.requests.find(({ route }) => route === 'GET /reports/results');
+
+  expect(request.params.departmentId).toBe('physics');
+});

@@ -44,3 +44,9 @@ test('a 401 returns to Sign-in', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+test('a worksheet link with an impossible date opens today', async () => {
+  await renderApp('/worksheet?date=2026-02-31', { routes: { 'GET /worksheets': { items: [], nextCursor: null } } });
+
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeSelected();
+});

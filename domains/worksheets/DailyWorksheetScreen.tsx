@@ -5,6 +5,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
+import { z } from 'zod';
 
 import { IconButton } from '@/components/controls/IconButton';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
@@ -26,8 +27,6 @@ import { WorksheetSummary } from './WorksheetSummary';
 import { useWorksheetSources } from './useWorksheetSources';
 import { resolveWorksheetDay, type WorksheetDay } from './worksheetDay';
 import { listOpenDates } from './worksheetRules';
-
-const datePattern = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 function selectDate(date: string) {
   router.setParams({ date });
@@ -85,7 +84,7 @@ export function DailyWorksheetScreen() {
   const { today } = sources;
   // The screen stays on the day it was opened for when midnight passes.
   const [openedDate] = useState(today);
-  const date = params.date && datePattern.test(params.date) ? params.date : openedDate;
+  const date = z.iso.date().catch(openedDate).parse(params.date);
   const day = resolveWorksheetDay(date, sources);
   // A failed read does not hold up drafting, which needs no connection.
   const isLoading = !recent.data && !recent.error && day.entries.length === 0;
