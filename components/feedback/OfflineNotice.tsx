@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { use } from 'react';
 
+import { describeOutage } from '@/core/api/errors';
 import type { Resource } from '@/core/api/resource';
 import { convertToWallClock, formatShortDate } from '@/core/format/dates';
 import { ClockContext, useToday } from '@/core/session/clock';
@@ -13,7 +14,7 @@ export function OfflineNotice({ resource: { data, error, fetchedAt } }: { resour
   const today = useToday();
   if (!error || data === undefined || fetchedAt === undefined) return null;
   const { date, time } = convertToWallClock(fetchedAt + skewMs, utcOffsetMinutes);
-  const cause = error.status === null ? 'You are offline' : 'The server isn’t answering';
+  const cause = describeOutage(error);
   return (
     <Notice
       icon={CloudOff}

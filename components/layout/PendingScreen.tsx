@@ -6,7 +6,7 @@ import { ScrollScreen } from './Screen';
 
 type Props = { title: string; resource: Resource<unknown>; subject: string };
 
-/** Stands in for a form until the record that fills it has loaded. */
+/** A form's placeholder until the record that fills it has loaded. */
 export function PendingScreen({ title, resource, subject }: Props) {
   return (
     <ScrollScreen header={<NavigationHeader closes title={title} />}>

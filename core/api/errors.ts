@@ -54,6 +54,11 @@ export function isTransientError({ status }: ApiError) {
   return status === null || status === 408 || status === 429 || status >= 500;
 }
 
+/** The users' wording for why a read shows stored data. It has no closing full stop. */
+export function describeOutage({ status }: ApiError) {
+  return status === null ? 'You are offline' : 'The server isn’t answering';
+}
+
 /** Returns the users' wording for any thrown value. `messages` take precedence over the shared ones. */
 export function describeError(error: unknown, messages: ErrorMessages = {}): string {
   if (!isApiError(error)) return 'Something went wrong on this phone. Try again.';

@@ -16,6 +16,7 @@ import { ScrollScreen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
+import { describeOutage } from '@/core/api/errors';
 import { useResource } from '@/core/api/useResource';
 import { formatDate, formatRelativeDate } from '@/core/format/dates';
 import { useCan } from '@/core/session/MeContext';
@@ -100,10 +101,7 @@ export function AttendanceScreen() {
     >
       <OfflineNotice resource={resource} />
       {classes && resource.error && !resource.data && (
-        <Notice
-          icon={CloudOff}
-          message={`${resource.error.status === null ? 'You are offline' : 'The server isn’t answering'}. Showing your saved timetable.`}
-        />
+        <Notice icon={CloudOff} message={`${describeOutage(resource.error)}. Showing your saved timetable.`} />
       )}
       {!isToday && (
         <Notice

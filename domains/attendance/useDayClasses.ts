@@ -8,7 +8,7 @@ import { deriveClasses, findHolidayName, selectPrefetch } from './prefetch';
 import { selectSubmitItems, selectSubmitResponse } from './submits';
 
 /**
- * The member's classes on `date`. The prefetched timetable stands in when `serverClasses` are missing
+ * The member's classes on `date`. The prefetched timetable is the fallback when `serverClasses` are missing
  * or belong to another date; `classes` is undefined when there is neither.
  */
 export function useDayClasses(date: string, serverClasses: AttendanceClass[] | undefined) {

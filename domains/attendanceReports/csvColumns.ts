@@ -7,8 +7,8 @@ import type {
   StudentAttendanceRow,
   UnmarkedClass,
 } from '@/core/api/generated/endpoints';
+import type { Columns } from '@/core/csv/buildRows';
 import { contactColumns, studentColumns } from '@/domains/reports/csvColumns';
-import type { Columns } from '@/domains/reports/csvSources';
 
 import { NO_SUBJECT_LABEL } from './standing';
 

@@ -40,14 +40,17 @@ export function BiometricLock({ children }: { children: ReactNode }) {
     };
   }, [isAway]);
 
-  const requestUnlock = useCallback(async () => {
-    if (await biometrics.authenticate('Unlock Rostra').catch(() => false)) setIsLocked(false);
+  const requestUnlock = useCallback(() => {
+    biometrics.authenticate('Unlock Rostra').then(
+      (isAuthenticated) => isAuthenticated && setIsLocked(false),
+      () => undefined,
+    );
   }, [biometrics]);
 
   useEffect(() => {
     if (!isLocked) return;
     Keyboard.dismiss();
-    void requestUnlock();
+    requestUnlock();
   }, [isLocked, requestUnlock]);
 
   function renderCover() {

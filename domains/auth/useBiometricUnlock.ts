@@ -1,4 +1,4 @@
-import { usePreference } from '@/core/offline/useStoredValue';
+import { usePreference } from '@/core/offline/usePreference';
 
 /** The account's choice on this phone. */
 export function useBiometricUnlock() {

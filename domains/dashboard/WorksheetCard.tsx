@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import { Badge } from '@/components/base/Badge';
 import { StatCard } from '@/components/meters/StatCard';
 import type { DashboardOwnFigures } from '@/core/api/generated/endpoints';
-import { selectQueueItems } from '@/core/offline/queue/queueSlice';
 import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
-import { type QueuedWorksheet, resolveWorksheetDay } from '@/domains/worksheets/worksheetDay';
+import { resolveWorksheetDay, selectQueuedWorksheets } from '@/domains/worksheets/worksheetDay';
 import { formatHours, sumHours } from '@/domains/worksheets/worksheetRules';
 
 import { dashboardRoutes } from './routes';
@@ -23,9 +22,7 @@ const badgesByPhase = {
 export function WorksheetCard({ own: { worksheetHours } }: { own: DashboardOwnFigures }) {
   const today = useToday();
   const drafts = useAppSelector((state) => state.drafts);
-  const queued = useAppSelector(selectQueueItems).filter(
-    (item): item is QueuedWorksheet => item.name === 'submitWorksheet',
-  );
+  const queued = useAppSelector(selectQueuedWorksheets);
   const unsent = resolveWorksheetDay(today, { today, drafts, queued, submitted: [] });
   return (
     <StatCard

@@ -1,9 +1,9 @@
 import type { FeeCollection } from '@/core/api/generated/endpoints';
-import type { CsvCell } from '@/core/csv/encodeCsv';
+import { buildRows, type Columns } from '@/core/csv/buildRows';
 
 import { feeModeLabels } from './labels';
 
-const columns: Record<string, (receipt: FeeCollection) => CsvCell> = {
+const columns: Columns<FeeCollection> = {
   'Receipt no.': (receipt) => receipt.receiptNo,
   Date: (receipt) => receipt.date,
   Student: (receipt) => receipt.studentName,
@@ -19,7 +19,6 @@ const columns: Record<string, (receipt: FeeCollection) => CsvCell> = {
 };
 
 /** The day book's CSV rows, header first. The Amount column adds up to the day's total. */
-export function buildDayBookRows(receipts: FeeCollection[]): CsvCell[][] {
-  const rows = receipts.map((receipt) => Object.values(columns).map((getCell) => getCell(receipt)));
-  return [Object.keys(columns), ...rows];
+export function buildDayBookRows(receipts: FeeCollection[]) {
+  return buildRows(columns, receipts);
 }

@@ -3,12 +3,12 @@ import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { listOptions } from '@/components/controls/options';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { SwitchField } from '@/components/forms/SwitchField';
 import { TextField } from '@/components/forms/TextField';
-import { useToast } from '@/components/overlays/Toast';
 import { useCreateLeaveRequestMutation } from '@/core/api/generated/endpoints';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
@@ -19,7 +19,7 @@ import { leaveErrorMessages, typeLabels } from './leaveText';
 
 export function ApplyForLeaveScreen() {
   const firstDate = findNextWeekday(useToday());
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const [createLeaveRequest] = useCreateLeaveRequestMutation();
   const form = useAppForm({
     schema: leaveSchema,
@@ -27,8 +27,8 @@ export function ApplyForLeaveScreen() {
     draftKey: 'leave/new',
     errorMessages: leaveErrorMessages,
     async onSubmit(values, id) {
-      await createLeaveRequest({ newLeaveRequest: { id, ...values } }).unwrap();
-      showToast({ message: 'Leave request sent' });
+      const newLeaveRequest = { id, ...values };
+      showCreatedToast('Leave request sent', newLeaveRequest, await createLeaveRequest({ newLeaveRequest }).unwrap());
       router.replace(`/leave/${id}`);
     },
   });

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { Column, Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
 import { useAction } from '@/components/feedback/useAction';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/forms/TextField';
 import { useToast } from '@/components/overlays/Toast';
@@ -35,6 +36,7 @@ type Props = {
 
 export function MarkFormSheet({ student, mark, template = mark, onClose }: Props) {
   const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const currentYear = useMe().institution.academicYear;
   const [createMark] = useCreateMarkMutation();
   const [updateMark] = useUpdateMarkMutation();
@@ -50,13 +52,17 @@ export function MarkFormSheet({ student, mark, template = mark, onClose }: Props
       maxMarks: String(template?.maxMarks ?? 100),
       version: mark?.version,
     },
-    draftKey: mark ? `mark.${mark.id}.${mark.version}` : `mark.new.${student.id}`,
+    draftKey: mark ? `mark.${mark.id}` : `mark.new.${student.id}`,
     errorMessages,
     errorFields: { mark_exists: 'subject', student_not_in_year: 'term' },
     async onSubmit({ academicYear, version, ...fields }, id) {
-      if (mark) await updateMark({ id: mark.id, markEdit: { ...fields, version } }).unwrap();
-      else await createMark({ id: student.id, newMark: { ...fields, academicYear, id } }).unwrap();
-      showToast({ message: 'Mark saved' });
+      if (mark) {
+        await updateMark({ id: mark.id, markEdit: { ...fields, version } }).unwrap();
+        showToast({ message: 'Mark saved' });
+      } else {
+        const newMark = { ...fields, academicYear, id };
+        showCreatedToast('Mark saved', newMark, await createMark({ id: student.id, newMark }).unwrap());
+      }
       onClose();
     },
   });

@@ -41,7 +41,7 @@ const erasedData: Fact[] = [
 ];
 
 /** Why the student cannot be erased, if there is a reason. */
-function findObstacle(student: Student, canErase: boolean) {
+function findRestriction(student: Student, canErase: boolean) {
   if (student.erasedAt) return { title: 'Details erased', message: 'Only the admission number and totals remain.' };
   if (!canErase) return { title: 'For Management only', message: 'Ask Management to erase these details.' };
   if (student.status === 'active') return { title: 'Still a student here', message: STILL_ACTIVE_MESSAGE };
@@ -74,7 +74,7 @@ export function EraseStudentScreen({ id }: { id: string }) {
   const canErase = useCan('eraseStudent');
   const erasure = useErasure();
   const student = resource.data;
-  const obstacle = student && findObstacle(student, canErase);
+  const restriction = student && findRestriction(student, canErase);
 
   return (
     <ScrollScreen
@@ -82,7 +82,7 @@ export function EraseStudentScreen({ id }: { id: string }) {
       refreshes={resource}
       footer={
         student &&
-        !obstacle && (
+        !restriction && (
           <Button
             variant="danger"
             icon={Eraser}
@@ -97,7 +97,7 @@ export function EraseStudentScreen({ id }: { id: string }) {
         {({ name, sectionLabel, admissionNo }) => (
           <>
             <PersonHeader name={name} subtitle={sectionLabel} code={admissionNo} />
-            {obstacle ? <EmptyState icon={Lock} {...obstacle} /> : <ErasureScope />}
+            {restriction ? <EmptyState icon={Lock} {...restriction} /> : <ErasureScope />}
           </>
         )}
       </ResourceView>

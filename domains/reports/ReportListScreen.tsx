@@ -9,9 +9,10 @@ import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/lists/PagedList';
 import type { ArgsOf, ItemOf, PagedQueryName, ResultOf } from '@/core/api/operations';
 import { usePagedResource } from '@/core/api/usePagedResource';
+import type { Columns } from '@/core/csv/buildRows';
 
 import { ExportButton } from './ExportButton';
-import { type Columns, createListSource } from './csvSources';
+import { createListSource } from './csvSources';
 import { type ReportFilter, useFilterDescription } from './useReportFilter';
 
 export const noRowsState = (

@@ -10,10 +10,10 @@ import type {
   OutstandingBalance,
   ReportStudent,
 } from '@/core/api/generated/endpoints';
+import type { Columns } from '@/core/csv/buildRows';
 import { enquirySourceLabels, enquiryStatusLabels } from '@/domains/enquiries/labels';
 import { feeModeLabels } from '@/domains/fees/labels';
 
-import type { Columns } from './csvSources';
 import { dimensionLabels, getGroupLabel } from './enquiryGroups';
 
 export const studentColumns: Columns<{ name: string; admissionNo: string }> = {

@@ -1,23 +1,15 @@
 import type { CsvTable } from '@/components/feedback/useCsvExport';
 import { fetchAllItems } from '@/core/api/fetchAllItems';
 import type { ArgsOf, ItemOf, PagedQueryName } from '@/core/api/operations';
-import type { CsvCell } from '@/core/csv/encodeCsv';
+import { buildRows, type Columns } from '@/core/csv/buildRows';
 import type { DateRange } from '@/core/format/dates';
 import type { AppThunk } from '@/core/store/store';
-
-/** Each column's heading and how to read its cell. */
-export type Columns<Item> = Record<string, (item: Item) => CsvCell>;
 
 /** Something to export. `label` is shown in the export menu and names the file. */
 export type CsvSource = {
   label: string;
   loadRows: (onProgress: (rowCount: number) => void) => AppThunk<Promise<CsvTable['rows']>>;
 };
-
-function buildRows<Item>(columns: Columns<Item>, items: Item[]) {
-  const readers = Object.values(columns);
-  return [Object.keys(columns), ...items.map((item) => readers.map((readCell) => readCell(item)))];
-}
 
 /** Exports every page of a list. */
 export function createListSource<Name extends PagedQueryName>(

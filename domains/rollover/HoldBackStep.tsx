@@ -12,14 +12,12 @@ import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
+import { MAX_PAGE_LIMIT } from '@/core/api/fetchAllItems';
 import type { RolloverPlan, RolloverPlanSection } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { formatPercentage, joinDetails, pluralize } from '@/core/format/text';
 
 import { getDestination, type RolloverForm, STAY } from './rolloverForm';
-
-/** The API's largest page. The picker searches on the phone, so it needs the whole section. */
-const STUDENT_LIMIT = 2000;
 
 export function HoldBackStep({ form, plan }: { form: RolloverForm; plan: RolloverPlan }) {
   const [destinations, heldBackIds] = useWatch({ control: form.control, name: ['destinations', 'heldBackIds'] });
@@ -71,7 +69,7 @@ type PickerProps = {
 };
 
 function StudentPicker({ section, selectedIds, onChange, onClose }: PickerProps) {
-  const students = useResource('listStudents', { sectionId: section.id, status: 'active', limit: STUDENT_LIMIT });
+  const students = useResource('listStudents', { sectionId: section.id, status: 'active', limit: MAX_PAGE_LIMIT });
   const options = students.data?.items.map(({ id, name, admissionNo, attendancePercentage }) => ({
     value: id,
     label: name,

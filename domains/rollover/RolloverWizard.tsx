@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { Row } from '@/components/base/Stack';
-import { Button } from '@/components/controls/Button';
 import { useAction } from '@/components/feedback/useAction';
 import { FormScreen } from '@/components/forms/FormScreen';
+import { StepButtons } from '@/components/forms/StepButtons';
 import { ProgressBar } from '@/components/meters/ProgressBar';
 import { useConfirm } from '@/components/overlays/ConfirmSheet';
 import {
@@ -100,22 +99,12 @@ export function RolloverWizard({
       submitLabel={actionLabel}
       toolbar={<ProgressBar percentage={(100 * (stepIndex + 1)) / STEP_COUNT} />}
       footer={
-        <Row gap="sm" align="stretch">
-          {stepIndex > 0 && (
-            <Button
-              variant="neutral"
-              label="Back"
-              disabled={form.isSubmitting}
-              onPress={() => setStepIndex(stepIndex - 1)}
-            />
-          )}
-          <Button
-            grow
-            label={actionLabel}
-            isBusy={advance.isBusy || form.isSubmitting}
-            onPress={review ? () => confirmAndSubmit(review) : advance.run}
-          />
-        </Row>
+        <StepButtons
+          nextLabel={actionLabel}
+          isBusy={advance.isBusy || form.isSubmitting}
+          onNext={review ? () => confirmAndSubmit(review) : advance.run}
+          onPrevious={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
+        />
       }
     >
       {step && <step.Content form={form} plan={plan} />}

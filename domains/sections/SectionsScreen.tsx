@@ -17,9 +17,7 @@ import { useCan } from '@/core/session/MeContext';
 
 import { DepartmentFilter } from './DepartmentFilter';
 import { SectionRow } from './SectionRow';
-import { studyYears } from './sectionForm';
-
-const yearOptions = studyYears.map((year) => ({ value: year, label: `Year ${year}` }));
+import { yearOptions } from './sectionForm';
 
 export function SectionsScreen() {
   const params = useLocalSearchParams<{ departmentId?: string }>();

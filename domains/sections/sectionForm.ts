@@ -4,6 +4,8 @@ import { createRequiredText } from '@/core/forms/fieldSchemas';
 
 export const studyYears = [1, 2, 3, 4, 5];
 
+export const yearOptions = studyYears.map((year) => ({ value: year, label: `Year ${year}` }));
+
 export const sectionSchema = z.object({
   departmentId: createRequiredText('Choose a department'),
   course: createRequiredText('Enter the course'),

@@ -1,6 +1,6 @@
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/layout/Header';
-import { useToast } from '@/components/overlays/Toast';
 import { useInviteStaffMutation } from '@/core/api/generated/endpoints';
 import { useAppForm } from '@/core/forms/useAppForm';
 
@@ -8,7 +8,7 @@ import { StaffFormFields } from './StaffFormFields';
 import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
 
 export function InviteStaffScreen() {
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const [inviteStaff] = useInviteStaffMutation();
   const form = useAppForm({
     schema: staffSchema,
@@ -17,8 +17,9 @@ export function InviteStaffScreen() {
     errorMessages: staffErrorMessages,
     errorFields: staffErrorFields,
     async onSubmit(values, id) {
-      const member = await inviteStaff({ newStaff: { ...values, id } }).unwrap();
-      showToast({ message: `Invitation sent to ${member.email}` });
+      const newStaff = { ...values, id };
+      const member = await inviteStaff({ newStaff }).unwrap();
+      showCreatedToast(`Invitation sent to ${member.email}`, newStaff, member);
       goBack();
     },
   });

@@ -6,14 +6,12 @@ import { ResourceView } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import type { FieldProps } from '@/components/forms/FieldFrame';
 import { SelectField } from '@/components/forms/SelectField';
+import { MAX_PAGE_LIMIT } from '@/core/api/fetchAllItems';
 import type { Staff } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { joinDetails } from '@/core/format/text';
 
 import { describePosition, getStatusLabel } from './staffRules';
-
-/** The API's largest page. The picker searches on the phone, so it needs the whole directory. */
-const DIRECTORY_LIMIT = 2000;
 
 type Props<Input extends FieldValues, Output> = FieldProps<Input, Output> & {
   /** Offers only the members for whom it returns true. */
@@ -27,7 +25,7 @@ export function StaffField<Input extends FieldValues, Output>({
   filter = (member) => member.active,
   ...fieldProps
 }: Props<Input, Output>) {
-  const directory = useResource('listStaff', { limit: DIRECTORY_LIMIT });
+  const directory = useResource('listStaff', { limit: MAX_PAGE_LIMIT });
   const members = directory.data?.items.filter(filter) ?? [];
   return (
     <SelectField

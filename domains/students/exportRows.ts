@@ -1,10 +1,10 @@
 import type { Student } from '@/core/api/generated/endpoints';
-import type { CsvCell } from '@/core/csv/encodeCsv';
+import { buildRows, type Columns } from '@/core/csv/buildRows';
 
 import { formatGender, statusLabels } from './wording';
 
 /** The import recognizes each of these headers, so an exported file imports again unchanged. */
-const columns: Record<string, (student: Student) => CsvCell> = {
+const columns: Columns<Student> = {
   'Admission number': (student) => student.admissionNo,
   Name: (student) => student.name,
   'Date of birth': (student) => student.dob,
@@ -25,6 +25,6 @@ const columns: Record<string, (student: Student) => CsvCell> = {
 
 export const studentHeaders = Object.keys(columns);
 
-export function buildStudentRows(students: Student[]): CsvCell[][] {
-  return [studentHeaders, ...students.map((student) => Object.values(columns).map((getCell) => getCell(student)))];
+export function buildStudentRows(students: Student[]) {
+  return buildRows(columns, students);
 }

@@ -1,10 +1,9 @@
 import type { Worksheet } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
-import { selectQueueItems } from '@/core/offline/queue/queueSlice';
 import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
 
-import type { QueuedWorksheet, WorksheetSources } from './worksheetDay';
+import { selectQueuedWorksheets, type WorksheetSources } from './worksheetDay';
 
 const RECENT_COUNT = 14;
 
@@ -17,13 +16,13 @@ export function useWorksheetSources() {
   const today = useToday();
   const recent = useResource('listWorksheets', { limit: RECENT_COUNT });
   const drafts = useAppSelector((state) => state.drafts);
-  const queueItems = useAppSelector(selectQueueItems);
+  const queued = useAppSelector(selectQueuedWorksheets);
   // A response covers the moment between a submit leaving the queue and the list being refetched.
   const responses = useAppSelector((state) => state.queue.responses);
   const sources: WorksheetSources = {
     today,
     drafts,
-    queued: queueItems.filter((item): item is QueuedWorksheet => item.name === 'submitWorksheet'),
+    queued,
     submitted: [...(recent.data?.items ?? []), ...Object.values(responses).filter(isSubmittedWorksheet)],
   };
   return { sources, recent };

@@ -1,12 +1,18 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { describeError } from '@/core/api/errors';
 import type { Worksheet } from '@/core/api/generated/endpoints';
-import type { QueueItem } from '@/core/offline/queue/queueSlice';
+import { type QueueItem, selectQueueItems } from '@/core/offline/queue/queueSlice';
 
 import { type DraftEntry, listOpenDates, MAX_DAILY_HOURS } from './worksheetRules';
 
 export const DRAFT_KEY_PREFIX = 'worksheet/';
 
-export type QueuedWorksheet = QueueItem<'submitWorksheet', DraftEntry[]>;
+type QueuedWorksheet = QueueItem<'submitWorksheet', DraftEntry[]>;
+
+export const selectQueuedWorksheets = createSelector([selectQueueItems], (items) =>
+  items.filter((item): item is QueuedWorksheet => item.name === 'submitWorksheet'),
+);
 
 /** One date's worksheet, from the phone's draft, its queue and the server. */
 export type WorksheetDay = { date: string; entries: DraftEntry[] } & (

@@ -8,7 +8,7 @@ import { type OpenClass, selectDraft } from '../drafts';
 import { describeRefusal } from '../refusals';
 import { selectSubmitItem } from '../submits';
 import { Notice } from '@/components/feedback/Notice';
-import type { ApiError } from '@/core/api/errors';
+import { type ApiError, describeOutage } from '@/core/api/errors';
 import { useResource } from '@/core/api/useResource';
 import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
@@ -61,7 +61,7 @@ export function RosterNotices(props: Props) {
   const notices: (NoticeProps | false | undefined)[] = [
     loadError && {
       icon: CloudOff,
-      message: `${loadError.status === null ? 'You are offline' : 'The server isn’t answering'}. Your marks are sent later.`,
+      message: `${describeOutage(loadError)}. Your marks are sent later.`,
     },
     useStateNotice(props),
     hasCorrection && { tone: 'primary', message: 'A correction request for this class is waiting for an Admin.' },

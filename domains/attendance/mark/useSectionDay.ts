@@ -8,7 +8,7 @@ import { useIsForeground } from '@/core/device/useIsForeground';
 import { openEventStream } from '@/core/live/eventStream';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 
-/** A section's roster and live sessions on one date. The prefetched roster stands in until the server answers. */
+/** A section's roster and live sessions on one date. The prefetched roster is the fallback until the server answers. */
 export function useSectionDay(sectionId: string, date: string) {
   const dispatch = useAppDispatch();
   const isForeground = useIsForeground();

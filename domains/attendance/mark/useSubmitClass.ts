@@ -3,7 +3,7 @@ import { releaseSubmit } from '../submits';
 import { useAction } from '@/components/feedback/useAction';
 import { useConfirm } from '@/components/overlays/ConfirmSheet';
 import { useServices } from '@/core/device/ServicesContext';
-import { usePreference } from '@/core/offline/useStoredValue';
+import { usePreference } from '@/core/offline/usePreference';
 import { useAppDispatch } from '@/core/store/hooks';
 
 import { readPosition } from './location';
