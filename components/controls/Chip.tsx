@@ -29,7 +29,7 @@ export function Chip({ label, isSelected, onPress, opensPicker, accessibilityLab
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText variant="captionStrong" color={color} numberOfLines={1}>
+        <AppText variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {label}
         </AppText>
         {opensPicker && <Icon icon={ChevronDown} color={color} size={15} />}

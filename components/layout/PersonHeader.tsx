@@ -7,6 +7,9 @@ import { AppText } from '../base/AppText';
 import { Avatar } from '../base/Avatar';
 import { Column, Row } from '../base/Stack';
 
+/** A longer name takes smaller type, so it does not push the record off the screen. */
+const MAX_SHORT_NAME_LENGTH = 24;
+
 type Props = { name: string; subtitle: string; code?: string; badge?: ReactNode };
 
 /** The top of a student's, enquirer's or member's screen. */
@@ -15,7 +18,7 @@ export function PersonHeader({ name, subtitle, code, badge }: Props) {
     <Row gap="card">
       <Avatar name={name} size={64} />
       <Column gap="none" grow>
-        <AppText role="heading" variant="figure">
+        <AppText role="heading" variant={name.length > MAX_SHORT_NAME_LENGTH ? 'heading' : 'figure'}>
           {name}
         </AppText>
         <AppText variant="caption" color="muted">

@@ -13,7 +13,7 @@ type Props = {
 
 export function SectionHeader({ title, detail, action }: Props) {
   return (
-    <Row spread style={{ marginTop: spacing.sm }}>
+    <Row spread wrap gap="none" style={{ columnGap: spacing.gap, marginTop: spacing.sm }}>
       <AppText role="heading" variant="heading">
         {title}
       </AppText>

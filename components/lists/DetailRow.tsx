@@ -1,35 +1,39 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../base/AppText';
-import { Row } from '../base/Stack';
+import { useHasLargeText } from '../layout/useHasLargeText';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { spacing } from '@/tokens/layout';
 
-/** At the default text size. With less room than this, the value moves under its label. */
-const MIN_VALUE_WIDTH = 110;
+const MAX_NARROW_INLINE_LENGTH = 22;
 
 type Props = { label: string; value: string | null | undefined; emptyText?: string };
 
-/** A label and its value, for a ListGroup. */
+/** A label and its value, for a ListGroup. Where the two do not fit side by side, the value is under the label. */
 export function DetailRow({ label, value, emptyText = 'Not recorded' }: Props) {
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const isTooLong = useIsNarrow() && (value?.length ?? 0) > MAX_NARROW_INLINE_LENGTH;
+  const isInline = !hasLargeText && !isTooLong;
   return (
-    <Row
-      accessible
-      align="flex-start"
-      wrap
-      gap="none"
-      style={{ columnGap: spacing.card, paddingHorizontal: spacing.card, paddingVertical: spacing.gap }}
-    >
-      <AppText color="muted">{label}</AppText>
+    <View accessible style={[styles.row, isInline && styles.inlineRow]}>
+      <AppText color="muted" style={isInline && styles.inlineLabel}>
+        {label}
+      </AppText>
       <AppText
         selectable
         variant={value ? 'bodyStrong' : 'body'}
         color={value ? 'text' : 'muted'}
-        align="right"
-        style={{ flexGrow: 1, flexBasis: MIN_VALUE_WIDTH * fontScale }}
+        style={isInline && styles.inlineValue}
       >
         {value || emptyText}
       </AppText>
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.card, paddingVertical: spacing.gap },
+  inlineRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.card },
+  inlineLabel: { maxWidth: '50%' },
+  inlineValue: { flex: 1, textAlign: 'right' },
+});

@@ -6,6 +6,7 @@ import { AppText } from '../base/AppText';
 import { useIsNarrow } from '../layout/useIsNarrow';
 import type { ColorName } from '@/tokens/colors';
 import { useColors } from '@/tokens/theme';
+import type { TextVariant } from '@/tokens/typography';
 
 import { useAnimatedPercentage } from './useAnimatedPercentage';
 
@@ -37,6 +38,12 @@ function AnimatedArc({ percentage, circumference, ...circleProps }: ArcProps) {
     strokeDashoffset: circumference * (1 - animatedPercentage.get() / 100),
   }));
   return <AnimatedCircle {...circleProps} animatedProps={animatedProps} />;
+}
+
+function selectLabelVariant(size: number): TextVariant {
+  if (size >= 100) return 'title';
+  if (size >= 90) return 'heading';
+  return size >= 80 ? 'bodyStrong' : 'badge';
 }
 
 export function ProgressRing({
@@ -82,11 +89,7 @@ export function ProgressRing({
           )}
         </G>
       </Svg>
-      <AppText
-        variant={size >= 100 ? 'title' : size >= 80 ? 'heading' : 'badge'}
-        color={isOnHero ? 'onPrimary' : 'text'}
-        allowFontScaling={false}
-      >
+      <AppText variant={selectLabelVariant(size)} color={isOnHero ? 'onPrimary' : 'text'} allowFontScaling={false}>
         {label}
       </AppText>
     </View>

@@ -1,13 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '../base/AppText';
 import { Card } from '../base/Card';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { useIsNarrow } from '../layout/useIsNarrow';
 import { spacing } from '@/tokens/layout';
-
-/** From this system text scale on, a card takes the whole row. */
-const FULL_WIDTH_FONT_SCALE = 1.4;
 
 type Props = {
   label: string;
@@ -17,12 +14,16 @@ type Props = {
   onPress?: () => void;
 };
 
-/** Half a row wide. Put these in a `<Row wrap align="stretch">`. */
+/** Half a row wide, or a whole row with large text. Put these in a `<Row wrap align="stretch">`. */
 export function StatCard({ label, value, footer, onPress }: Props) {
   const isNarrow = useIsNarrow();
-  const flexBasis = useWindowDimensions().fontScale < FULL_WIDTH_FONT_SCALE ? '40%' : '100%';
+  const hasLargeText = useHasLargeText();
+  const flexBasis = hasLargeText ? '100%' : '40%';
   return (
-    <Card onPress={onPress} style={{ flexGrow: 1, flexBasis, gap: spacing.xs, paddingHorizontal: isNarrow ? 10 : 14 }}>
+    <Card
+      onPress={onPress}
+      style={{ flexGrow: 1, flexBasis, gap: spacing.xs, paddingHorizontal: isNarrow && !hasLargeText ? 10 : 14 }}
+    >
       <AppText variant="captionStrong" color="muted">
         {label}
       </AppText>

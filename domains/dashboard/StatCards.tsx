@@ -59,7 +59,7 @@ export function AdmissionsCard({ office: { weekAdmissionCount, previousWeekAdmis
   const change = weekAdmissionCount - previousWeekAdmissionCount;
   return (
     <StatCard
-      label="7-day admissions"
+      label="Admitted in 7 days"
       value={String(weekAdmissionCount)}
       footer={
         change === 0 ? (

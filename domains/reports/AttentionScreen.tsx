@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/base/Badge';
 import { Column } from '@/components/base/Stack';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import type { AttentionReason, AttentionRow } from '@/core/api/generated/endpoints';
 import { formatPercentage } from '@/core/format/text';
@@ -21,12 +23,13 @@ import { attentionColumns } from './csvColumns';
 import { useReportFilter } from './useReportFilter';
 
 function AttentionListRow({ row, formatMoney }: { row: AttentionRow; formatMoney: (amount: number) => string }) {
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       title={row.name}
       subtitle={row.sectionLabel}
       trailing={
-        <Column gap="xs" style={{ alignItems: 'flex-end' }}>
+        <Column gap="xs" style={isNarrow ? styles.badgesBelow : styles.badgesBeside}>
           {row.isBelowTarget && <Badge tone="danger" icon={TriangleAlert} label={formatPercentage(row.percentage)} />}
           {row.balance > 0 && <Badge tone="warning" label={`${formatMoney(row.balance)} due`} />}
         </Column>
@@ -78,3 +81,8 @@ export function AttentionScreen() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badgesBeside: { alignItems: 'flex-end' },
+  badgesBelow: { width: '100%', flexDirection: 'row', flexWrap: 'wrap' },
+});

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Touchable } from '@/components/base/Touchable';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { radii, spacing } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
 
@@ -16,6 +17,7 @@ const CREATE_BUTTON_SIZE = 62;
 
 export function TabBar({ state, navigation, insets, tabNames }: BottomTabBarProps & { tabNames: TabName[] }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const [isCreating, setIsCreating] = useState(false);
   const activeName = state.routes[state.index]?.name;
 
@@ -33,7 +35,14 @@ export function TabBar({ state, navigation, insets, tabNames }: BottomTabBarProp
         <View style={[styles.indicator, isActive && styles.activeIndicator]}>
           <Icon icon={tabs[name].icon} color={color} size={21} />
         </View>
-        <AppText variant="small" color={color} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+        <AppText
+          variant="small"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+          style={isNarrow && styles.narrowLabel}
+        >
           {tabs[name].label}
         </AppText>
       </Touchable>
@@ -61,6 +70,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: spacing.sm },
+  narrowLabel: { fontSize: 10 },
   indicator: {
     width: 56,
     height: 30,

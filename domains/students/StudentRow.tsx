@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/base/AppText';
 import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import type { StudentSummary } from '@/core/api/generated/endpoints';
 import { formatPercentage } from '@/core/format/text';
@@ -36,6 +37,7 @@ function renderBadge({ status, attendancePercentage }: Props['student']): ReactN
 }
 
 export const StudentRow = memo(function StudentRow({ student, onPress }: Props) {
+  const isNarrow = useIsNarrow();
   return (
     <ListRow
       title={student.name}
@@ -47,7 +49,7 @@ export const StudentRow = memo(function StudentRow({ student, onPress }: Props) 
           {` · ${student.sectionLabel}`}
         </>
       }
-      leading={<Avatar name={student.name} />}
+      leading={!isNarrow && <Avatar name={student.name} />}
       trailing={renderBadge(student)}
       onPress={onPress ?? (() => router.push(`/students/${student.id}`))}
     />

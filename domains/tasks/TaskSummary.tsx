@@ -23,7 +23,7 @@ export function TaskSummary({ task, progress }: { task: Task; progress: number }
       <Row gap="card">
         <TaskRing task={task} progress={progress} size={84} />
         <Column gap="sm" grow>
-          <AppText role="heading" variant="figure">
+          <AppText role="heading" variant="title">
             {task.title}
           </AppText>
           <Row gap="sm" wrap>

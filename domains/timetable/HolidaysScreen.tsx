@@ -34,7 +34,7 @@ export function HolidaysScreen() {
   if (view === 'past') items.reverse();
   return (
     <Screen
-      header={<NavigationHeader title="Holidays" subtitle="No classes are expected on these days" />}
+      header={<NavigationHeader title="Holidays" subtitle="Days without classes" />}
       toolbar={<SegmentedControl options={listOptions(viewLabels)} value={view} onChange={setView} />}
       footer={canEdit && <Button icon={Plus} label="Add holiday" onPress={() => setSheet({})} />}
     >
