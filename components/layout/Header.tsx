@@ -67,7 +67,7 @@ export function LargeHeader({ title, subtitle, actions }: Props) {
     <Row gap="sm">
       <Column gap="none" grow>
         <AppText variant="captionStrong" color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE} numberOfLines={1}>
-          {subtitle || ' '}
+          {subtitle || '\u00a0'}
         </AppText>
         <AppText role="heading" variant="largeTitle" numberOfLines={1} adjustsFontSizeToFit>
           {title}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { spacing } from '@/tokens/layout';
 
 import { AppText } from '../base/AppText';
 import { Avatar } from '../base/Avatar';
 import { Column, Row } from '../base/Stack';
+import { spacing } from '@/tokens/layout';
 
 /** A longer name takes smaller type, so it does not push the record off the screen. */
 const MAX_SHORT_NAME_LENGTH = 24;

@@ -36,7 +36,8 @@ export function ListGroupItem({
 const useStyles = createStyles((colors) => ({
   group: { padding: 0, gap: 0 },
   divider: { borderTopWidth: 1, borderColor: colors.border },
-  item: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderTopWidth: 0 },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  // The padding stands in for the first row's top border. If heights differ by 1, a recycled row can cover a divider.
+  item: { backgroundColor: colors.card, borderColor: colors.border, borderWidth: 1, borderTopWidth: 0, paddingTop: 1 },
+  first: { paddingTop: 0, borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
 }));

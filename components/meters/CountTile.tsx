@@ -25,7 +25,7 @@ export function CountTile({ label, value, tone }: Props) {
       <AppText variant="figure" color={tone} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </AppText>
-      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.5}>
+      <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.3}>
         {label}
       </AppText>
     </View>
