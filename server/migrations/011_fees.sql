@@ -49,14 +49,15 @@ CREATE INDEX ON fee_collections (institution_id, student_id, academic_year) INCL
 
 -- One row per student and academic year in which they belonged to a section. The fee is that of
 -- their last section in the year, so a later transfer or rollover leaves earlier years unchanged.
+-- A concession counts only up to the fee, which can fall after the concession was granted.
 -- For a few students, filter on student_id = value or use a LATERAL subquery: a plain join cannot
 -- push its keys into the sum of payments.
 CREATE VIEW student_balances AS
 SELECT years.institution_id, years.name AS academic_year, memberships.student_id, memberships.section_id,
     coalesce(section_fees.amount, 0) AS fee,
-    coalesce(concessions.amount, 0) AS concession,
+    least(coalesce(concessions.amount, 0), coalesce(section_fees.amount, 0)) AS concession,
     coalesce(payments.amount, 0) AS paid,
-    coalesce(section_fees.amount, 0) - coalesce(concessions.amount, 0) - coalesce(payments.amount, 0) AS balance
+    coalesce(section_fees.amount, 0) - least(coalesce(concessions.amount, 0), coalesce(section_fees.amount, 0)) - coalesce(payments.amount, 0) AS balance
 FROM academic_years AS years
 JOIN section_memberships AS memberships ON memberships.institution_id = years.institution_id
     AND memberships.from_date <= years.end_date

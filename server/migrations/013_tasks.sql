@@ -14,7 +14,8 @@ CREATE TABLE tasks (
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,
-    search_text text GENERATED ALWAYS AS (' ' || normalize_text(title)) STORED,
+    -- The copy without phone punctuation matches a query such as 2026-27, which is reduced to its digits.
+    search_text text GENERATED ALWAYS AS (' ' || normalize_text(title || ' ' || translate(title, '+()./-', ''))) STORED,
     -- Ascending order lists unfinished tasks by earliest due date, then finished ones by latest.
     sort_rank integer GENERATED ALWAYS AS (
         CASE WHEN status IN ('open', 'in_progress') THEN due_date - DATE '2200-01-01' ELSE DATE '2200-01-01' - due_date END

@@ -93,6 +93,6 @@ BEGIN ATOMIC
         ELSE 'missing'
     END, worksheets.id, worksheets.total_hours
     FROM staff LEFT JOIN worksheets ON (worksheets.institution_id, worksheets.staff_id, date) = (institution, staff.id, day)
-    WHERE staff.institution_id = institution AND NOT invitation_pending;
+    WHERE staff.institution_id = institution AND (NOT invitation_pending OR worksheets.id IS NOT NULL);
 END;
 -- +goose StatementEnd

@@ -22,7 +22,7 @@ func (h Handler) CreateAttendanceSession(ctx context.Context, request api.Create
 	}
 	saved, created, err := database.CreateOnce(ctx, h.DB, body.ID,
 		func(tx pgx.Tx, id uuid.UUID) (api.AttendanceSession, error) {
-			return editSession(ctx, tx, actor, id, edit{ID: id, Revision: getRevision(body.Revision), Marks: body.Entries})
+			return repeatSubmit(ctx, tx, actor, id, body)
 		},
 		func(tx pgx.Tx, id uuid.UUID) (api.AttendanceSession, error) {
 			return createSession(ctx, tx, actor, id, body)
@@ -31,6 +31,16 @@ func (h Handler) CreateAttendanceSession(ctx context.Context, request api.Create
 		return api.CreateAttendanceSession201JSONResponse(saved), err
 	}
 	return api.CreateAttendanceSession200JSONResponse(saved), err
+}
+
+// repeatSubmit returns the session that id already names, with body applied if it is a later revision.
+// It returns pgx.ErrNoRows for a new id. Any error rolls the revision back.
+func repeatSubmit(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID, body api.NewAttendanceSession) (api.AttendanceSession, error) {
+	saved, err := editSession(ctx, tx, actor, id, edit{ID: id, Revision: getRevision(body.Revision), Marks: body.Entries})
+	if err == nil && (saved.SectionID != body.SectionID || saved.Date != body.Date || saved.Period != body.Period) {
+		return saved, problem.Conflict("id_taken", "id names a session with another sectionId, date or period")
+	}
+	return saved, err
 }
 
 func createSession(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID, body api.NewAttendanceSession) (saved api.AttendanceSession, err error) {

@@ -148,3 +148,13 @@ func TestLocationIsHiddenOnlyFromOtherFaculty(t *testing.T) {
 	}
 	assert.Nil(t, getLatitude(college.AddMember("Meera Joshi", api.RoleFaculty)))
 }
+
+func TestIDOfAnotherPeriodsSessionIsRefused(t *testing.T) {
+	college := newFixture(t)
+	body := college.buildSubmit(today, 2, "absent")
+	body["id"], body["revision"] = college.submitSession(today, 1, "present").ID, 1
+
+	college.Faculty.Post("/attendance-sessions", body).ExpectProblem(http.StatusConflict, "id_taken")
+
+	assert.Zero(t, college.CountRows(`attendance_entries WHERE status = 'absent'`))
+}

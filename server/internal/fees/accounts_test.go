@@ -161,3 +161,16 @@ func TestSectionFeeForAnUnknownYearIsRefused(t *testing.T) {
 	college.Admin.Put("/sections/"+college.SectionID.String()+"/fee", apitest.Object{"academicYear": "2019-20", "amount": 100}).
 		ExpectProblem(http.StatusBadRequest, "unknown_academic_year")
 }
+
+func TestConcessionGivesNoCreditAfterATransferToALowerFee(t *testing.T) {
+	t.Parallel()
+	college := newFixture(t)
+	lowerFeeSectionID := college.AddSection("B.A English", 1, "A")
+	college.setSectionFee(college.SectionID, "2026-27", 60000)
+	college.setSectionFee(lowerFeeSectionID, "2026-27", 40000)
+	college.Admin.Put(college.StudentPath+"/concession", apitest.Object{"amount": 60000}).ExpectStatus(http.StatusOK)
+
+	college.transferStudent(lowerFeeSectionID, today)
+
+	assert.Equal(t, map[string]string{"2026-27": "0"}, college.getBalancesByYear())
+}

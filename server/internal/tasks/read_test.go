@@ -64,3 +64,11 @@ func TestAdminCannotReadAnotherMembersTask(t *testing.T) {
 	college.Admin.Get(path + "/history").ExpectStatus(http.StatusNotFound)
 	assert.Empty(t, listTitles(college.Admin, "&assigneeId="+college.Faculty.ID.String()))
 }
+
+func TestSearchFindsAPunctuatedNumber(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	assignTask(college, "Budget for 2026-27", "2026-06-12")
+
+	assert.Len(t, apitest.Decode[api.TaskList](college.Faculty.Get("/tasks?q=2026-27")).Items, 1)
+}

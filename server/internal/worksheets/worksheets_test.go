@@ -170,3 +170,13 @@ func TestStaffReportCountsOnlyWhatFallsInTheRange(t *testing.T) {
 		WorksheetCount: 2, Hours: 7.75, DoneTaskCount: 1, OverdueTaskCount: 1, LeaveDays: 2,
 	})
 }
+
+func TestTeamStatusesKeepTheWorksheetOfAClosedAccount(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	worksheet := submitWorksheet(college.Faculty, "2026-06-10", 2)
+
+	college.Faculty.Post("/me/closure", apitest.Object{"password": apitest.Password}).ExpectStatus(http.StatusNoContent)
+
+	assert.Contains(t, string(college.HR.Get("/worksheet-statuses?date=2026-06-10").Body), worksheet.ID.String())
+}
