@@ -42,9 +42,8 @@ type attendee struct {
 	missesDay  bool
 }
 
-// entryRow holds its ids as [16]byte, which pgx encodes without a text conversion.
 type entryRow struct {
-	sessionID, studentID [16]byte
+	sessionID, studentID uuid.UUID
 	status               string
 }
 
@@ -196,7 +195,7 @@ func (b *attendanceBatch) addSession(college *College, class heldClass, attendee
 	})
 }
 
-func (b *attendanceBatch) flush(ctx context.Context, tx pgx.Tx, institutionID [16]byte) error {
+func (b *attendanceBatch) flush(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID) error {
 	columns := []string{
 		"institution_id", "id", "section_id", "date", "period", "subject", "marked_by", "lat", "lng", "accuracy_metres", "location_erased",
 		"present_count", "absent_count", "late_count", "submitted_at",

@@ -40,7 +40,7 @@ func (h Handler) GetRoster(ctx context.Context, request api.GetRosterRequestObje
 
 // checkCanMark refuses a caller who may not mark the section, and any of studentIDs who is not on its
 // roster for date.
-func checkCanMark(ctx context.Context, tx pgx.Tx, actor session.Actor, sectionID uuid.UUID, date calendar.Date, studentIDs [][16]byte) error {
+func checkCanMark(ctx context.Context, tx pgx.Tx, actor session.Actor, sectionID uuid.UUID, date calendar.Date, studentIDs []uuid.UUID) error {
 	var canMark bool
 	var unlistedIDs []uuid.UUID
 	err := tx.QueryRow(ctx, `
@@ -71,7 +71,7 @@ func checkCanMark(ctx context.Context, tx pgx.Tx, actor session.Actor, sectionID
 // checkCanChange is checkCanMark for a saved session. A student who has an entry keeps it editable
 // after leaving the roster.
 func checkCanChange(ctx context.Context, tx pgx.Tx, actor session.Actor, saved api.AttendanceSession, changes []change) error {
-	var addedIDs [][16]byte
+	var addedIDs []uuid.UUID
 	for _, change := range changes {
 		if change.Before == nil {
 			addedIDs = append(addedIDs, change.StudentID)

@@ -44,9 +44,8 @@ func countStatuses(marks []api.AttendanceMark) map[api.AttendanceStatus]int {
 	return counts
 }
 
-// splitMarks returns marks as the two arrays that unnest takes. pgx encodes [16]byte without the
-// text conversion that uuid.UUID needs.
-func splitMarks(marks []api.AttendanceMark) (studentIDs [][16]byte, statuses []string) {
+// splitMarks returns marks as the two arrays that unnest takes.
+func splitMarks(marks []api.AttendanceMark) (studentIDs []uuid.UUID, statuses []string) {
 	for _, mark := range marks {
 		studentIDs, statuses = append(studentIDs, mark.StudentID), append(statuses, string(mark.Status))
 	}

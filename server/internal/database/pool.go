@@ -38,6 +38,7 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	// The default of 4 MB makes a report that groups 50,000 students spill to disk.
 	config.ConnConfig.RuntimeParams["work_mem"] = "16MB"
+	config.AfterConnect = registerUUIDCodec
 
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
