@@ -62,7 +62,7 @@ export function ReportLinks({ filter }: { filter: ReportFilter }) {
             title="Staff"
             subtitle="Work done by each member"
             leading={<IconTile icon={Users} tone="neutral" />}
-            onPress={() => router.push('/worksheets/report')}
+            onPress={() => router.push(`/worksheets/report?from=${filter.from}&to=${filter.to}`)}
           />
         )}
       </ListGroup>

@@ -10,7 +10,6 @@ import { Chip, ChipRow } from '@/components/controls/Chip';
 import { DateRangeChips } from '@/components/controls/DateRangeChips';
 import { IconButton } from '@/components/controls/IconButton';
 import { listOptions } from '@/components/controls/options';
-import { getMonthToDate } from '@/components/controls/rangePresets';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useCsvExport } from '@/components/feedback/useCsvExport';
 import { NavigationHeader } from '@/components/layout/Header';
@@ -26,6 +25,7 @@ import { formatDateRange } from '@/core/format/dates';
 import { joinDetails, pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
+import { changeReportFilter, useReportFilter } from '@/domains/reports/useReportFilter';
 
 import { buildStaffTable, type SortKey, sortLabels, sortRows, sumRows } from './staffReport';
 import { formatHours } from './worksheetRules';
@@ -71,7 +71,8 @@ function MemberRow({ row }: { row: StaffReportRow }) {
 
 export function StaffReportScreen() {
   const today = useToday();
-  const [range, setRange] = useState(getMonthToDate(today));
+  const { from, to } = useReportFilter();
+  const range = { from, to };
   const [sortKey, setSortKey] = useState<SortKey>('name');
   const report = useResource('getStaffReport', range);
   const allRows = report.data?.items ?? [];
@@ -95,7 +96,7 @@ export function StaffReportScreen() {
           }
         />
       }
-      toolbar={<DateRangeChips value={range} onChange={setRange} />}
+      toolbar={<DateRangeChips value={range} onChange={changeReportFilter} />}
     >
       <PagedList
         resource={presentAsSinglePage(report, rows)}
