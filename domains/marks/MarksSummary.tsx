@@ -1,8 +1,4 @@
-import TrendingDown from 'lucide-react-native/icons/trending-down';
-import TrendingUp from 'lucide-react-native/icons/trending-up';
-
 import { AppText } from '@/components/base/AppText';
-import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { Column, Row } from '@/components/base/Stack';
 import { PercentageChart } from '@/components/charts/PercentageChart';
@@ -10,6 +6,8 @@ import { ProgressRing } from '@/components/meters/ProgressRing';
 import type { ExamTotal } from '@/core/api/generated/endpoints';
 import { formatPercentage, getInitials } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
+import { ChangeBadge } from '@/domains/reports/ChangeBadge';
+import { comparePercentages } from '@/domains/reports/comparison';
 
 import { selectMarkColor } from './markRules';
 
@@ -27,7 +25,7 @@ export function MarksSummary({ exams }: { exams: ExamTotal[] }) {
           color={selectMarkColor(latest.percentage)}
         />
         <Column gap="xs" grow>
-          {previous && <ChangeBadge points={latest.percentage - previous.percentage} />}
+          {previous && <ChangeBadge change={comparePercentages(latest.percentage, previous.percentage)} />}
           <AppText variant="bodyStrong">{`${formatNumber(latest.marks)} of ${formatNumber(latest.maxMarks)} marks`}</AppText>
           <AppText variant="caption" color="muted">{`Latest exam: ${latest.exam}, ${latest.term}`}</AppText>
         </Column>
@@ -43,15 +41,5 @@ export function MarksSummary({ exams }: { exams: ExamTotal[] }) {
         />
       )}
     </Card>
-  );
-}
-
-function ChangeBadge({ points }: { points: number }) {
-  const distance = `${Math.abs(points).toFixed(1)} pts`;
-  if (points === 0) return <Badge label="No change" />;
-  return points > 0 ? (
-    <Badge tone="success" icon={TrendingUp} label={`Up ${distance}`} />
-  ) : (
-    <Badge tone="warning" icon={TrendingDown} label={`Down ${distance}`} />
   );
 }

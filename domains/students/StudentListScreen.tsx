@@ -27,6 +27,7 @@ import { useToday } from '@/core/session/clock';
 import { useAppDispatch } from '@/core/store/hooks';
 import { DepartmentFilter } from '@/domains/sections/DepartmentFilter';
 import { SectionFilter } from '@/domains/sections/SectionFilter';
+import { yearOptions } from '@/domains/sections/sectionForm';
 
 import { StudentRow } from './StudentRow';
 import { buildStudentRows } from './exportRows';
@@ -35,7 +36,6 @@ import { statusLabels } from './wording';
 type Filters = Pick<ListStudentsArgs, 'departmentId' | 'year' | 'status'>;
 
 const defaultFilters: Filters = { status: 'active' };
-const yearOptions = [1, 2, 3, 4, 5].map((year) => ({ value: year, label: `Year ${year}` }));
 
 function openImport() {
   router.push('/students/import');

@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { listOptions } from '@/components/controls/options';
-import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
-import { goBack, NavigationHeader } from '@/components/layout/Header';
-import { ScrollScreen } from '@/components/layout/Screen';
+import { goBack } from '@/components/layout/Header';
+import { PendingScreen } from '@/components/layout/PendingScreen';
 import { useToast } from '@/components/overlays/Toast';
 import { type Task, useCreateTaskMutation, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
@@ -34,15 +34,16 @@ function TaskFields({ form }: { form: AppForm<TaskValues, TaskValues> }) {
 export function NewTaskScreen() {
   const { assigneeId = '' } = useLocalSearchParams<{ assigneeId?: string }>();
   const [createTask] = useCreateTaskMutation();
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const form = useAppForm({
     schema: taskSchema,
     defaultValues: { title: '', description: '', assigneeId, dueDate: '', priority: 'normal' },
     draftKey: `task/new/${assigneeId}`,
     errorMessages: taskErrorMessages,
     async onSubmit(values, id) {
-      const task = await createTask({ newTask: { id, ...values } }).unwrap();
-      showToast({ message: `Assigned to ${task.assigneeName}` });
+      const newTask = { id, ...values };
+      const task = await createTask({ newTask }).unwrap();
+      showCreatedToast(`Assigned to ${task.assigneeName}`, newTask, task);
       router.replace(`/tasks/${task.id}`);
     },
   });
@@ -78,9 +79,5 @@ export function EditTaskScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const task = useResource('getTask', { id });
   if (task.data) return <EditTaskForm task={task.data} />;
-  return (
-    <ScrollScreen header={<NavigationHeader closes title="Edit task" />}>
-      <ResourcePlaceholder resource={task} subject="the task" />
-    </ScrollScreen>
-  );
+  return <PendingScreen title="Edit task" resource={task} subject="the task" />;
 }

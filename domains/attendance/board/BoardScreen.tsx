@@ -9,19 +9,20 @@ import { RefusedSubmits } from '../RefusedSubmits';
 import { useDateButton } from '../useDateButton';
 import { Badge } from '@/components/base/Badge';
 import { Chip, ChipRow } from '@/components/controls/Chip';
-import { FilterChip } from '@/components/controls/FilterChip';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { PagedList } from '@/components/lists/PagedList';
+import { presentAsSinglePage } from '@/core/api/presentAsSinglePage';
 import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';
 import { pluralize } from '@/core/format/text';
 import { useCan } from '@/core/session/MeContext';
 import { useClock } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
+import { DepartmentFilter } from '@/domains/sections/DepartmentFilter';
 
 import { AbsenteeList } from './AbsenteeList';
 import { BoardSectionRow } from './BoardSectionRow';
@@ -50,7 +51,7 @@ export function BoardScreen() {
   const { date, isToday, dateButton } = useDateButton();
   const { nowMs } = useClock();
   const board = useBoard(date, nowMs);
-  const departments = useResource('listDepartments', undefined);
+
   const isNarrow = useIsNarrow();
   const isLive = useAppSelector((state) => state.live.isConnected);
   const [view, setView] = useState<BoardView>('all');
@@ -74,13 +75,7 @@ export function BoardScreen() {
           onPress={() => setView('waiting')}
         />
         <Chip label="Absentees" isSelected={view === 'absentees'} onPress={() => setView('absentees')} />
-        <FilterChip
-          label="Department"
-          allLabel="All departments"
-          options={departments.data?.items.map(({ id, name }) => ({ value: id, label: name })) ?? []}
-          value={departmentId}
-          onChange={setDepartmentId}
-        />
+        <DepartmentFilter value={departmentId} onChange={setDepartmentId} />
       </ChipRow>
     </>
   );
@@ -121,12 +116,7 @@ export function BoardScreen() {
         <AbsenteeList date={date} departmentId={departmentId} header={listHeader} />
       ) : (
         <PagedList
-          resource={{
-            ...board,
-            items: view === 'waiting' ? waitingSections : sections,
-            isLoadingMore: false,
-            loadMore: () => undefined,
-          }}
+          resource={presentAsSinglePage(board, view === 'waiting' ? waitingSections : sections)}
           subject="the board"
           header={listHeader}
           getKey={({ id }) => id}
