@@ -17,7 +17,7 @@ import (
 const (
 	// minDeliveryInterval bounds the writes to each stream, whose total would otherwise be events × streams.
 	minDeliveryInterval    = 80 * time.Millisecond
-	subscriptionBufferSize = 128
+	subscriptionBufferSize = 64
 	reconnectDelay         = 500 * time.Millisecond
 	// ListenerApplicationName identifies the listener's connection in pg_stat_activity.
 	ListenerApplicationName = "rostra-listener"

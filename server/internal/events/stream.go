@@ -4,9 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"io"
 	"net/http"
-	"strings"
 	"time"
 
 	"rostra/api"
@@ -76,7 +74,8 @@ func (b *Broker) serveStream(ctx context.Context, w http.ResponseWriter, matches
 
 	w.Header().Set("Content-Type", "text/event-stream")
 	w.Header().Set("X-Accel-Buffering", "no")
-	for frame := heartbeatFrame; writeFrame(w, frame) == nil; {
+	// Reusing frames keeps a burst from allocating once per stream and batch.
+	for frames := []byte(heartbeatFrame); writeFrames(w, frames) == nil; {
 		checkAccess := true
 		select {
 		case <-ctx.Done():
@@ -84,12 +83,12 @@ func (b *Broker) serveStream(ctx context.Context, w http.ResponseWriter, matches
 		case <-b.stopped:
 			return
 		case <-heartbeat.C:
-			frame = heartbeatFrame
+			frames = append(frames[:0], heartbeatFrame...)
 		case batch, open := <-batches:
 			if !open {
 				return
 			}
-			frame, checkAccess = joinFrames(batch, actor, matches)
+			frames, checkAccess = appendFrames(frames[:0], batch, actor, matches)
 		}
 		if checkAccess && b.hasLostAccess(ctx, actor) {
 			return
@@ -97,17 +96,16 @@ func (b *Broker) serveStream(ctx context.Context, w http.ResponseWriter, matches
 	}
 }
 
-// joinFrames returns the frames of batch that the stream carries, and whether actor's access may have changed.
-func joinFrames(batch []*message, actor session.Actor, matches func(Event) bool) (frames string, checkAccess bool) {
-	selected := make([]string, 0, len(batch))
+// appendFrames appends the frames of batch that the stream carries, and reports whether actor's access may have changed.
+func appendFrames(frames []byte, batch []*message, actor session.Actor, matches func(Event) bool) (appended []byte, checkAccess bool) {
 	for _, message := range batch {
 		event := message.event
 		if event == nil || (event.isVisibleTo(actor) && matches(*event)) {
-			selected = append(selected, message.frame)
+			frames = append(frames, message.frame...)
 		}
 		checkAccess = checkAccess || event == nil || event.mayChangeAccessOf(actor)
 	}
-	return strings.Join(selected, ""), checkAccess
+	return frames, checkAccess
 }
 
 // hasLostAccess is false during a database outage, when no events flow that could leak.
@@ -120,15 +118,15 @@ func (b *Broker) hasLostAccess(ctx context.Context, actor session.Actor) bool {
 	return current.Role != actor.Role
 }
 
-func writeFrame(w http.ResponseWriter, frame string) error {
-	if frame == "" {
+func writeFrames(w http.ResponseWriter, frames []byte) error {
+	if len(frames) == 0 {
 		return nil
 	}
 	controller := http.NewResponseController(w)
 	if err := controller.SetWriteDeadline(time.Now().Add(frameWriteTimeout)); err != nil {
 		return err
 	}
-	if _, err := io.WriteString(w, frame); err != nil {
+	if _, err := w.Write(frames); err != nil {
 		return err
 	}
 	return controller.Flush()
