@@ -75,10 +75,10 @@ func buildStudentPageQuery(scope reportquery.Scope, belowTargetOnly bool) string
 		SELECT page.*, name, admission_no, ` + reportquery.ContactPhone + ` AS contact_phone, ` + selectStanding + `,
 			(SELECT count(*) FROM matching) AS total_count,
 			(
-				SELECT string_agg(label, ', ' ORDER BY label) FROM sections
-				WHERE institution_id = @institution_id AND id = ANY (ARRAY(
-					SELECT section_id FROM ` + bitmapsInRange + sectionFilter + ` AND student_id = page.student_id AND ` + countEntryBits + ` > 0
-				))
+				SELECT string_agg(label, ', ' ORDER BY label) FROM (
+					SELECT (SELECT label FROM sections WHERE institution_id = @institution_id AND id = section_id)
+					FROM ` + bitmapsInRange + sectionFilter + ` AND student_id = page.student_id AND ` + countEntryBits + ` > 0 GROUP BY section_id
+				) AS labels
 			) AS section_label
 		FROM page JOIN students ON (students.institution_id, students.id) = (@institution_id, student_id)
 		ORDER BY percentage, student_id`

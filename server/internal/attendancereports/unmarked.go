@@ -18,6 +18,7 @@ func selectEndedClasses(ctx context.Context, scope reportquery.Scope) string {
 	scope.Args["today"], scope.Args["time_of_day"] = actor.Today(), actor.Now.Format(time.TimeOnly)
 	sectionFilter := scope.FilterSections("section_id")
 	// One membership that covers the whole range spares merging all of a section's memberships.
+	// The slots are materialized because the planner would otherwise probe their index once per section and day.
 	return `
 		WITH teaching_days AS (
 			SELECT date, extract(isodow FROM date)::integer AS weekday FROM ` + reportquery.RangeDates + `
@@ -40,10 +41,12 @@ func selectEndedClasses(ctx context.Context, scope reportquery.Scope) string {
 		), section_days AS MATERIALIZED (
 			SELECT section_id, date, weekday, coalesce(marked_periods, 0) AS marked_periods
 			FROM teaching_days JOIN occupancy ON occupied_dates @> date LEFT JOIN marked USING (section_id, date)
+		), slots AS MATERIALIZED (
+			SELECT * FROM timetable_slots WHERE institution_id = @institution_id` + sectionFilter + `
 		)
 		SELECT section_id, date, period, subject, faculty_id, marked_periods & (1 << period) <> 0 AS is_marked
-		FROM section_days JOIN timetable_slots USING (section_id, weekday)
-		WHERE institution_id = @institution_id AND date >= valid_from AND (
+		FROM section_days JOIN slots USING (section_id, weekday)
+		WHERE date >= valid_from AND (
 			date < @today OR period IN (SELECT period FROM period_times WHERE institution_id = @institution_id AND end_time <= @time_of_day::time)
 		)`
 }
