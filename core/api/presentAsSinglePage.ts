@@ -3,5 +3,5 @@ import type { PagedResource } from './usePagedResource';
 
 /** Lets PagedList virtualize `items` from a response that has no cursor. */
 export function presentAsSinglePage<Item>(resource: Resource<unknown>, items: Item[]): PagedResource<Item> {
-  return { ...resource, items, isLoadingMore: false, loadMore: () => undefined };
+  return { ...resource, items, hasMore: false, isLoadingMore: false, loadMore: () => undefined };
 }

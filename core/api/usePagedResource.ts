@@ -14,6 +14,7 @@ import { MAX_AGE_SECONDS } from './useResource';
 /** `data` is the first page, which also holds a list's totals. */
 export type PagedResource<Item, FirstPage = unknown> = Resource<FirstPage> & {
   items: Item[];
+  hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
 };
@@ -62,6 +63,7 @@ export function usePagedResource<Name extends PagedQueryName>(
   return {
     ...(firstPage as Resource<ResultOf<Name>>),
     items: items as ItemOf<Name>[],
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

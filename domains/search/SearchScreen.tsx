@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 
 import { Avatar } from '@/components/base/Avatar';
 import { IconTile } from '@/components/base/IconTile';
+import { Button } from '@/components/controls/Button';
 import { SearchField } from '@/components/controls/SearchField';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
@@ -60,7 +61,7 @@ function SearchResults({ groups }: { groups: ResultGroup[] }) {
 function ResultList({ group: { title, results, resource, isPeople } }: { group: ResultGroup }) {
   return (
     <>
-      <SectionHeader title={title} detail={resource.data?.nextCursor ? `First ${results.length}` : undefined} />
+      <SectionHeader title={title} />
       <ListGroup>
         {results.map(({ name, detail, route }) => (
           <ListRow
@@ -72,6 +73,15 @@ function ResultList({ group: { title, results, resource, isPeople } }: { group: 
           />
         ))}
       </ListGroup>
+      {resource.hasMore && (
+        <Button
+          compact
+          variant="tinted"
+          label={`More ${title.toLowerCase()}`}
+          isBusy={resource.isLoadingMore}
+          onPress={resource.loadMore}
+        />
+      )}
     </>
   );
 }

@@ -1,18 +1,22 @@
-import type { ArgsOf, ItemOf, Page } from '@/core/api/operations';
-import type { Resource } from '@/core/api/resource';
-import { useResource } from '@/core/api/useResource';
+import type { ArgsOf, ItemOf } from '@/core/api/operations';
+import { type PagedResource, usePagedResource } from '@/core/api/usePagedResource';
 import { formatShortDate } from '@/core/format/dates';
 import { joinDetails, roleLabels } from '@/core/format/text';
 import { useCan } from '@/core/session/MeContext';
 import { useToday } from '@/core/session/clock';
 
-const RESULTS_PER_GROUP = 8;
+const FIRST_PAGE_LIMIT = 8;
 
 type ListName = 'listStudents' | 'listEnquiries' | 'listStaff' | 'listTasks';
 
 type SearchResult = { name: string; detail: string; route: string };
 
-export type ResultGroup = { title: string; isPeople: boolean; resource: Resource<Page>; results: SearchResult[] };
+export type ResultGroup = {
+  title: string;
+  isPeople: boolean;
+  resource: PagedResource<unknown>;
+  results: SearchResult[];
+};
 
 /** Returns undefined when the member's role may not call the list. */
 function useResultGroup<Name extends ListName>(
@@ -22,11 +26,11 @@ function useResultGroup<Name extends ListName>(
   describeItem: (item: ItemOf<Name>) => SearchResult,
 ): ResultGroup | undefined {
   const isAllowed = useCan(name);
-  const resource = useResource(name, { q: query, limit: RESULTS_PER_GROUP } as ArgsOf<Name>, {
+  const resource = usePagedResource(name, { q: query, limit: FIRST_PAGE_LIMIT } as ArgsOf<Name>, {
     skip: !isAllowed || !query,
-  }) as Resource<Page<ItemOf<Name>>>;
+  });
   if (!isAllowed) return undefined;
-  return { title, isPeople: name !== 'listTasks', resource, results: resource.data?.items.map(describeItem) ?? [] };
+  return { title, isPeople: name !== 'listTasks', resource, results: resource.items.map(describeItem) };
 }
 
 /** Searches each module through its own list, so each applies its own matching and access rules. */

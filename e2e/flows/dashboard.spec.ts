@@ -37,3 +37,13 @@ test('search shows HR no students', async ({ college, openApp }) => {
   await expect(page.getByRole('button', { name: 'Nikhil Das' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Nikhil Shah' })).toBeHidden();
 });
+
+test('search shows further matches on request', async ({ college, openApp }) => {
+  for (let serial = 1; serial <= 9; serial++) await admitStudent(college, `Diya Menon ${serial}`);
+  const page = await openApp(college.admin, '/search');
+  await page.getByRole('searchbox').fill('diya');
+
+  await page.getByRole('button', { name: 'More students' }).click();
+
+  await expect(page.getByRole('button', { name: 'Diya Menon' })).toHaveCount(9);
+});
