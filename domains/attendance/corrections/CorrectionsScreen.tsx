@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState } from 'react';
 import { z } from 'zod';
@@ -55,7 +56,7 @@ function DeclineSheet({ correctionId, onClose }: { correctionId: string; onClose
 }
 
 export function CorrectionsScreen() {
-  const [view, setView] = useState('pending');
+  const [view, setView] = useState(useLocalSearchParams().view === 'decided' ? 'decided' : 'pending');
   const [applyingId, setApplyingId] = useState<string>();
   const [decliningId, setDecliningId] = useState<string>();
   const corrections = usePagedResource('listAttendanceCorrections', { pending: view === 'pending' });

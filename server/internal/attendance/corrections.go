@@ -171,7 +171,7 @@ func recordCorrectionStatus(ctx context.Context, tx pgx.Tx, actor session.Actor,
 	action := "attendance_correction." + string(correction.Status)
 	notification := notifications.Notification{
 		InstitutionID: actor.InstitutionID, RecipientIDs: []uuid.UUID{correction.RequestedBy}, Kind: "correction_decided",
-		Title: "Your attendance correction was " + string(correction.Status), Body: label, Route: correctionsRoute, CreatedAt: actor.Now,
+		Title: "Your attendance correction was " + string(correction.Status), Body: label, Route: correctionsRoute + "?view=decided", CreatedAt: actor.Now,
 	}
 	if correction.Status == api.AttendanceCorrectionStatusPending {
 		action = "attendance_correction.requested"
