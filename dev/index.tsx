@@ -3,7 +3,6 @@ import { registerApp } from '@/domains/shell/registerApp';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-
 import { createFakePushService } from './services/fakePushService';
 import { previewServices } from './services/previewServices';
 import { readSwitch } from './services/switches';

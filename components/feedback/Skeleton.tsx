@@ -30,15 +30,22 @@ export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }) {
   );
 }
 
+/** A label, a figure and a line of text. `height` matches the loaded card, so that nothing below it moves. */
+export function CardSkeleton({ height }: { height?: number }) {
+  return (
+    <Card style={{ height, paddingVertical: 24 }}>
+      <Placeholder width="36%" height={12} />
+      <Placeholder width="62%" height={24} />
+      <Placeholder width="84%" height={12} />
+    </Card>
+  );
+}
+
 /** A summary card above a short list: the shape of most detail screens. */
 export function PageSkeleton() {
   return (
     <Column>
-      <Card style={{ paddingVertical: 24 }}>
-        <Placeholder width="36%" height={12} />
-        <Placeholder width="62%" height={24} />
-        <Placeholder width="84%" height={12} />
-      </Card>
+      <CardSkeleton />
       <ListSkeleton rowCount={4} />
     </Column>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-
 import { AppText } from '../base/AppText';
 import { Avatar } from '../base/Avatar';
 import { Column, Row } from '../base/Stack';

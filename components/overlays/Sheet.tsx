@@ -96,5 +96,5 @@ const useStyles = createStyles((colors) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.screen,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.screen },
 }));

@@ -1,8 +1,7 @@
-import { ActivityIndicator } from 'react-native';
-
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Stack';
 import { PercentageChart } from '@/components/charts/PercentageChart';
+import { CardSkeleton } from '@/components/feedback/Skeleton';
 import type { AttendanceReport } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
 import { formatPercentage } from '@/core/format/text';
@@ -11,7 +10,6 @@ import { Headline } from '@/domains/reports/Headline';
 import { comparePercentages } from '@/domains/reports/comparison';
 import { createDayPoints } from '@/domains/reports/timeSeries';
 import { openReport, type ReportFilter } from '@/domains/reports/useReportFilter';
-import { useColors } from '@/tokens/theme';
 
 /** The loaded card's height, which keeps the list below it still while another range loads. */
 const PLACEHOLDER_HEIGHT = 280;
@@ -19,14 +17,7 @@ const PLACEHOLDER_HEIGHT = 280;
 type Props = { resource: Resource<AttendanceReport>; filter: ReportFilter; target: number };
 
 export function AttendanceTrendCard({ resource: { data: report, error }, filter, target }: Props) {
-  const colors = useColors();
-  if (!report) {
-    return error ? null : (
-      <Card style={{ height: PLACEHOLDER_HEIGHT, justifyContent: 'center' }}>
-        <ActivityIndicator color={colors.primary} />
-      </Card>
-    );
-  }
+  if (!report) return error ? null : <CardSkeleton height={PLACEHOLDER_HEIGHT} />;
   return (
     <Card>
       <Row spread wrap>

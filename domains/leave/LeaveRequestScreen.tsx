@@ -38,7 +38,7 @@ function RequestDetails({ request }: { request: LeaveRequest }) {
     <>
       <PersonHeader
         name={request.staffName}
-        subtitle={joinDetails(request.departmentName, roleLabels[request.role])}
+        subtitle={joinDetails(roleLabels[request.role], request.departmentName)}
         badge={<LeaveStatusBadge status={status} />}
       />
       <Card style={{ gap: spacing.xs }}>

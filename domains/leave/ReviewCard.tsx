@@ -55,7 +55,7 @@ export function ReviewCard({ review, onDecide }: { review: LeaveReview; onDecide
               {request.staffName}
             </AppText>
             <AppText variant="caption" color="muted">
-              {joinDetails(request.departmentName, roleLabels[request.role])}
+              {joinDetails(roleLabels[request.role], request.departmentName)}
             </AppText>
           </Column>
           <Badge label={typeLabels[request.type]} tone={typeTones[request.type]} />

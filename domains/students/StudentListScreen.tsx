@@ -45,16 +45,17 @@ function setSection(sectionId: string | undefined) {
   router.setParams({ sectionId });
 }
 
-function NoStudents() {
+function NoStudents({ onIncludeFormer }: { onIncludeFormer: () => void }) {
   const canAdmit = useCan('admitStudent');
+  const hasFormerStudents = !!useResource('listStudents', { limit: 1 }).data?.items.length;
   return (
     <>
       <EmptyState
         icon={GraduationCap}
-        title="No students yet"
+        title={hasFormerStudents ? 'No active students' : 'No students yet'}
         message={
           canAdmit
-            ? 'Admit your first student, or bring in the list you already keep in a spreadsheet.'
+            ? 'Admit a student, or bring in the list you already keep in a spreadsheet.'
             : 'Students appear here once the office admits them.'
         }
         action={
@@ -62,6 +63,7 @@ function NoStudents() {
         }
       />
       {canAdmit && <Button variant="link" icon={FileUp} label="Import a spreadsheet" onPress={openImport} />}
+      {hasFormerStudents && <Button variant="link" label="Include former students" onPress={onIncludeFormer} />}
     </>
   );
 }
@@ -93,6 +95,10 @@ export function StudentListScreen() {
     name: `students-${today}`,
     rows: buildStudentRows(await dispatch(fetchAllItems('exportStudents', args, onProgress))),
   }));
+
+  function includeFormerStudents() {
+    setFilters({ ...filters, status: undefined });
+  }
 
   function clearFilters() {
     search.setText('');
@@ -166,15 +172,11 @@ export function StudentListScreen() {
             <>
               <NoResults onClear={clearFilters} />
               {args.status === 'active' && (
-                <Button
-                  variant="link"
-                  label="Include former students"
-                  onPress={() => setFilters({ ...filters, status: undefined })}
-                />
+                <Button variant="link" label="Include former students" onPress={includeFormerStudents} />
               )}
             </>
           ) : (
-            <NoStudents />
+            <NoStudents onIncludeFormer={includeFormerStudents} />
           )
         }
       />

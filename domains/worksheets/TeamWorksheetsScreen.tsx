@@ -44,7 +44,7 @@ function MemberRow({ member }: { member: MemberWorksheetStatus }) {
   return (
     <ListRow
       title={staffName}
-      subtitle={joinDetails(departmentName, roleLabels[role])}
+      subtitle={joinDetails(roleLabels[role], departmentName)}
       leading={<Avatar name={staffName} />}
       trailing={
         totalHours === null ? (

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-
 import { selectMenuAction } from '../support/actionMenu';
 import { completeGuardianStep, completePersonalStep } from '../support/admission';
 import { admitStudent, type College } from '../support/college';

@@ -2,7 +2,6 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-
 import { selectMenuAction } from '../support/actionMenu';
 import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';

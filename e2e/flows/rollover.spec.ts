@@ -1,4 +1,3 @@
-
 import { addSection, admitStudent } from '../support/college';
 import { expect, test } from '../support/fixtures';
 import type { RolloverPlan, StudentList } from '@/core/api/generated/endpoints';

@@ -1,8 +1,8 @@
-import type { Staff } from '@/core/api/generated/endpoints';
 
 import { expect, test } from '../support/fixtures';
 import { readMailedLink } from '../support/mail';
 import { createUniqueEmail } from '../support/members';
+import type { Staff } from '@/core/api/generated/endpoints';
 
 test('HR invites a member, who gets a link and is listed as invited', async ({ college, openApp }) => {
   const email = createUniqueEmail();

@@ -1,4 +1,3 @@
-
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
 import type { SectionList, StudentList } from '@/core/api/generated/endpoints';
