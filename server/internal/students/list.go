@@ -74,9 +74,15 @@ func queryPage[Row interface{ getSortKey() sortKey }](
 		conditions += ` AND (sort_name, id) > (@afterName, @afterId)`
 		args["afterName"], args["afterId"] = page.After.SortName, page.After.SortID
 	}
+	source := `students WHERE ` + conditions
+	if searchesText(filter) {
+		// OFFSET 0 finds the matches before sorting. The planner would otherwise walk the name index until
+		// it has a page, although matching names are adjacent and can come last.
+		source = `(SELECT * FROM ` + source + ` OFFSET 0) AS matches`
+	}
 	rows, err := database.QueryAll[Row](ctx, db, `
 		SELECT sort_name, students.id AS sort_id,`+columns+`
-		FROM (SELECT * FROM students WHERE `+conditions+` ORDER BY sort_name, id LIMIT @limit) AS students`+joins+`
+		FROM (SELECT * FROM `+source+` ORDER BY sort_name, id LIMIT @limit) AS students`+joins+`
 		ORDER BY sort_name, students.id`, args)
 	rows, nextCursor := paging.Trim(page, rows, Row.getSortKey)
 	return rows, nextCursor, err
@@ -85,7 +91,7 @@ func queryPage[Row interface{ getSortKey() sortKey }](
 // buildConditions names only the filters in use, so each combination gets a plan of its own.
 func buildConditions(filter api.ListStudentsParams) string {
 	conditions := []string{`institution_id = @institutionId`}
-	if optional.GetTrimmedOr(filter.Q, "") != "" {
+	if searchesText(filter) {
 		// The trigram index serves the first two words; one alone can be common, as a phone's first digits are.
 		conditions = append(conditions, `search_text LIKE (build_search_patterns(@q))[1]
 			AND ((build_search_patterns(@q))[2] IS NULL OR search_text LIKE (build_search_patterns(@q))[2])
@@ -103,4 +109,8 @@ func buildConditions(filter api.ListStudentsParams) string {
 		conditions = append(conditions, `status = @status`)
 	}
 	return strings.Join(conditions, " AND ")
+}
+
+func searchesText(filter api.ListStudentsParams) bool {
+	return optional.GetTrimmedOr(filter.Q, "") != ""
 }
