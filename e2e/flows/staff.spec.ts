@@ -1,4 +1,3 @@
-
 import { expect, test } from '../support/fixtures';
 import { readMailedLink } from '../support/mail';
 import { createUniqueEmail } from '../support/members';
