@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
@@ -19,6 +19,8 @@ type Props = InputBoxProps & {
 
 /** A row of a ListGroup with a short number to type, for filling a list from the keyboard. */
 export function InputRow({ title, subtitle, error, inputWidth, onNext, ...inputProps }: Props) {
+  // The selection is applied some time after the focus, so in an empty input it would select the first keystrokes.
+  const [hasTextToReplace, setHasTextToReplace] = useState(!!inputProps.value);
   return (
     <ListRow
       title={title}
@@ -38,7 +40,8 @@ export function InputRow({ title, subtitle, error, inputWidth, onNext, ...inputP
             aria-label={title}
             hasError={!!error}
             keyboardType="decimal-pad"
-            selectTextOnFocus
+            selectTextOnFocus={hasTextToReplace}
+            onBlur={() => setHasTextToReplace(!!inputProps.value)}
             returnKeyType={onNext ? 'next' : 'done'}
             submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={onNext}
