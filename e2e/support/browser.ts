@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell is first because it needs about a third less CPU time than the whole browser.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
