@@ -15,9 +15,9 @@ import (
 )
 
 const selectSectionFees = `
-	SELECT id AS section_id, course, year, name, label,
-		(SELECT amount FROM section_fees WHERE institution_id = $1 AND academic_year = $2 AND section_id = sections.id) AS amount
-	FROM sections WHERE institution_id = $1`
+	SELECT id AS section_id, course, year, name, label, amount FROM sections
+	LEFT JOIN section_fees AS fees ON (fees.institution_id, academic_year, section_id) = ($1, $2, id)
+	WHERE sections.institution_id = $1`
 
 // ListSectionFees returns all sections with their fee for one academic year, in one page.
 func (h Handler) ListSectionFees(ctx context.Context, request api.ListSectionFeesRequestObject) (api.ListSectionFeesResponseObject, error) {

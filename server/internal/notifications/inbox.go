@@ -54,11 +54,13 @@ func (h Handler) GetNotification(ctx context.Context, request api.GetNotificatio
 // It publishes no event, because clients present each notifications event as a new message.
 func (h Handler) MarkNotificationsRead(ctx context.Context, request api.MarkNotificationsReadRequestObject) (api.MarkNotificationsReadResponseObject, error) {
 	actor := session.GetActor(ctx)
-	result, err := h.DB.Exec(ctx, `
-		UPDATE notifications SET read_at = coalesce(read_at, $4)
-		WHERE institution_id = $1 AND staff_id = $2 AND (id = $3 OR ($3 IS NULL AND read_at IS NULL))`,
-		actor.InstitutionID, actor.ID, request.Body.ID, actor.Now)
-	if err == nil && request.Body.ID != nil && result.RowsAffected() == 0 {
+	const markRead = `UPDATE notifications SET read_at = coalesce(read_at, $3) WHERE institution_id = $1 AND staff_id = $2`
+	if request.Body.ID == nil {
+		_, err := h.DB.Exec(ctx, markRead+` AND read_at IS NULL`, actor.InstitutionID, actor.ID, actor.Now)
+		return api.MarkNotificationsRead204Response{}, err
+	}
+	result, err := h.DB.Exec(ctx, markRead+` AND id = $4`, actor.InstitutionID, actor.ID, actor.Now, request.Body.ID)
+	if err == nil && result.RowsAffected() == 0 {
 		err = pgx.ErrNoRows
 	}
 	return api.MarkNotificationsRead204Response{}, err

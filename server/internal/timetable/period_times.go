@@ -3,6 +3,7 @@ package timetable
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 
@@ -47,7 +48,7 @@ func (h Handler) ReplacePeriodTimes(ctx context.Context, request api.ReplacePeri
 		if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 			return err
 		}
-		if err := checkSlotsKeepTheirPeriods(ctx, tx, actor); err != nil {
+		if err := checkSlotsKeepTheirPeriods(ctx, tx, actor, before, periods); err != nil {
 			return err
 		}
 		return audit.Record(ctx, tx, actor, audit.Entry{
@@ -84,14 +85,22 @@ func checkPeriodOrder(periods []api.PeriodTime) error {
 	return nil
 }
 
-func checkSlotsKeepTheirPeriods(ctx context.Context, tx pgx.Tx, actor session.Actor) error {
-	removedPeriod, err := database.QueryValue[*int](ctx, tx, `
-		SELECT min(period) FROM timetable_slots
-		WHERE institution_id = $1 AND period NOT IN (SELECT period FROM period_times WHERE institution_id = $1)`, actor.InstitutionID)
-	if err != nil || removedPeriod == nil {
-		return err
+// checkSlotsKeepTheirPeriods refuses the removal of a period that a timetable uses.
+func checkSlotsKeepTheirPeriods(ctx context.Context, tx pgx.Tx, actor session.Actor, before, after []api.PeriodTime) error {
+	for _, stored := range before {
+		if slices.ContainsFunc(after, func(kept api.PeriodTime) bool { return kept.Period == stored.Period }) {
+			continue
+		}
+		isInUse, err := database.QueryValue[bool](ctx, tx,
+			`SELECT EXISTS (SELECT FROM timetable_slots WHERE institution_id = $1 AND period = $2)`, actor.InstitutionID, stored.Period)
+		if err != nil {
+			return err
+		}
+		if isInUse {
+			return problem.Conflict("period_in_use", fmt.Sprintf("period %d has timetable slots", stored.Period)).With("period", stored.Period)
+		}
 	}
-	return problem.Conflict("period_in_use", fmt.Sprintf("period %d has timetable slots", *removedPeriod)).With("period", *removedPeriod)
+	return nil
 }
 
 func describePeriods(periods []api.PeriodTime) map[string]string {
