@@ -3,10 +3,9 @@ package reports
 import (
 	"context"
 
-	"github.com/shopspring/decimal"
+	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
-	"rostra/internal/calendar"
 	"rostra/internal/database"
 	"rostra/internal/reportquery"
 )
@@ -39,53 +38,16 @@ func (h Handler) GetCollectionReport(ctx context.Context, request api.GetCollect
 	if err != nil {
 		return nil, err
 	}
-	subtotals, err := database.QueryAll[collectionSubtotal](ctx, h.DB, `
-		SELECT date, range_mode AS mode, sum(amount) AS amount, sum(receipt_count)::bigint AS receipt_count
-		FROM (SELECT *, CASE WHEN date >= @from THEN mode END AS range_mode FROM (`+selectDayTotals(scope, "@previous_from")+`) AS totals) AS totals
-		GROUP BY GROUPING SETS (date, range_mode) ORDER BY date, amount DESC, mode`, scope.Args)
-	return api.GetCollectionReport200JSONResponse(buildCollectionReport(scope.Dates, subtotals)), err
-}
-
-// collectionSubtotal is the sum of one Date, of one Mode within the range, or, with neither, of the previous range.
-type collectionSubtotal struct {
-	Date         *calendar.Date
-	Mode         *api.FeeMode
-	Amount       decimal.Decimal
-	ReceiptCount int
-}
-
-func buildCollectionReport(dates calendar.Range, subtotals []collectionSubtotal) api.CollectionReport {
-	report := api.CollectionReport{ByMode: []api.ModeCollections{}, Days: make([]api.CollectionPeriod, dates.DayCount())}
-	for index := range report.Days {
-		report.Days[index].Date = dates.From.AddDays(index)
-	}
-	for _, subtotal := range subtotals {
-		switch {
-		case subtotal.Mode != nil:
-			report.ByMode = append(report.ByMode, api.ModeCollections{Mode: *subtotal.Mode, Amount: subtotal.Amount, ReceiptCount: subtotal.ReceiptCount})
-			report.Total, report.ReceiptCount = report.Total.Add(subtotal.Amount), report.ReceiptCount+subtotal.ReceiptCount
-		case subtotal.Date == nil:
-			report.PreviousTotal = subtotal.Amount
-		case !subtotal.Date.Before(dates.From):
-			day := &report.Days[subtotal.Date.DaysSince(dates.From)]
-			day.Amount, day.ReceiptCount = subtotal.Amount, subtotal.ReceiptCount
-		}
-	}
-	report.Months = sumByMonth(report.Days)
-	return report
-}
-
-// sumByMonth expects consecutive days. Each month is dated by the first of its days.
-func sumByMonth(days []api.CollectionPeriod) []api.CollectionPeriod {
-	var months []api.CollectionPeriod
-	for index, day := range days {
-		if index == 0 || day.Date.Day() == 1 {
-			months = append(months, api.CollectionPeriod{Date: day.Date})
-		}
-		month := &months[len(months)-1]
-		month.Amount, month.ReceiptCount = month.Amount.Add(day.Amount), month.ReceiptCount+day.ReceiptCount
-	}
-	return months
+	totals := newCollectionTotals(scope.Dates)
+	var day dayTotal
+	rows, _ := h.DB.Query(ctx, `
+		SELECT date - @from::date, mode, (amount * 100)::bigint, receipt_count FROM (`+selectDayTotals(scope, "@previous_from")+`) AS totals`,
+		scope.Args) // ForEachRow returns the query error.
+	_, err = pgx.ForEachRow(rows, []any{&day.index, &day.mode, &day.hundredths, &day.receiptCount}, func() error {
+		totals.addDay(day)
+		return nil
+	})
+	return api.GetCollectionReport200JSONResponse(totals.buildReport()), err
 }
 
 // ListCollectionReportRows returns a page of receipts and the totals of all pages.
