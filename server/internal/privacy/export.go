@@ -26,8 +26,8 @@ const byteOrderMark = "\uFEFF"
 // and so lose leading zeros or digits.
 const unsafeTextPattern = `^\s*[-=+@]|^[\t\r]|^0\d+$|^\d{12,}$`
 
-// excludedTables hold device tokens, and rollups of the exported attendance entries.
-var excludedTables = []string{"push_tokens", "attendance_bitmaps", "attendance_day_totals"}
+// excludedTables hold device tokens, and rollups of the exported records.
+var excludedTables = []string{"push_tokens", "attendance_bitmaps", "attendance_day_totals", "outstanding_balances", "pending_balance_refreshes"}
 
 type exportedTable struct {
 	Name        string

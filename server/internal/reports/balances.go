@@ -10,17 +10,8 @@ import (
 	"rostra/internal/session"
 )
 
-// selectAmountsDue is a query of student_id and balance: what each student owes for the current and
-// earlier academic years. An overpaid year does not offset another one.
-const selectAmountsDue = `
-	SELECT student_id, sum(balance) AS balance FROM student_balances
-	WHERE institution_id = @institution_id AND balance > 0 AND academic_year = ANY (ARRAY(
-		SELECT name FROM academic_years WHERE institution_id = @institution_id AND start_date <= (
-			SELECT start_date FROM academic_years JOIN institutions ON (id, academic_year) = (institution_id, academic_years.name)
-			WHERE id = @institution_id
-		)
-	))
-	GROUP BY student_id`
+// selectAmountsDue is a query of student_id and balance, for the students who owe fees.
+const selectAmountsDue = `SELECT student_id, balance FROM outstanding_balances WHERE institution_id = @institution_id`
 
 // joinStudent adds the student and their current section to page.
 const joinStudent = `
@@ -44,11 +35,11 @@ func (h Handler) ListOutstandingBalances(ctx context.Context, request api.ListOu
 	}
 	departmentFilter := ""
 	if scope.DepartmentID != nil {
-		departmentFilter = ` WHERE student_id IN (SELECT id FROM students WHERE institution_id = @institution_id` + scope.FilterSections("section_id") + `)`
+		departmentFilter = ` AND student_id IN (SELECT id FROM students WHERE institution_id = @institution_id` + scope.FilterSections("section_id") + `)`
 	}
 	rows, nextCursor, err := reportquery.PageQuery[countedBalance]{
 		SQL: `
-			WITH due AS (SELECT * FROM (` + selectAmountsDue + `) AS amounts` + departmentFilter + `)
+			WITH due AS NOT MATERIALIZED (` + selectAmountsDue + departmentFilter + `)
 			SELECT page.*, totals.*, ` + selectStudentContact + `
 			FROM (
 				SELECT * FROM due WHERE @after_id::uuid IS NULL OR (balance, student_id) < (@after_amount, @after_id)
