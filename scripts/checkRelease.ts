@@ -12,6 +12,8 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_FINE_LOCATION',
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
+  // expo-screen-capture registers a screenshot callback at start-up, which Android 14 refuses without this.
+  'DETECT_SCREEN_CAPTURE',
   'INTERNET',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',

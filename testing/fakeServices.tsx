@@ -54,6 +54,8 @@ export function createFakeServices(credentials = null) {
       clear: jest.fn(async () => void (credentials = null)),
     },
     biometrics: { isAvailable: createAsyncMock(true), authenticate: createAsyncMock(true) },
+    appSwitcher: { hideContent: createAsyncMock(), showContent: createAsyncMock() },
+    clipboard: { copyText: createAsyncMock() },
     location: {
       getPermission: createAsyncMock('granted'),
       requestPermission: createAsyncMock('granted'),

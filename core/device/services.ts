@@ -44,6 +44,12 @@ export interface DeviceServices {
     isAvailable(): Promise<boolean>;
     authenticate(prompt: string): Promise<boolean>;
   };
+  /** Controls whether the system's list of recent apps shows the last screen. */
+  appSwitcher: {
+    hideContent(): Promise<void>;
+    showContent(): Promise<void>;
+  };
+  clipboard: { copyText(text: string): Promise<void> };
   location: {
     getPermission(): Promise<LocationPermission>;
     requestPermission(): Promise<LocationPermission>;

@@ -40,6 +40,8 @@ export const previewServices: Omit<DeviceServices, 'push'> = {
     isAvailable: async () => readSwitch('biometrics') !== 'unavailable',
     authenticate: async () => (readSwitch('biometrics') ?? 'succeed') === 'succeed',
   },
+  appSwitcher: { hideContent: async () => undefined, showContent: async () => undefined },
+  clipboard: { copyText: (text) => navigator.clipboard.writeText(text) },
   location: {
     getPermission: async () => readLocationPermission(),
     async requestPermission() {

@@ -25,10 +25,17 @@ export function BiometricLock({ children }: { children: ReactNode }) {
   const isResumed = useAppSelector((state) => state.session.isResumed);
   const isForeground = useIsForeground();
   const isActive = useIsActive();
-  const { biometrics } = useServices();
+  const { appSwitcher, biometrics } = useServices();
   const [isLocked, setIsLocked] = useState(isEnabled && isResumed);
 
   const isAway = isEnabled && !isForeground;
+
+  // The system can take its thumbnail before AppSwitcherCover renders. A rejection leaves only that cover.
+  useEffect(() => {
+    if (!isEnabled) return;
+    appSwitcher.hideContent().catch(() => undefined);
+    return () => void appSwitcher.showContent().catch(() => undefined);
+  }, [appSwitcher, isEnabled]);
 
   // A layout effect locks before the first frame after the return is drawn.
   useLayoutEffect(() => {

@@ -146,6 +146,21 @@ describe('biometric unlock', () => {
     expect(screen.queryByText('asha@example.com')).toBeNull();
   });
 
+  test('has the system hide its thumbnail', async () => {
+    const { appSwitcher } = await renderWithBiometrics({ succeeds: true });
+
+    expect(appSwitcher.hideContent).toHaveBeenCalledTimes(1);
+    expect(appSwitcher.showContent).not.toHaveBeenCalled();
+  });
+
+  test('restores the thumbnail when it is turned off', async () => {
+    const { appSwitcher } = await renderWithBiometrics({ succeeds: true });
+
+    await userEvent.press(await screen.findByRole('switch', { name: 'Biometric unlock' }));
+
+    await waitFor(() => expect(appSwitcher.showContent).toHaveBeenCalledTimes(1));
+  });
+
   test('shows no notification while locked', async () => {
     const { emitPush } = await renderWithBiometrics({ succeeds: false });
 

@@ -8,9 +8,11 @@ import * as LocalAuthentication from 'expo-local-authentication';
 import * as Location from 'expo-location';
 import * as Network from 'expo-network';
 import * as Print from 'expo-print';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
 import * as Sharing from 'expo-sharing';
 import * as TaskManager from 'expo-task-manager';
+import { Platform } from 'react-native';
 
 import { emitChangeEvent } from '@/core/live/changeEvents';
 
@@ -32,6 +34,7 @@ jest.mock('expo-local-authentication');
 jest.mock('expo-location');
 jest.mock('expo-network');
 jest.mock('expo-print');
+jest.mock('expo-screen-capture');
 jest.mock('expo-secure-store');
 jest.mock('expo-sharing');
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
@@ -75,6 +78,25 @@ describe('biometrics', () => {
     LocalAuthentication.authenticateAsync.mockResolvedValue({ success: false, error: 'user_cancel' });
 
     expect(await biometrics.authenticate('Unlock')).toBe(false);
+  });
+});
+
+describe('the app switcher', () => {
+  const [enableProtection, disableProtection] = Platform.select({
+    ios: [ScreenCapture.enableAppSwitcherProtectionAsync, ScreenCapture.disableAppSwitcherProtectionAsync],
+    android: [ScreenCapture.preventScreenCaptureAsync, ScreenCapture.allowScreenCaptureAsync],
+  });
+
+  test('hides the content with the platform’s own protection', async () => {
+    await deviceServices.appSwitcher.hideContent();
+
+    expect(enableProtection).toHaveBeenCalledTimes(1);
+  });
+
+  test('shows the content by removing that protection', async () => {
+    await deviceServices.appSwitcher.showContent();
+
+    expect(disableProtection).toHaveBeenCalledTimes(1);
   });
 });
 

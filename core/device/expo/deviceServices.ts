@@ -1,10 +1,12 @@
 import { fetch } from 'expo/fetch';
+import { setStringAsync } from 'expo-clipboard';
 import { selectionAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { addNetworkStateListener, type NetworkStateType } from 'expo-network';
 
 import type { DeviceServices } from '../services';
 
+import { appSwitcher } from './appSwitcher';
 import { backgroundSync } from './backgroundSync';
 import { biometrics } from './biometrics';
 import { credentialStorage } from './credentialStorage';
@@ -14,6 +16,7 @@ import { location } from './location';
 import { streamPushService } from './streamPushService';
 
 export const deviceServices: DeviceServices = {
+  appSwitcher,
   backgroundSync,
   biometrics,
   credentialStorage,
@@ -22,6 +25,7 @@ export const deviceServices: DeviceServices = {
   location,
   push: streamPushService,
   streamFetch: fetch,
+  clipboard: { copyText: async (text) => void (await setStringAsync(text)) },
   connectivity: {
     onReconnect(listener) {
       let connectedType: NetworkStateType | null | undefined = null;
