@@ -151,13 +151,16 @@ func applyCorrection(ctx context.Context, tx pgx.Tx, actor session.Actor, correc
 		marks[index] = api.AttendanceMark{StudentID: change.StudentID, Status: change.After}
 		expectedStatuses[change.StudentID] = optional.GetOr(change.Before, "")
 	}
-	for _, change := range listChanges(saved.Entries, marks) {
+	changes := listChanges(saved.Entries, marks)
+	for _, change := range changes {
 		if optional.GetOr(change.Before, "") != expectedStatuses[change.StudentID] {
 			return problem.Conflict("correction_outdated", fmt.Sprintf("the entry of student %s was edited after the request", change.StudentID))
 		}
 	}
-	_, err = editSession(ctx, tx, actor, correction.SessionID, edit{ID: correction.ID, Marks: marks})
-	return err
+	if err := checkCanChange(ctx, tx, actor, saved, changes); err != nil {
+		return err
+	}
+	return saveChanges(ctx, tx, actor, saved, edit{ID: correction.ID}, changes)
 }
 
 // recordCorrectionStatus audits the request's current status and notifies the Admins of a pending request,

@@ -88,15 +88,15 @@ func saveChanges(ctx context.Context, tx pgx.Tx, actor session.Actor, saved api.
 	if len(changes) > 0 {
 		version++
 	}
-	_, err := tx.Exec(ctx, `
+	batch := &pgx.Batch{}
+	batch.Queue(`
 		INSERT INTO attendance_edits (institution_id, session_id, edit_id, revision, version, edited_by, changes, created_at)
 		VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
 		actor.InstitutionID, saved.ID, attempt.ID, attempt.Revision, version, actor.ID, changes, actor.Now)
-	if err != nil || len(changes) == 0 {
-		return err
+	if len(changes) == 0 {
+		return tx.SendBatch(ctx, batch).Close()
 	}
 
-	batch := &pgx.Batch{}
 	batch.Queue(`
 		INSERT INTO attendance_entries (institution_id, session_id, student_id, status)
 		SELECT $1, $2, "studentId", after FROM jsonb_to_recordset($3) AS changes ("studentId" uuid, after text)
@@ -107,9 +107,6 @@ func saveChanges(ctx context.Context, tx pgx.Tx, actor session.Actor, saved api.
 			SELECT count(*) FILTER (WHERE status = 'present'), count(*) FILTER (WHERE status = 'absent'), count(*) FILTER (WHERE status = 'late')
 			FROM attendance_entries WHERE institution_id = $1 AND session_id = $2)
 		WHERE institution_id = $1 AND id = $2`, actor.InstitutionID, saved.ID, version)
-	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-		return err
-	}
 
 	studentChanges := make([]audit.StudentChange, len(changes))
 	for index, change := range changes {
@@ -117,5 +114,8 @@ func saveChanges(ctx context.Context, tx pgx.Tx, actor session.Actor, saved api.
 			StudentID: &change.StudentID, Before: map[string]any{"status": change.Before}, After: map[string]any{"status": change.After},
 		}
 	}
-	return recordSessionWrite(ctx, tx, actor, "attendance.edited", saved, studentChanges...)
+	entry := audit.Entry{
+		Topic: api.TopicAttendance, Action: "attendance.edited", RecordID: saved.ID, RecordLabel: formatClassLabel(saved.SectionLabel, saved.Date, saved.Period),
+	}
+	return audit.RecordAllAfter(ctx, tx, batch, actor, entry, formatEventScope(saved.SectionID, saved.Date), studentChanges...)
 }

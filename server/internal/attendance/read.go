@@ -119,19 +119,29 @@ func (h Handler) checkExists(ctx context.Context, table string, id uuid.UUID) er
 	return err
 }
 
-func getSession(ctx context.Context, db database.Querier, actor session.Actor, id uuid.UUID) (api.AttendanceSession, error) {
-	saved, err := database.QueryOne[api.AttendanceSession](ctx, db, selectSessions+` AND sessions.id = $2`, actor.InstitutionID, id)
-	return hideLocation(actor, saved), err
+// queueSessionRead fills saved when batch runs. The batch fails with pgx.ErrNoRows for an unknown id.
+func queueSessionRead(batch *pgx.Batch, actor session.Actor, id uuid.UUID, saved *api.AttendanceSession) {
+	batch.Queue(selectSessions+` AND sessions.id = $2`, actor.InstitutionID, id).Query(func(rows pgx.Rows) error {
+		err := database.ScanOneInto(saved)(rows)
+		*saved = hideLocation(actor, *saved)
+		return err
+	})
+}
+
+func getSession(ctx context.Context, db database.Querier, actor session.Actor, id uuid.UUID) (saved api.AttendanceSession, err error) {
+	batch := &pgx.Batch{}
+	queueSessionRead(batch, actor, id, &saved)
+	err = db.SendBatch(ctx, batch).Close()
+	return saved, err
 }
 
 // lockSession locks and reads in separate statements, so the entries include the previous lock holder's edit.
-func lockSession(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.AttendanceSession, error) {
-	_, err := database.QueryValue[bool](ctx, tx, `SELECT true FROM attendance_sessions WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE`,
-		actor.InstitutionID, id)
-	if err != nil {
-		return api.AttendanceSession{}, err
-	}
-	return getSession(ctx, tx, actor, id)
+func lockSession(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (saved api.AttendanceSession, err error) {
+	batch := &pgx.Batch{}
+	batch.Queue(`SELECT FROM attendance_sessions WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE`, actor.InstitutionID, id)
+	queueSessionRead(batch, actor, id, &saved)
+	err = tx.SendBatch(ctx, batch).Close()
+	return saved, err
 }
 
 // hideLocation removes the location from a session that another member marked, when actor is Faculty.

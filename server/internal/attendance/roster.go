@@ -40,31 +40,33 @@ func (h Handler) GetRoster(ctx context.Context, request api.GetRosterRequestObje
 
 // checkCanMark refuses a caller who may not mark the section, and any of studentIDs who is not on its
 // roster for date.
-func checkCanMark(ctx context.Context, tx pgx.Tx, actor session.Actor, sectionID uuid.UUID, date calendar.Date, studentIDs []uuid.UUID) error {
+func checkCanMark(
+	ctx context.Context, db database.Querier, actor session.Actor, sectionID uuid.UUID, date calendar.Date, studentIDs []uuid.UUID,
+) (sectionLabel string, err error) {
 	var canMark bool
 	var unlistedIDs []uuid.UUID
-	err := tx.QueryRow(ctx, `
-		SELECT `+canMarkSection+`, ARRAY(SELECT unnest($6::uuid[]) EXCEPT SELECT student_id FROM list_roster($1, $2, $3))
+	err = db.QueryRow(ctx, `
+		SELECT label, `+canMarkSection+`, ARRAY(SELECT unnest($6::uuid[]) EXCEPT SELECT student_id FROM list_roster($1, $2, $3))
 		FROM sections WHERE institution_id = $1 AND id = $2`,
-		actor.InstitutionID, sectionID, date, actor.Role, actor.ID, studentIDs).Scan(&canMark, &unlistedIDs)
+		actor.InstitutionID, sectionID, date, actor.Role, actor.ID, studentIDs).Scan(&sectionLabel, &canMark, &unlistedIDs)
 	if err != nil {
-		return err
+		return "", err
 	}
 	if !canMark {
-		return problem.Forbidden("section_not_assigned", "the section's facultyIds do not list the caller")
+		return "", problem.Forbidden("section_not_assigned", "the section's facultyIds do not list the caller")
 	}
 	if len(unlistedIDs) == 0 {
-		return nil
+		return sectionLabel, nil
 	}
-	knownCount, err := database.QueryValue[int](ctx, tx, `SELECT count(*) FROM students WHERE institution_id = $1 AND id = ANY ($2)`,
+	knownCount, err := database.QueryValue[int](ctx, db, `SELECT count(*) FROM students WHERE institution_id = $1 AND id = ANY ($2)`,
 		actor.InstitutionID, unlistedIDs)
 	if err != nil {
-		return err
+		return "", err
 	}
 	if knownCount < len(unlistedIDs) {
-		return pgx.ErrNoRows
+		return "", pgx.ErrNoRows
 	}
-	return problem.Conflict("student_not_on_roster", fmt.Sprintf("entries lists students who were not in the section on %s", date)).
+	return "", problem.Conflict("student_not_on_roster", fmt.Sprintf("entries lists students who were not in the section on %s", date)).
 		With("studentIds", unlistedIDs)
 }
 
@@ -77,5 +79,6 @@ func checkCanChange(ctx context.Context, tx pgx.Tx, actor session.Actor, saved a
 			addedIDs = append(addedIDs, change.StudentID)
 		}
 	}
-	return checkCanMark(ctx, tx, actor, saved.SectionID, saved.Date, addedIDs)
+	_, err := checkCanMark(ctx, tx, actor, saved.SectionID, saved.Date, addedIDs)
+	return err
 }

@@ -37,7 +37,7 @@ func checkDistinctStudents(marks []api.AttendanceMark) error {
 }
 
 func countStatuses(marks []api.AttendanceMark) map[api.AttendanceStatus]int {
-	counts := map[api.AttendanceStatus]int{}
+	counts := map[api.AttendanceStatus]int{api.AttendanceStatusPresent: 0, api.AttendanceStatusAbsent: 0, api.AttendanceStatusLate: 0}
 	for _, mark := range marks {
 		counts[mark.Status]++
 	}

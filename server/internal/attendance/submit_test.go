@@ -77,6 +77,29 @@ func TestParallelSubmitsForOneSlotSaveOneSession(t *testing.T) {
 	assert.ElementsMatch(t, []int{201, 409, 409, 409}, statuses)
 }
 
+func TestParallelRepeatsOfOneSubmitSaveOneSession(t *testing.T) {
+	college := newFixture(t)
+	body := college.buildSubmit(today, 1, "absent")
+	statuses := make([]int, 4)
+
+	var submits sync.WaitGroup
+	for index := range statuses {
+		submits.Go(func() { statuses[index] = college.Faculty.Post("/attendance-sessions", body).Status })
+	}
+	submits.Wait()
+
+	assert.ElementsMatch(t, []int{201, 200, 200, 200}, statuses)
+}
+
+func TestSubmitWhoseAuditEntryFailsSavesNothing(t *testing.T) {
+	college := newFixture(t)
+	college.Exec(`ALTER TABLE audit_entries ADD CONSTRAINT audit_refused CHECK (false) NOT VALID`)
+
+	college.Faculty.Post("/attendance-sessions", college.buildSubmit(today, 1, "absent")).ExpectProblem(http.StatusBadRequest, "audit_refused")
+
+	assert.Zero(t, college.CountRows("attendance_sessions"))
+}
+
 func TestSessionKeepsTheSubjectItWasMarkedWith(t *testing.T) {
 	college := newFixture(t)
 	college.addWednesdayClass(1, "Optics")

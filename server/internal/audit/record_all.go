@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"rostra/internal/database"
 	"rostra/internal/events"
 	"rostra/internal/session"
 )
@@ -21,6 +22,14 @@ type StudentChange struct {
 // RecordAll stores one copy of entry per element of studentChanges in a single statement, and
 // publishes one change event that carries eventScope.
 func RecordAll(ctx context.Context, tx pgx.Tx, actor session.Actor, entry Entry, eventScope string, studentChanges ...StudentChange) error {
+	return RecordAllAfter(ctx, tx, &pgx.Batch{}, actor, entry, eventScope, studentChanges...)
+}
+
+// RecordAllAfter runs the statements of batch and then RecordAll, in one round trip. When db is a pool,
+// they run in a transaction of their own.
+func RecordAllAfter(
+	ctx context.Context, db database.Querier, batch *pgx.Batch, actor session.Actor, entry Entry, eventScope string, studentChanges ...StudentChange,
+) error {
 	studentIDs := make([]*uuid.UUID, len(studentChanges))
 	changes := make([]map[string]fieldChange, len(studentChanges))
 	for index, change := range studentChanges {
@@ -30,10 +39,9 @@ func RecordAll(ctx context.Context, tx pgx.Tx, actor session.Actor, entry Entry,
 		}
 		studentIDs[index], changes[index] = change.StudentID, fields
 	}
-	batch := &pgx.Batch{}
 	batch.Queue(`
 		INSERT INTO audit_entries (institution_id, actor_id, topic, action, record_id, record_label, created_at, student_id, changes)
 		SELECT $1, $2, $3, $4, $5, $6, $7, * FROM unnest($8::uuid[], $9::jsonb[])`,
 		actor.InstitutionID, actor.ID, entry.Topic, entry.Action, entry.RecordID, entry.RecordLabel, actor.Now, studentIDs, changes)
-	return events.PublishAfter(ctx, tx, batch, events.Event{InstitutionID: actor.InstitutionID, Topic: entry.Topic, ID: entry.RecordID, Scope: eventScope})
+	return events.PublishAfter(ctx, db, batch, events.Event{InstitutionID: actor.InstitutionID, Topic: entry.Topic, ID: entry.RecordID, Scope: eventScope})
 }

@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
+	"rostra/internal/database"
 	"rostra/internal/session"
 )
 
@@ -27,22 +28,22 @@ type Event struct {
 	Scope string `json:"scope,omitempty"`
 }
 
-// Publish delivers event to every server when tx commits.
-func Publish(ctx context.Context, tx pgx.Tx, event Event) error {
-	return PublishAfter(ctx, tx, &pgx.Batch{}, event)
+// Publish delivers events to every server when tx commits.
+func Publish(ctx context.Context, tx pgx.Tx, events ...Event) error {
+	return PublishAfter(ctx, tx, &pgx.Batch{}, events...)
 }
 
-// PublishAfter runs the statements of batch and then Publish, in one round trip.
-func PublishAfter(ctx context.Context, tx pgx.Tx, batch *pgx.Batch, event Event) error {
-	payload, err := json.Marshal(event)
-	if err != nil {
-		return err
+// PublishAfter runs the statements of batch and then Publish, in one round trip. When db is a pool,
+// they run in a transaction of their own.
+func PublishAfter(ctx context.Context, db database.Querier, batch *pgx.Batch, events ...Event) error {
+	for _, event := range events {
+		payload, err := json.Marshal(event)
+		if err != nil {
+			return fmt.Errorf("encode %s event: %w", event.Topic, err)
+		}
+		batch.Queue(`SELECT pg_notify($1, $2)`, channelName, string(payload))
 	}
-	batch.Queue(`SELECT pg_notify($1, $2)`, channelName, string(payload))
-	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-		return fmt.Errorf("publish %s event: %w", event.Topic, err)
-	}
-	return nil
+	return db.SendBatch(ctx, batch).Close()
 }
 
 func (e Event) isVisibleTo(actor session.Actor) bool {

@@ -39,13 +39,11 @@ func Send(ctx context.Context, tx pgx.Tx, notification Notification) error {
 	if err != nil {
 		return fmt.Errorf("insert %s notification: %w", notification.Kind, err)
 	}
-	for _, delivered := range deliveries {
-		err := events.Publish(ctx, tx, events.Event{
+	published := make([]events.Event, len(deliveries))
+	for index, delivered := range deliveries {
+		published[index] = events.Event{
 			InstitutionID: notification.InstitutionID, Topic: api.TopicNotifications, ID: delivered.ID, OwnerIDs: []uuid.UUID{delivered.StaffID},
-		})
-		if err != nil {
-			return err
 		}
 	}
-	return nil
+	return events.Publish(ctx, tx, published...)
 }
