@@ -49,6 +49,18 @@ func TestEditingAnAbsenceChangesThePercentageButNotTheEntryCount(t *testing.T) {
 	assert.Equal(t, 3, summary.EntryCount)
 }
 
+func TestMarkingAnEarlierYearKeepsEachEntryOnItsDate(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentID := college.AddStudentTo(college.SectionID, "Diya Menon", "2024-01-01")
+	markClass(college, "2026-06-01", 1, "present", studentID)
+
+	markClass(college, "2024-02-29", 8, "absent", studentID)
+
+	assert.Equal(t, new(100.0), getSummary(college, studentID, "?from=2026-06-01&to=2026-06-01").Percentage)
+	assert.Equal(t, new(0.0), getSummary(college, studentID, "?from=2024-02-29&to=2024-02-29").Percentage)
+}
+
 func TestTwoPeriodsOfOneDayCountSeparately(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)

@@ -32,7 +32,7 @@ func (h Handler) GetAttendanceRegister(ctx context.Context, request api.GetAtten
 	}
 	register.Students, err = database.QueryAll[api.RegisterRow](ctx, h.DB, `
 		WITH bitmaps AS (
-			SELECT student_id, year_start, entry_bits, attended_bits
+			SELECT student_id, bits_from, entry_bits, attended_bits
 			FROM `+bitmapsInRange+` AND section_id = @section_id AND `+countEntryBits+` > 0
 		), members AS (
 			SELECT student_id FROM section_memberships
@@ -46,8 +46,8 @@ func (h Handler) GetAttendanceRegister(ctx context.Context, request api.GetAtten
 		CROSS JOIN LATERAL (
 			SELECT array_agg(entry_count ORDER BY date) AS entry_counts, array_agg(attended_count ORDER BY date) AS attended_counts, `+selectCounts+`
 			FROM (
-				SELECT date, coalesce(count_attendance_bits(entry_bits, year_start, date, date), 0) AS entry_count,
-					coalesce(count_attendance_bits(attended_bits, year_start, date, date), 0) AS attended_count
+				SELECT date, coalesce(count_attendance_bits(entry_bits, bits_from, date, date), 0) AS entry_count,
+					coalesce(count_attendance_bits(attended_bits, bits_from, date, date), 0) AS attended_count
 				FROM `+reportquery.RangeDates+`
 			) AS days
 		) AS month

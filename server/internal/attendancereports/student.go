@@ -10,12 +10,15 @@ import (
 	"rostra/internal/reportquery"
 )
 
+// sessionBit is the argument of substring that selects a session's bit. get_bit would fail for a
+// date outside the bitmap, which the planner may test later.
+const sessionBit = ` FROM (date - bits_from) * 8 + period FOR 1`
+
 // studentSessions joins the bitmaps of @student_id to the sessions in which the student has an entry.
 const studentSessions = `
 	(SELECT * FROM ` + bitmapsInRange + ` AND student_id = @student_id) AS bitmaps
 	JOIN attendance_sessions AS sessions USING (institution_id, section_id)
-	WHERE date BETWEEN greatest(@from::date, year_start) AND least(@to::date, get_year_start(year_start + 366) - 1)
-		AND get_bit(entry_bits, get_attendance_bit_index(date, period)) = 1`
+	WHERE date BETWEEN greatest(@from::date, bits_from) AND least(@to::date, bits_until - 1) AND substring(entry_bits` + sessionBit + `) = B'1'`
 
 // GetStudentAttendance returns one student's totals and their split by subject.
 func (h Handler) GetStudentAttendance(ctx context.Context, request api.GetStudentAttendanceRequestObject) (api.GetStudentAttendanceResponseObject, error) {
@@ -33,7 +36,7 @@ func (h Handler) GetStudentAttendance(ctx context.Context, request api.GetStuden
 		return nil, err
 	}
 	summary.Subjects, err = database.QueryAll[api.AttendanceGroup](ctx, h.DB, buildGroupQuery(`
-		SELECT subject AS key, subject AS label, 1 AS entry_count, get_bit(attended_bits, get_attendance_bit_index(date, period)) AS attended_count
+		SELECT subject AS key, subject AS label, 1 AS entry_count, bit_count(substring(attended_bits`+sessionBit+`)) AS attended_count
 		FROM `+studentSessions), scope.Args)
 	return api.GetStudentAttendance200JSONResponse(summary), err
 }

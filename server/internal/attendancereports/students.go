@@ -12,9 +12,9 @@ import (
 const SelectTarget = `(SELECT attendance_target FROM institutions WHERE id = @institution_id)`
 
 const (
-	bitmapsInRange    = `attendance_bitmaps WHERE institution_id = @institution_id AND year_start BETWEEN get_year_start(@from) AND @to`
-	countEntryBits    = `count_attendance_bits(entry_bits, year_start, @from, @to)`
-	countAttendedBits = `count_attendance_bits(attended_bits, year_start, @from, @to)`
+	bitmapsInRange    = `attendance_bitmaps WHERE institution_id = @institution_id AND bits_until > @from AND bits_from <= @to`
+	countEntryBits    = `count_attendance_bits(entry_bits, bits_from, @from, @to)`
+	countAttendedBits = `count_attendance_bits(attended_bits, bits_from, @from, @to)`
 
 	// selectStanding compares the columns attended_count and entry_count with the target.
 	selectStanding = `

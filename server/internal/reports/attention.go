@@ -49,27 +49,32 @@ func (h Handler) ListStudentsNeedingAttention(ctx context.Context, request api.L
 	return page, err
 }
 
+// buildAttentionQuery ranks only the students who have a reason, and reads the others' percentages
+// for the page alone.
 func buildAttentionQuery(scope reportquery.Scope, condition string) string {
+	departmentFilter := ""
+	if scope.DepartmentID != nil {
+		departmentFilter = ` AND student_id IN (SELECT id FROM students WHERE institution_id = @institution_id` + scope.FilterSections("section_id") + `)`
+	}
 	return `
-		WITH standings AS (
-			SELECT id AS student_id, percentage, coalesce(percentage < ` + attendancereports.SelectTarget + `, false) AS is_below_target,
-				coalesce(balance, 0) AS balance
-			FROM students
-			LEFT JOIN (
-				SELECT student_id, compute_percentage(attended_count, entry_count) AS percentage
-				FROM (` + attendancereports.SelectStudentCounts("") + `) AS counts
-			) AS attendance ON attendance.student_id = id
-			LEFT JOIN (` + selectAmountsDue + `) AS amounts ON amounts.student_id = id
-			WHERE institution_id = @institution_id AND status = 'active'` + scope.FilterSections("section_id") + `
+		WITH below_target AS (
+			SELECT student_id, compute_percentage(attended_count, entry_count) AS percentage
+			FROM (` + attendancereports.SelectStudentCounts("") + `) AS counts
+			WHERE compute_percentage(attended_count, entry_count) < ` + attendancereports.SelectTarget + `
+		), standings AS (
+			SELECT student_id, percentage, percentage IS NOT NULL AS is_below_target, coalesce(balance, 0) AS balance
+			FROM below_target FULL JOIN (` + selectAmountsDue + `) AS amounts USING (student_id)
+			WHERE student_id NOT IN (SELECT id FROM students WHERE institution_id = @institution_id AND status IN ('withdrawn', 'graduated'))` + departmentFilter + `
 		), matching AS (
-			SELECT *, ` + attentionRank + ` AS rank FROM standings WHERE ` + condition + `
+			SELECT student_id, is_below_target, balance, ` + attentionRank + ` AS rank FROM standings WHERE ` + condition + `
 		)
-		SELECT page.*, totals.*, ` + selectStudentContact + `
+		SELECT page.*, percentage, totals.*, ` + selectStudentContact + `
 		FROM (
 			SELECT * FROM matching
 			WHERE @after_id::uuid IS NULL OR (rank, -balance, student_id) > (@after_number::float8, -@after_amount::numeric, @after_id)
 			ORDER BY rank, balance DESC, student_id LIMIT @limit
 		) AS page` + joinStudent + `
+		CROSS JOIN get_attendance_percentage(@institution_id, page.student_id, @from, @to) AS percentage
 		CROSS JOIN (
 			SELECT count(*) AS total_count,
 				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonAttendance] + `) AS attendance_count,

@@ -86,6 +86,20 @@ func TestAReleasedDatabaseKeepsItsRowsThroughAllMigrations(t *testing.T) {
 	})
 }
 
+func TestAReleasedDatabasesBitmapsEqualItsEntriesAfterAllMigrations(t *testing.T) {
+	t.Parallel()
+	forEachRelease(t, func(t *testing.T, f fixture) {
+		require.NoError(t, database.Migrate(t.Context(), f.DB))
+
+		assert.Zero(t, f.CountRows(`(
+			SELECT student_id, section_id, date, count(*) AS entry_count, count(*) FILTER (WHERE status <> 'absent') AS attended_count
+			FROM attendance_entries JOIN attendance_sessions ON id = session_id GROUP BY student_id, section_id, date
+		) AS recount LEFT JOIN attendance_bitmaps USING (student_id, section_id)
+		WHERE (entry_count, attended_count) IS DISTINCT FROM
+			(count_attendance_bits(entry_bits, bits_from, date, date), count_attendance_bits(attended_bits, bits_from, date, date))`))
+	})
+}
+
 func TestAReleasedDatabaseServesEveryReadAfterAllMigrations(t *testing.T) {
 	t.Parallel()
 	forEachRelease(t, func(t *testing.T, f fixture) {

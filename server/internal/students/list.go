@@ -14,6 +14,10 @@ import (
 	"rostra/internal/session"
 )
 
+// withSearchPatterns builds the patterns once. The subquery hides @q from the planner, so that it reuses
+// one plan for all searches; planning would take longer than the search.
+const withSearchPatterns = `WITH search AS MATERIALIZED (SELECT build_search_patterns((SELECT @q::text)) AS patterns)`
+
 // sortKey holds the ORDER BY columns of the list.
 type sortKey struct {
 	SortName string
@@ -30,9 +34,9 @@ func (h Handler) ListStudents(ctx context.Context, request api.ListStudentsReque
 	}
 	rows, nextCursor, err := queryPage[row](ctx, h.DB, request.Params, `
 		students.id, admission_no, students.name, section_id, status,
-		(SELECT label FROM sections WHERE institution_id = @institutionId AND id = section_id) AS section_label,
-		get_attendance_percentage(@institutionId, students.id, start_date, end_date) AS attendance_percentage`, `
-		JOIN academic_years ON (academic_years.institution_id, academic_years.name) = (@institutionId, @academicYear)`)
+		(SELECT label FROM sections WHERE institution_id = @institutionId AND id = section_id) AS section_label, attendance_percentage`, `
+		JOIN academic_years ON (academic_years.institution_id, academic_years.name) = (@institutionId, @academicYear)
+		CROSS JOIN get_attendance_percentage(@institutionId, students.id, start_date, end_date) AS attendance_percentage`)
 	items := make([]api.StudentSummary, len(rows))
 	for index := range rows {
 		items[index] = rows[index].StudentSummary
@@ -78,7 +82,7 @@ func queryPage[Row interface{ getSortKey() sortKey }](
 	if searchesText(filter) {
 		// OFFSET 0 finds the matches before sorting. The planner would otherwise walk the name index until
 		// it has a page, although matching names are adjacent and can come last.
-		source = `(SELECT * FROM ` + source + ` OFFSET 0) AS matches`
+		source = `(` + withSearchPatterns + ` SELECT * FROM ` + source + ` OFFSET 0) AS matches`
 	}
 	rows, err := database.QueryAll[Row](ctx, db, `
 		SELECT sort_name, students.id AS sort_id,`+columns+`
@@ -93,9 +97,9 @@ func buildConditions(filter api.ListStudentsParams) string {
 	conditions := []string{`institution_id = @institutionId`}
 	if searchesText(filter) {
 		// The trigram index serves the first two words; one alone can be common, as a phone's first digits are.
-		conditions = append(conditions, `search_text LIKE (build_search_patterns(@q))[1]
-			AND ((build_search_patterns(@q))[2] IS NULL OR search_text LIKE (build_search_patterns(@q))[2])
-			AND ((build_search_patterns(@q))[3] IS NULL OR search_text LIKE ALL (build_search_patterns(@q)))`)
+		conditions = append(conditions, `search_text LIKE (SELECT patterns[1] FROM search)
+			AND search_text LIKE (SELECT coalesce(patterns[2], '%') FROM search)
+			AND search_text LIKE ALL ((SELECT patterns[3:] FROM search)::text[])`)
 	}
 	if filter.DepartmentID != nil || filter.Year != nil {
 		conditions = append(conditions, `section_id = ANY (ARRAY(
