@@ -1,61 +1,81 @@
 import type { LucideIcon } from 'lucide-react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../base/AppText';
 import { IconTile } from '../base/IconTile';
 import { Column } from '../base/Stack';
 import { Button } from '../controls/Button';
 import { useIsNarrow } from '../layout/useIsNarrow';
+import type { Tone } from '@/tokens/colors';
 import { spacing } from '@/tokens/layout';
+
+/** Places the full-size state near the optical centre of a screen. */
+const FULL_SIZE_TOP_PADDING = 88;
+/** At the default text size. Shorter lines keep centred text balanced. */
+const MAX_MESSAGE_WIDTH = 290;
 
 type Props = {
   icon: LucideIcon;
+  /** With `danger`, the title is announced as an alert. */
+  tone?: Tone;
   title: string;
   message: string;
-  action?: { label: string; icon?: LucideIcon; onPress: () => void };
+  action?: { label: string; icon?: LucideIcon; isBusy?: boolean; onPress: () => void };
   /** For a card, a sheet or one section of a screen. */
   compact?: boolean;
 };
 
-export function EmptyState({ icon, title, message, action, compact }: Props) {
+export function EmptyState({ icon, tone, title, message, action, compact }: Props) {
   const isNarrow = useIsNarrow();
+  const { fontScale } = useWindowDimensions();
   return (
     <Column
-      gap="sm"
-      style={{
-        alignItems: 'center',
-        paddingHorizontal: spacing.card,
-        paddingVertical: compact || isNarrow ? spacing.card : 56,
-      }}
+      gap={compact ? 'gap' : 'screen'}
+      style={[styles.state, !compact && !isNarrow && { paddingTop: FULL_SIZE_TOP_PADDING }]}
     >
-      <View style={{ marginBottom: compact ? 0 : spacing.gap }}>
-        <IconTile icon={icon} size={compact ? 52 : 96} />
-      </View>
-      <AppText role="heading" variant={compact ? 'heading' : 'figure'} align="center">
-        {title}
-      </AppText>
-      <AppText variant={compact ? 'caption' : 'body'} color="muted" align="center">
-        {message}
-      </AppText>
-      {action && (
-        <View style={{ marginTop: spacing.sm }}>
-          <Button {...action} compact={compact} variant={compact ? 'tinted' : 'primary'} />
-        </View>
-      )}
+      <IconTile icon={icon} tone={tone} size={compact ? 52 : 96} />
+      <Column gap={compact ? 'xs' : 'sm'} style={styles.text}>
+        <AppText role={tone === 'danger' ? 'alert' : 'heading'} variant={compact ? 'heading' : 'figure'} align="center">
+          {title}
+        </AppText>
+        <AppText
+          variant={compact ? 'caption' : 'body'}
+          color="muted"
+          align="center"
+          style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}
+        >
+          {message}
+        </AppText>
+      </Column>
+      {action && <Button {...action} compact={compact} variant={compact ? 'tinted' : 'primary'} />}
     </Column>
   );
 }
 
-/** For a search or filter that matches nothing. */
-export function NoResults({ onClear }: { onClear?: () => void }) {
+const textsByCriteria = {
+  search: { message: 'Check the spelling, or try fewer words.', clearLabel: 'Clear search' },
+  filters: { message: 'Nothing matches these filters.', clearLabel: 'Clear filters' },
+  both: { message: 'Try fewer words or filters.', clearLabel: 'Clear search and filters' },
+};
+
+type NoResultsProps = { criteria?: keyof typeof textsByCriteria; onClear?: () => void };
+
+/** For a search or filter that matches nothing. It is compact, so that it stays above an open keyboard. */
+export function NoResults({ criteria = 'both', onClear }: NoResultsProps) {
+  const { message, clearLabel } = textsByCriteria[criteria];
   return (
     <EmptyState
       compact
       icon={SearchX}
       title="No results"
-      message="Check the spelling, or try fewer words or filters."
-      action={onClear && { label: 'Clear search and filters', onPress: onClear }}
+      message={message}
+      action={onClear && { label: clearLabel, onPress: onClear }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', paddingHorizontal: spacing.card, paddingVertical: spacing.screen },
+  text: { alignSelf: 'stretch', alignItems: 'center' },
+});

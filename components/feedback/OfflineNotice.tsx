@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { use } from 'react';
 
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { describeOutage } from '@/core/api/errors';
 import type { Resource } from '@/core/api/resource';
 import { convertToWallClock, formatShortDate } from '@/core/format/dates';
@@ -12,13 +13,9 @@ import { Notice } from './Notice';
 export function OfflineNotice({ resource: { data, error, fetchedAt } }: { resource: Resource<unknown> }) {
   const { skewMs, utcOffsetMinutes } = use(ClockContext);
   const today = useToday();
+  const separator = useIsNarrow() ? '\n' : ' ';
   if (!error || data === undefined || fetchedAt === undefined) return null;
   const { date, time } = convertToWallClock(fetchedAt + skewMs, utcOffsetMinutes);
-  const cause = describeOutage(error);
-  return (
-    <Notice
-      icon={CloudOff}
-      message={`${cause}. Showing data from ${date === today ? time : `${formatShortDate(date, today)}, ${time}`}.`}
-    />
-  );
+  const fetchedText = date === today ? time : `${formatShortDate(date, today)}, ${time}`;
+  return <Notice icon={CloudOff} message={`${describeOutage(error)}.${separator}Showing data from ${fetchedText}.`} />;
 }

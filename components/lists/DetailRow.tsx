@@ -5,6 +5,7 @@ import { useHasLargeText } from '../layout/useHasLargeText';
 import { useIsNarrow } from '../layout/useIsNarrow';
 import { spacing } from '@/tokens/layout';
 
+const MAX_INLINE_LENGTH = 40;
 const MAX_NARROW_INLINE_LENGTH = 22;
 
 type Props = { label: string; value: string | null | undefined; emptyText?: string };
@@ -12,7 +13,7 @@ type Props = { label: string; value: string | null | undefined; emptyText?: stri
 /** A label and its value, for a ListGroup. Where the two do not fit side by side, the value is under the label. */
 export function DetailRow({ label, value, emptyText = 'Not recorded' }: Props) {
   const hasLargeText = useHasLargeText();
-  const isTooLong = useIsNarrow() && (value?.length ?? 0) > MAX_NARROW_INLINE_LENGTH;
+  const isTooLong = (value?.length ?? 0) > (useIsNarrow() ? MAX_NARROW_INLINE_LENGTH : MAX_INLINE_LENGTH);
   const isInline = !hasLargeText && !isTooLong;
   return (
     <View accessible style={[styles.row, isInline && styles.inlineRow]}>

@@ -9,6 +9,9 @@ import { spacing } from '@/tokens/layout';
 
 /** At the default text size. With less room than this for the text, `trailing` moves under it. */
 const MIN_TEXT_WIDTH = 100;
+/** At the default text size. Larger text gets more lines, so that it shows as many words. */
+const MAX_TITLE_LINES = 2;
+const MAX_SUBTITLE_LINES = 4;
 
 type Props = {
   title: ReactNode;
@@ -31,11 +34,11 @@ export function ListRow({ title, subtitle, leading, trailing, action, onPress }:
         {leading}
         <View style={styles.body}>
           <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={Math.round(MAX_TITLE_LINES * fontScale)}>
               {title}
             </AppText>
             {!!subtitle && (
-              <AppText variant="caption" color="muted" numberOfLines={4}>
+              <AppText variant="caption" color="muted" numberOfLines={Math.round(MAX_SUBTITLE_LINES * fontScale)}>
                 {subtitle}
               </AppText>
             )}

@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Column } from '../base/Stack';
 import { OfflineNotice } from '../feedback/OfflineNotice';
 import { ResourcePlaceholder } from '../feedback/ResourceView';
-import { ListSkeleton } from '../feedback/Skeleton';
+import { CardListSkeleton, ListSkeleton } from '../feedback/Skeleton';
 import { useContentInsets } from '../layout/Screen';
 import { useRefreshControl } from '../layout/useRefreshControl';
 import type { PagedResource } from '@/core/api/usePagedResource';
@@ -27,6 +27,8 @@ type Props<Item> = {
   header?: ReactNode;
   /** `rows` share one card; `cards` are spaced apart and draw their own. */
   layout?: 'rows' | 'cards';
+  /** For a list that loads with a summary above it. The default follows `layout`. */
+  skeleton?: ReactNode;
 };
 
 /** A virtualized list with paging, pull to refresh and all of a resource's states. It fills a Screen. */
@@ -38,6 +40,7 @@ export function PagedList<Item>({
   empty,
   header,
   layout = 'rows',
+  skeleton = layout === 'cards' ? <CardListSkeleton /> : <ListSkeleton />,
 }: Props<Item>) {
   const colors = useColors();
   const { items } = resource;
@@ -65,7 +68,7 @@ export function PagedList<Item>({
       ListEmptyComponent={
         <>
           {resource.data === undefined ? (
-            <ResourcePlaceholder resource={resource} subject={subject} skeleton={<ListSkeleton />} />
+            <ResourcePlaceholder resource={resource} subject={subject} skeleton={skeleton} />
           ) : (
             empty
           )}

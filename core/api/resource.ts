@@ -19,6 +19,11 @@ export type Resource<Data> = {
   refresh: () => void;
 };
 
+/** Returns `primary` with a `refresh` that also refreshes `others`, for a screen with several reads. */
+export function combineRefresh<Primary extends Resource<unknown>>(primary: Primary, ...others: Resource<unknown>[]) {
+  return { ...primary, refresh: () => [primary, ...others].forEach((resource) => resource.refresh()) };
+}
+
 export type QueryState<Data> = {
   currentData?: Data;
   error?: unknown;

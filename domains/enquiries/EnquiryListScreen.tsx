@@ -11,6 +11,7 @@ import { LargeHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/lists/PagedList';
 import type { EnquiryCounts } from '@/core/api/generated/endpoints';
+import { combineRefresh } from '@/core/api/resource';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { pluralize } from '@/core/format/text';
@@ -44,11 +45,6 @@ export function EnquiryListScreen({ filter }: { filter: EnquiryFilter }) {
   function clearFilters() {
     search.setText('');
     router.setParams({ filter: 'all' });
-  }
-
-  function refreshAll() {
-    enquiries.refresh();
-    counts.refresh();
   }
 
   function renderEmptyState() {
@@ -92,7 +88,7 @@ export function EnquiryListScreen({ filter }: { filter: EnquiryFilter }) {
       }
     >
       <PagedList
-        resource={{ ...enquiries, refresh: refreshAll }}
+        resource={combineRefresh(enquiries, counts)}
         subject="enquiries"
         getKey={(enquiry) => enquiry.id}
         renderItem={(enquiry) => <EnquiryRow enquiry={enquiry} today={today} />}

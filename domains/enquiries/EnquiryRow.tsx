@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
 import { AppText } from '@/components/base/AppText';
-import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
 import { ListRow } from '@/components/lists/ListRow';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import type { Enquiry } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 
@@ -23,7 +23,7 @@ export function EnquiryRow({ enquiry, today }: { enquiry: Enquiry; today: string
           )}
         </>
       }
-      leading={<Avatar name={enquiry.name} />}
+      leading={<RowAvatar name={enquiry.name} />}
       trailing={<Badge label={enquiryStatusLabels[enquiry.status]} tone={enquiryStatusTones[enquiry.status]} />}
       onPress={() => router.push(`/enquiries/${enquiry.id}`)}
     />

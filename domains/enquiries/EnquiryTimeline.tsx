@@ -1,19 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Flag from 'lucide-react-native/icons/flag';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import UserX from 'lucide-react-native/icons/user-x';
 
-import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
-import { IconTile } from '@/components/base/IconTile';
-import { Column, Row } from '@/components/base/Stack';
+import { TimelineEntry } from '@/components/lists/TimelineEntry';
 import type { Enquiry, FollowUp } from '@/core/api/generated/endpoints';
 import { formatRelativeDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
-import type { Tone } from '@/tokens/colors';
 
 import { describeNextFollowUp } from './enquiryRules';
 
@@ -36,8 +32,7 @@ export function EnquiryTimeline({ enquiry, followUps }: { enquiry: Enquiry; foll
           icon={AlarmClock}
           tone={dueTone}
           caption={formatCaption(nextFollowUp)}
-          text={nextFollowUpTextsByTone[dueTone]}
-          isStrong
+          title={nextFollowUpTextsByTone[dueTone]}
         />
       )}
       {!!convertedOn && (
@@ -45,44 +40,25 @@ export function EnquiryTimeline({ enquiry, followUps }: { enquiry: Enquiry; foll
           icon={GraduationCap}
           tone="success"
           caption={formatCaption(convertedOn)}
-          text={`Admitted as ${enquiry.admissionNo}`}
-          isStrong
+          title={`Admitted as ${enquiry.admissionNo}`}
         />
       )}
-      {!!lostOn && (
-        <TimelineEntry icon={UserX} tone="danger" caption={formatCaption(lostOn)} text="Marked lost" isStrong />
-      )}
+      {!!lostOn && <TimelineEntry icon={UserX} tone="danger" caption={formatCaption(lostOn)} title="Marked lost" />}
       {followUps.map((followUp) => (
         <TimelineEntry
           key={followUp.id}
           icon={PhoneCall}
           tone="primary"
           caption={formatCaption(followUp.date, followUp.staffName)}
-          text={followUp.outcome}
+          note={followUp.outcome}
         />
       ))}
       <TimelineEntry
         icon={Flag}
         tone="neutral"
         caption={formatCaption(enquiry.createdOn, enquiry.createdByName)}
-        text="Enquiry recorded"
+        note="Enquiry recorded"
       />
     </Card>
-  );
-}
-
-type EntryProps = { icon: LucideIcon; tone: Tone; caption: string; text: string; isStrong?: boolean };
-
-function TimelineEntry({ icon, tone, caption, text, isStrong }: EntryProps) {
-  return (
-    <Row accessible align="flex-start">
-      <IconTile icon={icon} tone={tone} />
-      <Column gap="none" grow>
-        <AppText variant="caption" color="muted">
-          {caption}
-        </AppText>
-        <AppText variant={isStrong ? 'bodyStrong' : 'body'}>{text}</AppText>
-      </Column>
-    </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 import { z } from 'zod';
 
@@ -8,12 +8,14 @@ import { DateStepper } from '@/components/controls/DateStepper';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { CardSkeleton, PageSkeleton } from '@/components/feedback/Skeleton';
 import { useCsvExport } from '@/components/feedback/useCsvExport';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { PagedList } from '@/components/lists/PagedList';
 import { fetchAllItems } from '@/core/api/fetchAllItems';
+import { combineRefresh } from '@/core/api/resource';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { useFormat } from '@/core/format/useFormat';
@@ -38,11 +40,6 @@ export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
     return { name: `day-book-${date}`, rows: buildDayBookRows(latestFirst.reverse()) };
   });
 
-  function refreshAll() {
-    receipts.refresh();
-    totals.refresh();
-  }
-
   return (
     <Screen
       header={
@@ -62,13 +59,14 @@ export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
       toolbar={<DateStepper date={date} onChange={(selected) => router.setParams({ date: selected })} />}
     >
       <PagedList
-        resource={{ ...receipts, refresh: refreshAll }}
+        resource={combineRefresh(receipts, totals)}
         subject="the day book"
+        skeleton={<PageSkeleton />}
         getKey={(receipt) => receipt.id}
         header={
           hasReceipts && (
             <>
-              <ResourceView resource={totals} subject="the totals" hideOfflineNotice>
+              <ResourceView resource={totals} subject="the totals" skeleton={<CardSkeleton />} hideOfflineNotice>
                 {(dayBook) => <DayBookTotals dayBook={dayBook} />}
               </ResourceView>
               <SectionHeader title="Receipts" />
@@ -85,7 +83,7 @@ export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
         )}
         empty={
           <EmptyState
-            icon={Receipt}
+            icon={ReceiptText}
             title={date === today ? 'No receipts today' : 'No receipts on this day'}
             message="Payments appear here, totalled by mode and by collector."
             action={{ label: 'Collect fee', icon: Plus, onPress: () => router.push('/fees/collect') }}

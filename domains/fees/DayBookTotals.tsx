@@ -1,10 +1,10 @@
 import { AppText } from '@/components/base/AppText';
-import { Avatar } from '@/components/base/Avatar';
 import { Card } from '@/components/base/Card';
 import { IconTile } from '@/components/base/IconTile';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import type { DayBook } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
@@ -51,7 +51,7 @@ export function DayBookTotals({
                 key={line.staffId}
                 title={line.name}
                 subtitle={joinDetails(formatCount(line.receiptCount, 'receipt'), `${formatMoney(line.cashTotal)} cash`)}
-                leading={<Avatar name={line.name} />}
+                leading={<RowAvatar name={line.name} />}
                 trailing={<AppText variant="bodyStrong">{formatMoney(line.total)}</AppText>}
               />
             ))}

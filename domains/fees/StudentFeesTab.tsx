@@ -1,4 +1,4 @@
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share from 'lucide-react-native/icons/share';
 
 import { Card } from '@/components/base/Card';
@@ -51,7 +51,7 @@ function ReceiptList({ receipts, latestYear }: { receipts: FeeCollection[]; late
       <Card>
         <EmptyState
           compact
-          icon={Receipt}
+          icon={ReceiptText}
           title="No receipts yet"
           message="Each payment appears here with its receipt."
         />

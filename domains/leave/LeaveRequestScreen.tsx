@@ -5,7 +5,7 @@ import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Button } from '@/components/controls/Button';
 import { ResourceView } from '@/components/feedback/ResourceView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { ListSkeleton, ProfileSkeleton } from '@/components/feedback/Skeleton';
 import { useAction } from '@/components/feedback/useAction';
 import { NavigationHeader } from '@/components/layout/Header';
 import { PersonHeader } from '@/components/layout/PersonHeader';
@@ -15,6 +15,7 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { useConfirm } from '@/components/overlays/ConfirmSheet';
 import { useToast } from '@/components/overlays/Toast';
 import { type LeaveRequest, useCancelLeaveRequestMutation } from '@/core/api/generated/endpoints';
+import { combineRefresh } from '@/core/api/resource';
 import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';
 import { joinDetails, roleLabels } from '@/core/format/text';
@@ -96,7 +97,7 @@ export function LeaveRequestScreen() {
   return (
     <ScrollScreen
       header={<NavigationHeader title="Leave request" />}
-      refreshes={request}
+      refreshes={combineRefresh(request, review)}
       footer={
         isPending &&
         (isOwn || decidableReview) && (
@@ -107,7 +108,7 @@ export function LeaveRequestScreen() {
         )
       }
     >
-      <ResourceView resource={request} subject="the request">
+      <ResourceView resource={request} subject="the request" skeleton={<ProfileSkeleton />}>
         {(data) => <RequestDetails request={data} />}
       </ResourceView>
       {showsReview && (

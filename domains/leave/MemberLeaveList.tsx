@@ -4,7 +4,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListSkeleton, PageSkeleton } from '@/components/feedback/Skeleton';
 import { PagedList } from '@/components/lists/PagedList';
+import { combineRefresh } from '@/core/api/resource';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { useMe } from '@/core/session/MeContext';
@@ -22,15 +24,11 @@ export function MemberLeaveList({ staffId }: { staffId: string }) {
   const requests = usePagedResource('listLeaveRequests', { staffId });
   const balances = useResource('listLeaveBalances', { id: staffId });
 
-  function refresh() {
-    requests.refresh();
-    balances.refresh();
-  }
-
   return (
     <PagedList
-      resource={{ ...requests, refresh }}
+      resource={combineRefresh(requests, balances)}
       subject="the leave requests"
+      skeleton={balances.data ? <ListSkeleton /> : <PageSkeleton />}
       getKey={(request) => request.id}
       renderItem={(request) => <LeaveRow request={request} />}
       header={

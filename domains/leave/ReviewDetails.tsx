@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 
-import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import type { LeaveReview } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
@@ -32,7 +32,7 @@ export function ReviewDetails({ review }: { review: LeaveReview }) {
             key={colleague.id}
             title={colleague.staffName}
             subtitle={joinDetails(formatLeaveDates(colleague, today), colleague.halfDay && 'half day')}
-            leading={<Avatar name={colleague.staffName} />}
+            leading={<RowAvatar name={colleague.staffName} />}
             trailing={<LeaveStatusBadge status={colleague.status} />}
             onPress={() => router.push(`/leave/${colleague.id}`)}
           />

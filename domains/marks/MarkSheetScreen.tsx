@@ -7,6 +7,7 @@ import { AppText } from '@/components/base/AppText';
 import { Column, Row } from '@/components/base/Stack';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { OfflineNotice } from '@/components/feedback/OfflineNotice';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { goBack, NavigationHeader } from '@/components/layout/Header';
@@ -46,7 +47,8 @@ export function MarkSheetScreen() {
   const { sectionId, academicYear, term, exam, subject } = useLocalSearchParams<SheetSelection>();
   const selection = { sectionId, academicYear, term, exam, subject };
   const sheet = useResource('getMarkSheet', { id: sectionId, academicYear, term, exam, subject });
-  if (!sheet.data) return <PendingScreen title={subject} resource={sheet} subject="the class list" />;
+  if (!sheet.data)
+    return <PendingScreen title={subject} resource={sheet} subject="the class list" skeleton={<ListSkeleton />} />;
   if (sheet.data.items.length > 0) return <MarkSheetForm selection={selection} sheet={sheet} rows={sheet.data.items} />;
   return (
     <ScrollScreen header={<NavigationHeader title={subject} />} refreshes={sheet}>

@@ -53,7 +53,8 @@ function SearchResults({ groups }: { groups: ResultGroup[] }) {
           onRetry={() => failedGroups.forEach(({ resource }) => resource.refresh())}
         />
       )}
-      {matchedGroups.length + failedGroups.length === 0 && (isLoading ? <ListSkeleton rowCount={4} /> : <NoResults />)}
+      {matchedGroups.length + failedGroups.length === 0 &&
+        (isLoading ? <ListSkeleton rowCount={4} /> : <NoResults criteria="search" />)}
     </>
   );
 }

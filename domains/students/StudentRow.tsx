@@ -4,10 +4,9 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
-import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
-import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import type { StudentSummary } from '@/core/api/generated/endpoints';
 import { formatPercentage } from '@/core/format/text';
 import { useMe } from '@/core/session/MeContext';
@@ -37,7 +36,6 @@ function renderBadge({ status, attendancePercentage }: Props['student']): ReactN
 }
 
 export const StudentRow = memo(function StudentRow({ student, onPress }: Props) {
-  const isNarrow = useIsNarrow();
   return (
     <ListRow
       title={student.name}
@@ -49,7 +47,7 @@ export const StudentRow = memo(function StudentRow({ student, onPress }: Props) 
           {` · ${student.sectionLabel}`}
         </>
       }
-      leading={!isNarrow && <Avatar name={student.name} />}
+      leading={<RowAvatar name={student.name} />}
       trailing={renderBadge(student)}
       onPress={onPress ?? (() => router.push(`/students/${student.id}`))}
     />

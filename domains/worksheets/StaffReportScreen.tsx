@@ -4,7 +4,6 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
 import { AppText } from '@/components/base/AppText';
-import { Avatar } from '@/components/base/Avatar';
 import { Row } from '@/components/base/Stack';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { DateRangeChips } from '@/components/controls/DateRangeChips';
@@ -17,6 +16,7 @@ import { Screen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import { StatCard } from '@/components/meters/StatCard';
 import type { StaffReportRow } from '@/core/api/generated/endpoints';
 import { presentAsSinglePage } from '@/core/api/presentAsSinglePage';
@@ -51,7 +51,7 @@ function MemberRow({ row }: { row: StaffReportRow }) {
   return (
     <ListRow
       title={row.staffName}
-      leading={<Avatar name={row.staffName} />}
+      leading={<RowAvatar name={row.staffName} />}
       subtitle={
         <>
           {joinDetails(
