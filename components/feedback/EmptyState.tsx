@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../base/AppText';
 import { IconTile } from '../base/IconTile';
@@ -12,8 +12,6 @@ import { spacing } from '@/tokens/layout';
 
 /** Places the full-size state near the optical centre of a screen. */
 const FULL_SIZE_TOP_PADDING = 88;
-/** At the default text size. Shorter lines keep centred text balanced. */
-const MAX_MESSAGE_WIDTH = 290;
 
 type Props = {
   icon: LucideIcon;
@@ -28,7 +26,6 @@ type Props = {
 
 export function EmptyState({ icon, tone, title, message, action, compact }: Props) {
   const isNarrow = useIsNarrow();
-  const { fontScale } = useWindowDimensions();
   return (
     <Column
       gap={compact ? 'gap' : 'screen'}
@@ -39,12 +36,7 @@ export function EmptyState({ icon, tone, title, message, action, compact }: Prop
         <AppText role={tone === 'danger' ? 'alert' : 'heading'} variant={compact ? 'heading' : 'figure'} align="center">
           {title}
         </AppText>
-        <AppText
-          variant={compact ? 'caption' : 'body'}
-          color="muted"
-          align="center"
-          style={{ maxWidth: MAX_MESSAGE_WIDTH * fontScale }}
-        >
+        <AppText variant={compact ? 'caption' : 'body'} color="muted" align="center">
           {message}
         </AppText>
       </Column>

@@ -11,7 +11,7 @@ type Props = { title: string; error: unknown; onRetry: () => void; isRetrying?: 
 
 export function ErrorState({ title, error, onRetry, isRetrying }: Props) {
   return (
-    <Card style={{ padding: spacing.xs }}>
+    <Card style={{ paddingHorizontal: 0, paddingVertical: spacing.xs }}>
       <EmptyState
         compact
         tone="danger"

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { InputBox, type InputBoxProps } from '@/components/controls/InputBox';
@@ -12,6 +12,7 @@ type Props = InputBoxProps & {
   title: string;
   subtitle?: ReactNode;
   error?: string;
+  /** At the default text size. */
   inputWidth: number;
   /** Focuses the next row's input. Omit it for the last row. */
   onNext?: () => void;
@@ -19,6 +20,7 @@ type Props = InputBoxProps & {
 
 /** A row of a ListGroup with a short number to type, for filling a list from the keyboard. */
 export function InputRow({ title, subtitle, error, inputWidth, onNext, ...inputProps }: Props) {
+  const { fontScale } = useWindowDimensions();
   // The selection is applied some time after the focus, so in an empty input it would select the first keystrokes.
   const [hasTextToReplace, setHasTextToReplace] = useState(!!inputProps.value);
   return (
@@ -34,9 +36,8 @@ export function InputRow({ title, subtitle, error, inputWidth, onNext, ...inputP
         )
       }
       trailing={
-        <View style={{ width: inputWidth, marginVertical: -spacing.xs }}>
+        <View style={{ width: inputWidth * fontScale, maxWidth: '100%', marginVertical: -spacing.xs }}>
           <InputBox
-            maxFontSizeMultiplier={1.3}
             aria-label={title}
             hasError={!!error}
             keyboardType="decimal-pad"
