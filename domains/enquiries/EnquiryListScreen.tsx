@@ -20,7 +20,7 @@ import { useSearchText } from '@/core/forms/useSearchText';
 import { useToday } from '@/core/session/clock';
 
 import { EnquiryRow } from './EnquiryRow';
-import { type EnquiryFilter, enquiryFilters } from './enquiryRules';
+import { buildFilterArgs, type EnquiryFilter, enquiryFilters } from './enquiryRules';
 import { enquiryStatusLabels } from './labels';
 
 const filterLabels: Record<EnquiryFilter, string> = { all: 'All', due: 'Due', ...enquiryStatusLabels };
@@ -29,15 +29,10 @@ function openNewEnquiry() {
   router.push('/enquiries/new');
 }
 
-function convertToListArgs(filter: EnquiryFilter) {
-  if (filter === 'all') return {};
-  return filter === 'due' ? { due: true } : { status: filter };
-}
-
 export function EnquiryListScreen({ filter }: { filter: EnquiryFilter }) {
   const today = useToday();
   const search = useSearchText();
-  const enquiries = usePagedResource('listEnquiries', { q: search.query, ...convertToListArgs(filter) });
+  const enquiries = usePagedResource('listEnquiries', { q: search.query, ...buildFilterArgs(filter) });
   const counts = useResource('getEnquiryCounts', undefined);
   const isUnfiltered = filter === 'all' && search.text === '';
   const hasNoEnquiries = counts.data ? counts.data.total === 0 : isUnfiltered && enquiries.data?.items.length === 0;
@@ -58,7 +53,8 @@ export function EnquiryListScreen({ filter }: { filter: EnquiryFilter }) {
         />
       );
     }
-    if (filter !== 'due' || search.query) return <NoResults onClear={clearFilters} />;
+    if (search.query) return <NoResults criteria={filter === 'all' ? 'search' : 'both'} onClear={clearFilters} />;
+    if (filter !== 'due') return <NoResults criteria="filters" onClear={clearFilters} />;
     return (
       <EmptyState
         icon={CircleCheck}

@@ -8,7 +8,7 @@ import { lostSchema } from './enquirySchemas';
 import { enquiryErrorMessages } from './labels';
 
 /** The report groups lost enquiries by reason, so the usual ones are offered in one spelling. */
-const usualReasons = ['Chose another college', 'Fees too high', 'No response', 'Too far from home', 'Not eligible'];
+const suggestedReasons = ['Chose another college', 'Fees too high', 'No response', 'Too far from home', 'Not eligible'];
 
 export function MarkLostSheet({ enquiryId, onClose }: { enquiryId: string; onClose: () => void }) {
   const [updateEnquiry] = useUpdateEnquiryMutation();
@@ -25,7 +25,7 @@ export function MarkLostSheet({ enquiryId, onClose }: { enquiryId: string; onClo
   return (
     <FormSheet form={form} title="Mark this enquiry lost?" submitLabel="Mark lost" isDestructive onClose={onClose}>
       <AppText color="muted">A lost enquiry can’t be reopened or converted.</AppText>
-      <SuggestionField form={form} name="lostReason" label="Reason" suggestions={usualReasons} />
+      <SuggestionField form={form} name="lostReason" label="Reason" suggestions={suggestedReasons} />
     </FormSheet>
   );
 }

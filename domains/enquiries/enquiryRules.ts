@@ -9,6 +9,11 @@ export function parseEnquiryFilter(text: string | undefined): EnquiryFilter {
   return enquiryFilters.find((filter) => filter === text) ?? 'all';
 }
 
+export function buildFilterArgs(filter: EnquiryFilter) {
+  if (filter === 'all') return {};
+  return filter === 'due' ? { due: true } : { status: filter };
+}
+
 export function isEnquiryOpen({ status }: Enquiry) {
   return status !== 'converted' && status !== 'lost';
 }

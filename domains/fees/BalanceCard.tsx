@@ -17,6 +17,7 @@ import { useFormat } from '@/core/format/useFormat';
 import { useCan, useMe } from '@/core/session/MeContext';
 
 import { ConcessionSheet } from './ConcessionSheet';
+import { computePaidPercentage } from './feeRules';
 
 type Props = { studentId: string; account: FeeAccount };
 
@@ -50,8 +51,8 @@ export function BalanceCard({ studentId, account }: Props) {
         {balance <= 0 && <Badge tone="success" icon={Check} label="Paid in full" />}
         {isInArrears && <Badge tone="danger" icon={TriangleAlert} label="Still due" />}
       </Row>
-      <ProgressBar percentage={netFee > 0 ? (paid / netFee) * 100 : 100} color="successFill" />
-      <Row spread>
+      <ProgressBar percentage={computePaidPercentage(account)} color="successFill" />
+      <Row spread wrap gap="xs">
         <AppText variant="caption" color="muted">{`${formatMoney(paid)} paid`}</AppText>
         <AppText variant="caption" color="muted">{`of ${formatMoney(netFee)}`}</AppText>
       </Row>

@@ -4,12 +4,14 @@ import { useWatch } from 'react-hook-form';
 import { AppText } from '@/components/base/AppText';
 import { Avatar } from '@/components/base/Avatar';
 import { Notice } from '@/components/feedback/Notice';
+import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { type FeeAccount, type StudentFees, useCollectFeeMutation } from '@/core/api/generated/endpoints';
+import type { Resource } from '@/core/api/resource';
 import { useResource } from '@/core/api/useResource';
 import { useFormat } from '@/core/format/useFormat';
 import { useAppForm } from '@/core/forms/useAppForm';
@@ -18,6 +20,7 @@ import { useToday } from '@/core/session/clock';
 
 import { AmountField, useParsedAmount } from './AmountField';
 import { PaymentFields } from './PaymentFields';
+import { findAccount } from './feeRules';
 import { createPaymentSchema } from './feeSchemas';
 import { feeErrorMessages } from './labels';
 
@@ -26,16 +29,16 @@ const TITLE = 'Collect fee';
 /** `academicYear` is the year to pay for; the default is the student's latest. */
 export function CollectFeeScreen({ studentId, academicYear }: { studentId: string; academicYear?: string }) {
   const fees = useResource('getStudentFees', { id: studentId });
-  const initialAccount = findAccount(fees.data, academicYear) ?? fees.data?.accounts[0];
-  if (fees.data && initialAccount) return <CollectFeeForm fees={fees.data} initialAccount={initialAccount} />;
+  const accounts = fees.data?.accounts ?? [];
+  const initialAccount = findAccount(accounts, academicYear) ?? accounts[0];
+  if (fees.data && initialAccount)
+    return <CollectFeeForm fees={fees.data} initialAccount={initialAccount} resource={fees} />;
   return <PendingScreen title={TITLE} resource={fees} subject="this student’s fees" />;
 }
 
-function findAccount(fees: StudentFees | undefined, academicYear: string | undefined) {
-  return fees?.accounts.find((account) => account.academicYear === academicYear);
-}
+type FormProps = { fees: StudentFees; initialAccount: FeeAccount; resource: Resource<StudentFees> };
 
-function CollectFeeForm({ fees, initialAccount }: { fees: StudentFees; initialAccount: FeeAccount }) {
+function CollectFeeForm({ fees, initialAccount, resource }: FormProps) {
   const today = useToday();
   const showCreatedToast = useCreatedToast();
   const { formatMoney, formatNumber } = useFormat();
@@ -54,13 +57,14 @@ function CollectFeeForm({ fees, initialAccount }: { fees: StudentFees; initialAc
   });
   const [amountText, academicYear] = useWatch({ control: form.control, name: ['amount', 'academicYear'] });
   const amount = useParsedAmount(amountText);
-  const account = findAccount(fees, academicYear) ?? initialAccount;
+  const account = findAccount(fees.accounts, academicYear) ?? initialAccount;
   const otherDueAccounts = fees.accounts.filter((other) => other.academicYear !== academicYear && other.balance > 0);
   const fillBalance = () =>
     form.setValue('amount', formatNumber(account.balance), { shouldDirty: true, shouldValidate: true });
 
   return (
     <FormScreen form={form} title={TITLE} submitLabel={amount ? `Collect ${formatMoney(amount)}` : TITLE}>
+      <OfflineNotice resource={resource} />
       <ListGroup>
         <ListRow
           title={fees.studentName}

@@ -52,7 +52,7 @@ export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }
     >
       <PagedList
         resource={fees}
-        subject="the fee structure"
+        subject="the fees"
         getKey={(fee) => fee.sectionId}
         header={
           unsetCount > 0 && (
@@ -68,7 +68,9 @@ export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }
               fee.amount === null ? (
                 <Badge tone="warning" label="Not set" />
               ) : (
-                <AppText variant="bodyStrong">{formatMoney(fee.amount)}</AppText>
+                <AppText variant="bodyStrong" color={canEdit ? 'primary' : 'text'}>
+                  {formatMoney(fee.amount)}
+                </AppText>
               )
             }
             onPress={canEdit ? () => setEditedFee(fee) : undefined}

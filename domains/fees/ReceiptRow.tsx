@@ -9,6 +9,7 @@ import { Column } from '@/components/base/Stack';
 import { ListRow } from '@/components/lists/ListRow';
 import type { FeeCollection } from '@/core/api/generated/endpoints';
 
+import { isReceiptVoid } from './feeRules';
 import { feeModeIcons } from './labels';
 
 type Props = {
@@ -23,7 +24,7 @@ type Props = {
 
 /** Strikes `text` through when the receipt is void. */
 export function ReceiptAmount({ receipt, text }: { receipt: FeeCollection; text: string }) {
-  const isVoid = receipt.voidedAt !== null;
+  const isVoid = isReceiptVoid(receipt);
   return (
     <AppText
       variant="bodyStrong"
@@ -36,7 +37,7 @@ export function ReceiptAmount({ receipt, text }: { receipt: FeeCollection; text:
 }
 
 export function ReceiptRow({ receipt, title, detail, trailing, action }: Props) {
-  const isVoid = receipt.voidedAt !== null;
+  const isVoid = isReceiptVoid(receipt);
   return (
     <ListRow
       title={title}

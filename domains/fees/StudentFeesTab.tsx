@@ -17,6 +17,7 @@ import { useToday } from '@/core/session/clock';
 
 import { BalanceCard } from './BalanceCard';
 import { ReceiptAmount, ReceiptRow } from './ReceiptRow';
+import { listOpenAccounts } from './feeRules';
 import { feeModeLabels } from './labels';
 import { useReceiptDocument } from './useReceiptDocument';
 
@@ -28,11 +29,9 @@ export function StudentFeesTab({ student }: { student: Student }) {
       <ResourceView resource={fees} subject="fees" hideOfflineNotice>
         {({ accounts, items }) => (
           <>
-            {accounts
-              .filter((account, index) => index === 0 || (account.fee > 0 && account.balance !== 0))
-              .map((account) => (
-                <BalanceCard key={account.academicYear} studentId={student.id} account={account} />
-              ))}
+            {listOpenAccounts(accounts).map((account) => (
+              <BalanceCard key={account.academicYear} studentId={student.id} account={account} />
+            ))}
             <SectionHeader title="Receipts" />
             <ReceiptList receipts={items} latestYear={accounts[0]?.academicYear} />
           </>
@@ -48,7 +47,7 @@ function ReceiptList({ receipts, latestYear }: { receipts: FeeCollection[]; late
   const { sharing } = useReceiptDocument();
   if (receipts.length === 0) {
     return (
-      <Card>
+      <Card style={{ padding: 0 }}>
         <EmptyState
           compact
           icon={ReceiptText}

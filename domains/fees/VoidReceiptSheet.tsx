@@ -7,7 +7,7 @@ import { useAppForm } from '@/core/forms/useAppForm';
 
 import { voidSchema } from './feeSchemas';
 
-const usualReasons = ['Wrong student', 'Entered twice', 'Payment failed'];
+const suggestedReasons = ['Wrong student', 'Entered twice', 'Payment failed'];
 
 export function VoidReceiptSheet({ receipt, onClose }: { receipt: FeeCollection; onClose: () => void }) {
   const { formatMoney } = useFormat();
@@ -32,7 +32,7 @@ export function VoidReceiptSheet({ receipt, onClose }: { receipt: FeeCollection;
       <AppText color="muted">
         {formatMoney(receipt.amount)} goes back on {receipt.studentName}’s balance. This can’t be undone.
       </AppText>
-      <SuggestionField form={form} name="reason" label="Reason" suggestions={usualReasons} />
+      <SuggestionField form={form} name="reason" label="Reason" suggestions={suggestedReasons} />
     </FormSheet>
   );
 }

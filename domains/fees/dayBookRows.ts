@@ -1,6 +1,7 @@
 import type { FeeCollection } from '@/core/api/generated/endpoints';
 import { buildRows, type Columns } from '@/core/csv/buildRows';
 
+import { isReceiptVoid } from './feeRules';
 import { feeModeLabels } from './labels';
 
 const columns: Columns<FeeCollection> = {
@@ -13,8 +14,8 @@ const columns: Columns<FeeCollection> = {
   Mode: (receipt) => feeModeLabels[receipt.mode],
   Reference: (receipt) => receipt.reference,
   'Collected by': (receipt) => receipt.collectedByName,
-  Amount: (receipt) => (receipt.voidedAt ? null : receipt.amount),
-  'Void amount': (receipt) => (receipt.voidedAt ? receipt.amount : null),
+  Amount: (receipt) => (isReceiptVoid(receipt) ? null : receipt.amount),
+  'Void amount': (receipt) => (isReceiptVoid(receipt) ? receipt.amount : null),
   'Void reason': (receipt) => receipt.voidReason,
 };
 

@@ -2,29 +2,33 @@ import type { FeeCollection } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
 import { lightColors } from '@/tokens/colors';
 
+import { isReceiptVoid } from './feeRules';
 import { feeModeLabels } from './labels';
 
+// A void receipt with 60-character names fits expo-print's default page of 612 × 792.
 const styleSheet = `
   @page { margin: 0; }
-  body { margin: 0; padding: 56px; font: 15px/1.5 -apple-system, Roboto, sans-serif; color: ${lightColors.text}; }
-  header { display: flex; justify-content: space-between; gap: 32px; padding-bottom: 20px;
+  body { margin: 0; padding: 44px 52px 0; font: 14px/1.45 -apple-system, Roboto, sans-serif; color: ${lightColors.text};
+    -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+  header { display: flex; justify-content: space-between; align-items: flex-end; gap: 28px; padding-bottom: 16px;
     border-bottom: 3px solid ${lightColors.primary}; }
-  h1 { margin: 0; font-size: 26px; line-height: 1.2; }
-  h1, td { overflow-wrap: anywhere; }
+  h1 { margin: 0; font-size: 22px; line-height: 1.2; }
+  h1, td, .void { overflow-wrap: anywhere; }
   p { margin: 0; }
   th, .muted { color: ${lightColors.muted}; font-weight: normal; }
   .number { text-align: right; white-space: nowrap; }
-  .number strong { font: bold 18px Menlo, monospace; }
-  .total { margin: 28px 0 20px; }
-  .total strong { font-size: 40px; line-height: 1.2; }
-  .void { margin-top: 24px; padding: 12px 16px; border: 2px solid; border-radius: 12px;
+  .number strong { font: bold 17px Menlo, monospace; }
+  .total { margin: 20px 0 12px; padding: 16px 20px; border-radius: 14px; background: ${lightColors.primaryTint}; }
+  .total strong { font-size: 36px; line-height: 1.2; color: ${lightColors.primary}; }
+  .void { margin-top: 20px; padding: 10px 18px; border: 2px solid; border-radius: 14px;
     color: ${lightColors.danger}; font-weight: bold; }
-  .void + .total strong { text-decoration: line-through; }
+  .void + .total { margin-top: 12px; background: ${lightColors.fill}; }
+  .void + .total strong { color: ${lightColors.muted}; text-decoration: line-through; }
   table { width: 100%; border-collapse: collapse; }
-  th, td { padding: 10px 0; border-top: 1px solid ${lightColors.border}; text-align: left; vertical-align: top; }
-  th { width: 35%; }
+  th, td { padding: 8px 0; border-bottom: 1px solid ${lightColors.border}; text-align: left; vertical-align: top; }
+  th { width: 30%; }
   td { font-weight: 600; }
-  .signature { width: 220px; margin: 88px 0 0 auto; padding-top: 6px; border-top: 1px solid; text-align: center; }`;
+  .signature { width: 200px; margin: 64px 0 0 auto; padding-top: 6px; border-top: 1px solid; text-align: center; }`;
 
 function escapeHtml(text: string) {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
@@ -49,7 +53,7 @@ export function buildReceiptHtml(receipt: FeeCollection, institutionName: string
   const rows = listReceiptDetails(receipt).map(
     ({ label, value }) => `<tr><th>${label}</th><td>${escapeHtml(value)}</td></tr>`,
   );
-  const voidBanner = receipt.voidedAt ? `<p class="void">VOID: ${escapeHtml(receipt.voidReason)}</p>` : '';
+  const voidBanner = isReceiptVoid(receipt) ? `<p class="void">VOID: ${escapeHtml(receipt.voidReason)}</p>` : '';
   return `<!doctype html>
 <html lang="en">
   <head>
