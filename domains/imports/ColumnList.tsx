@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { SectionHeader } from '@/components/layout/SectionHeader';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
@@ -17,7 +18,7 @@ function formatField({ field }: ImportColumn, dateOrder: string | null) {
   return `${fieldLabels[field]} (${dateOrder === 'day_first' ? 'day' : 'month'} first)`;
 }
 
-function getTitle({ header }: ImportColumn, index: number) {
+function getColumnTitle({ header }: ImportColumn, index: number) {
   return header || `Column ${index + 1}`;
 }
 
@@ -27,6 +28,7 @@ type Props = { report: ImportReport; value: string; onChange: (value: string) =>
 export function ColumnList({ report, value, onChange }: Props) {
   const columnFields = value ? (value.split(',') as ImportField[]) : report.columns.map((column) => column.field);
   const [edited, setEdited] = useState<{ column: ImportColumn; index: number }>();
+  const hasLargeText = useHasLargeText();
   const fields: ImportField[] = ['ignored', ...report.fields];
   return (
     <>
@@ -37,14 +39,14 @@ export function ColumnList({ report, value, onChange }: Props) {
             !!(column.header || column.sampleValue) && (
               <ListRow
                 key={index}
-                title={getTitle(column, index)}
+                title={getColumnTitle(column, index)}
                 subtitle={column.sampleValue}
                 trailing={
                   <AppText
                     variant="captionStrong"
                     color={column.field === 'ignored' ? 'muted' : 'primary'}
-                    align="right"
-                    style={{ maxWidth: '48%' }}
+                    align={hasLargeText ? undefined : 'right'}
+                    style={!hasLargeText && { maxWidth: '48%' }}
                   >
                     {formatField(column, report.dateOrder)}
                   </AppText>
@@ -56,7 +58,7 @@ export function ColumnList({ report, value, onChange }: Props) {
       </ListGroup>
       {edited && (
         <PickerSheet
-          title={`What is in “${getTitle(edited.column, edited.index)}”?`}
+          title={`What is in “${getColumnTitle(edited.column, edited.index)}”?`}
           options={fields.map((field) => ({ value: field, label: fieldLabels[field] }))}
           selectedValues={[edited.column.field]}
           onSelect={(field) => onChange(assignColumn(columnFields, edited.index, field).join(','))}

@@ -60,7 +60,7 @@ function ImportIntroduction({ kind, onPickFile }: { kind: ImportKind; onPickFile
 
 function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport }) {
   const { formatCount } = useFormat();
-  const skipped =
+  const duplicatesText =
     report.duplicateCount > 0 ? ` ${formatCount(report.duplicateCount, 'row was', 'rows were')} already here.` : '';
   return (
     <ScrollScreen
@@ -69,8 +69,9 @@ function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport
     >
       <EmptyState
         icon={CircleCheckBig}
+        tone="success"
         title={`${formatCount(report.validCount, kind.noun)} ${kind.pastVerb}`}
-        message={(report.validCount > 0 ? kind.outcome : '') + skipped}
+        message={(report.validCount > 0 ? kind.outcome : '') + duplicatesText}
       />
       <RowErrorList kind={kind} report={report} />
     </ScrollScreen>

@@ -13,11 +13,11 @@ import { joinDetails } from '@/core/format/text';
 import type { ImportKind } from './importKinds';
 import { buildRejectedRows, describeCause, getErrorFieldLabel } from './wording';
 
-const INITIAL_COUNT = 5;
-const STEP_COUNT = 25;
+const INITIAL_ROW_COUNT = 5;
+const ROW_COUNT_INCREMENT = 25;
 
 export function RowErrorList({ kind, report }: { kind: ImportKind; report: ImportReport }) {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_COUNT);
+  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT);
   const shareRows = useCsvExport(() => ({ name: `${kind.fileName}-to-fix`, rows: buildRejectedRows(report) }));
   const hiddenCount = report.errors.length - visibleCount;
   if (report.errors.length === 0) return null;
@@ -37,7 +37,7 @@ export function RowErrorList({ kind, report }: { kind: ImportKind; report: Impor
           <Button
             variant="link"
             label={`Show more (${hiddenCount} left)`}
-            onPress={() => setVisibleCount(visibleCount + STEP_COUNT)}
+            onPress={() => setVisibleCount(visibleCount + ROW_COUNT_INCREMENT)}
           />
         )}
       </ListGroup>

@@ -6,11 +6,11 @@ import type { LeaveBalanceList } from '@/core/api/generated/endpoints';
 import { joinDetails, pluralize } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
 
-import { findBalance } from './leaveRules';
+import { findBalance, getYear } from './leaveRules';
 
 /** This year's balance. `variant` is hero where the balance is the screen's subject. */
 export function BalanceCard({ balances, variant }: { balances: LeaveBalanceList; variant: 'hero' | 'plain' }) {
-  const year = Number(useToday().slice(0, 4));
+  const year = getYear(useToday());
   const { balance, pendingDays } = findBalance(balances, year);
   const isHero = variant === 'hero';
   return (

@@ -29,7 +29,7 @@ import { LeaveStatusBadge, ReviewerComment } from './LeaveRow';
 import { ReviewDetails } from './ReviewDetails';
 import { leaveErrorMessages, statusLabels, summarizeRequest, typeLabels } from './leaveText';
 
-const LONG_DATE = 'EEE, d MMM yyyy';
+const LONG_DATE_PATTERN = 'EEE, d MMM yyyy';
 
 function RequestDetails({ request }: { request: LeaveRequest }) {
   const today = useToday();
@@ -51,15 +51,11 @@ function RequestDetails({ request }: { request: LeaveRequest }) {
       </Card>
       {!!request.comment && <ReviewerComment request={request} />}
       <ListGroup>
-        <DetailRow label={fromDate === toDate ? 'Date' : 'First day'} value={formatDate(fromDate, LONG_DATE)} />
-        {fromDate !== toDate && <DetailRow label="Last day" value={formatDate(toDate, LONG_DATE)} />}
+        <DetailRow label={fromDate === toDate ? 'Date' : 'First day'} value={formatDate(fromDate, LONG_DATE_PATTERN)} />
+        {fromDate !== toDate && <DetailRow label="Last day" value={formatDate(toDate, LONG_DATE_PATTERN)} />}
         <DetailRow label="Requested" value={formatInstant(request.createdAt)} />
-        {decidedAt && (
-          <DetailRow
-            label={`${statusLabels[status]} by`}
-            value={`${request.reviewerName}\n${formatInstant(decidedAt)}`}
-          />
-        )}
+        {decidedAt && <DetailRow label="Decided" value={formatInstant(decidedAt)} />}
+        {decidedAt && <DetailRow label={`${statusLabels[status]} by`} value={request.reviewerName} />}
       </ListGroup>
     </>
   );

@@ -9,6 +9,7 @@ import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
 import { Touchable } from '@/components/base/Touchable';
 import { Notice } from '@/components/feedback/Notice';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import type { LeaveRequest, LeaveStatus } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
@@ -30,13 +31,14 @@ export function ReviewerComment({ request: { reviewerName, comment } }: { reques
 /** One of a member's own requests, with the reviewer's comment. */
 export function LeaveRow({ request }: { request: LeaveRequest }) {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   const { id, type, reason, comment, status } = request;
   return (
     <Touchable onPress={() => router.push(`/leave/${id}`)}>
       <ListRow
         title={summarizeRequest(request, today)}
         subtitle={joinDetails(typeLabels[type], reason)}
-        leading={<IconTile icon={iconsByType[type]} tone={typeTones[type]} />}
+        leading={!isNarrow && <IconTile icon={iconsByType[type]} tone={typeTones[type]} />}
         trailing={<LeaveStatusBadge status={status} />}
       />
       {!!comment && (

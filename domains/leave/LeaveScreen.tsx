@@ -6,7 +6,9 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { listOptions } from '@/components/controls/options';
 import { LargeHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import type { LeaveQueue } from '@/core/api/generated/endpoints';
 import { usePagedResource } from '@/core/api/usePagedResource';
+import { joinDetails } from '@/core/format/text';
 import { useCan, useMe } from '@/core/session/MeContext';
 
 import { AwayCalendar } from './AwayCalendar';
@@ -14,6 +16,10 @@ import { MemberLeaveList } from './MemberLeaveList';
 import { RequestQueue } from './RequestQueue';
 
 const viewOptions = listOptions({ requests: 'Requests', away: 'Who’s away', mine: 'My leaves' });
+
+function summarizeQueue({ pendingCount, awayTodayCount }: LeaveQueue) {
+  return joinDetails(`${pendingCount || 'None'} waiting`, `${awayTodayCount || 'nobody'} away today`);
+}
 
 export function LeaveScreen() {
   const params = useLocalSearchParams<{ view?: string }>();
@@ -26,7 +32,7 @@ export function LeaveScreen() {
       header={
         <LargeHeader
           title={canReview ? 'Leave' : 'My leaves'}
-          subtitle={queue.data && `${queue.data.pendingCount} waiting · ${queue.data.awayTodayCount} away today`}
+          subtitle={queue.data && summarizeQueue(queue.data)}
           actions={
             view !== 'mine' && (
               <IconButton icon={CalendarPlus} label="Apply for leave" onPress={() => router.push('/leave/apply')} />

@@ -27,7 +27,7 @@ export function MemberLeaveList({ staffId }: { staffId: string }) {
   return (
     <PagedList
       resource={combineRefresh(requests, balances)}
-      subject="the leave requests"
+      subject="the requests"
       skeleton={balances.data ? <ListSkeleton /> : <PageSkeleton />}
       getKey={(request) => request.id}
       renderItem={(request) => <LeaveRow request={request} />}

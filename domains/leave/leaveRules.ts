@@ -23,9 +23,17 @@ function listWeekdays({ fromDate, toDate }: LeaveDates) {
   return listDates({ from: fromDate, to: toDate }).filter(isWeekday);
 }
 
+function getDayFraction({ halfDay }: LeaveDates) {
+  return halfDay ? 0.5 : 1;
+}
+
+export function getYear(date: string) {
+  return Number(date.slice(0, 4));
+}
+
 /** The server counts the same way; this copy gives the form its count at once. */
 export function countLeaveDays(dates: LeaveDates) {
-  return listWeekdays(dates).length * (dates.halfDay ? 0.5 : 1);
+  return listWeekdays(dates).length * getDayFraction(dates);
 }
 
 export function findBalance({ allowance, items }: LeaveBalanceList, year: number): LeaveBalance {
@@ -34,10 +42,10 @@ export function findBalance({ allowance, items }: LeaveBalanceList, year: number
 
 /** What paid leave on `dates` would deduct from each calendar year. */
 export function listCharges(dates: LeaveDates, balances: LeaveBalanceList): LeaveCharge[] {
-  const years = listWeekdays(dates).map((date) => Number(date.slice(0, 4)));
+  const years = listWeekdays(dates).map(getYear);
   return [...new Set(years)].map((year) => ({
     year,
-    days: years.filter((other) => other === year).length * (dates.halfDay ? 0.5 : 1),
+    days: years.filter((other) => other === year).length * getDayFraction(dates),
     balance: findBalance(balances, year).balance,
   }));
 }

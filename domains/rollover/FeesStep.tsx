@@ -52,7 +52,7 @@ function FeeRow({ form, section, subtitle, nextSectionId }: RowProps) {
       title={section.label}
       subtitle={subtitle}
       error={fieldState.error?.message}
-      inputWidth={120}
+      inputWidth={108}
       placeholder="–"
       maxLength={16}
       value={value}

@@ -21,31 +21,31 @@ export function RolloverScreen() {
   const plan = planResource.data;
   if (result)
     return (
-      <StartedYear
+      <YearReadyScreen
         title={`${result.academicYear} is set up`}
         message="Students join their new class lists from its first day. You can now admit its first-year students."
       >
         <RolloverCounts result={result} />
-      </StartedYear>
+      </YearReadyScreen>
     );
-  if (!plan) return <PendingScreen title={ROLLOVER_TITLE} resource={planResource} subject="the plan for next year" />;
+  if (!plan) return <PendingScreen title={ROLLOVER_TITLE} resource={planResource} subject="next year’s plan" />;
   if (today < plan.fromStartDate)
     return (
-      <StartedYear
+      <YearReadyScreen
         title={`${plan.fromAcademicYear} is set up`}
         message={`It begins on ${formatDate(plan.fromStartDate)}. Come back when it nears its end.`}
       />
     );
-  return <RolloverWizard key={plan.fromAcademicYear} plan={plan} onFinished={setResult} />;
+  return <RolloverWizard key={plan.fromAcademicYear} plan={plan} resource={planResource} onFinished={setResult} />;
 }
 
-function StartedYear({ title, message, children }: { title: string; message: string; children?: ReactNode }) {
+function YearReadyScreen({ title, message, children }: { title: string; message: string; children?: ReactNode }) {
   return (
     <ScrollScreen
       header={<NavigationHeader closes title={ROLLOVER_TITLE} />}
       footer={<Button label="Done" onPress={goBack} />}
     >
-      <EmptyState icon={CalendarCheck} title={title} message={message} />
+      <EmptyState icon={CalendarCheck} tone="success" title={title} message={message} />
       {children}
     </ScrollScreen>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { useAction } from '@/components/feedback/useAction';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { StepButtons } from '@/components/forms/StepButtons';
@@ -11,6 +12,7 @@ import {
   usePreviewRolloverMutation,
   useRollOverYearMutation,
 } from '@/core/api/generated/endpoints';
+import type { Resource } from '@/core/api/resource';
 import { joinDetails, pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useAppForm } from '@/core/forms/useAppForm';
@@ -33,13 +35,9 @@ const inputSteps: { title: string; fields: (keyof RolloverValues)[]; Content: ty
 ];
 const STEP_COUNT = inputSteps.length + 1;
 
-export function RolloverWizard({
-  plan,
-  onFinished,
-}: {
-  plan: RolloverPlan;
-  onFinished: (result: RolloverResult) => void;
-}) {
+type Props = { plan: RolloverPlan; resource: Resource<RolloverPlan>; onFinished: (result: RolloverResult) => void };
+
+export function RolloverWizard({ plan, resource, onFinished }: Props) {
   const confirm = useConfirm();
   const { formatNumber } = useFormat();
   const schema = createRolloverSchema(plan, useMe().institution.numberLocale);
@@ -58,7 +56,7 @@ export function RolloverWizard({
   const step = inputSteps[stepIndex];
   const nextTitle = inputSteps[stepIndex + 1]?.title;
 
-  const advance = useAction(async () => {
+  const advanceStep = useAction(async () => {
     // Earlier steps are checked again, because the earliest start date moves when a class is marked.
     const fields = inputSteps.slice(0, stepIndex + 1).flatMap((earlierStep) => earlierStep.fields);
     if (!(await form.trigger(fields, { shouldFocus: true }))) {
@@ -80,7 +78,7 @@ export function RolloverWizard({
       await form.submit();
   }
 
-  function startOver() {
+  function resetWizard() {
     form.discardChanges();
     setStepIndex(0);
   }
@@ -93,7 +91,7 @@ export function RolloverWizard({
     <FormScreen
       // Each step starts scrolled to its top.
       key={stepIndex}
-      form={{ ...form, discardChanges: startOver, isDraftRestored: form.isDraftRestored && stepIndex === 0 }}
+      form={{ ...form, discardChanges: resetWizard, isDraftRestored: form.isDraftRestored && stepIndex === 0 }}
       title={ROLLOVER_TITLE}
       subtitle={joinDetails(`Step ${stepIndex + 1} of ${STEP_COUNT}`, step?.title ?? 'Review')}
       submitLabel={actionLabel}
@@ -101,12 +99,13 @@ export function RolloverWizard({
       footer={
         <StepButtons
           nextLabel={actionLabel}
-          isBusy={advance.isBusy || form.isSubmitting}
-          onNext={review ? () => confirmAndSubmit(review) : advance.run}
+          isBusy={advanceStep.isBusy || form.isSubmitting}
+          onNext={review ? () => confirmAndSubmit(review) : advanceStep.run}
           onPrevious={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined}
         />
       }
     >
+      <OfflineNotice resource={resource} />
       {step && <step.Content form={form} plan={plan} />}
       {review && <ReviewStep preview={review} />}
     </FormScreen>

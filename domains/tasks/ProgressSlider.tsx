@@ -30,13 +30,13 @@ export function ProgressSlider({ value, onChange }: { value: number; onChange: (
     onChange(stepped);
   }
 
-  function followTouch({ x: offset }: { x: number }) {
+  function selectValueAtTouch({ x: offset }: { x: number }) {
     selectValue(((offset - THUMB_SIZE / 2) / (width - THUMB_SIZE)) * COMPLETE_PROGRESS);
   }
 
   const gesture = Gesture.Race(
-    Gesture.Pan().activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]).runOnJS(true).onUpdate(followTouch),
-    Gesture.Tap().runOnJS(true).onEnd(followTouch),
+    Gesture.Pan().activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD]).runOnJS(true).onUpdate(selectValueAtTouch),
+    Gesture.Tap().runOnJS(true).onEnd(selectValueAtTouch),
   );
 
   return (

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { listOptions } from '@/components/controls/options';
+import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DateField } from '@/components/forms/DateField';
@@ -10,6 +11,7 @@ import { goBack } from '@/components/layout/Header';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { useToast } from '@/components/overlays/Toast';
 import { type Task, useCreateTaskMutation, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
+import type { Resource } from '@/core/api/resource';
 import { useResource } from '@/core/api/useResource';
 import { type AppForm, useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
@@ -54,7 +56,8 @@ export function NewTaskScreen() {
   );
 }
 
-function EditTaskForm({ task: { id, title, description, assigneeId, dueDate, priority, version } }: { task: Task }) {
+function EditTaskForm({ task, resource }: { task: Task; resource: Resource<Task> }) {
+  const { id, title, description, assigneeId, dueDate, priority, version } = task;
   const [updateTask] = useUpdateTaskMutation();
   const showToast = useToast();
   const form = useAppForm({
@@ -70,6 +73,7 @@ function EditTaskForm({ task: { id, title, description, assigneeId, dueDate, pri
   });
   return (
     <FormScreen form={form} title="Edit task" submitLabel="Save task">
+      <OfflineNotice resource={resource} />
       <TaskFields form={form} />
     </FormScreen>
   );
@@ -78,6 +82,6 @@ function EditTaskForm({ task: { id, title, description, assigneeId, dueDate, pri
 export function EditTaskScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const task = useResource('getTask', { id });
-  if (task.data) return <EditTaskForm task={task.data} />;
+  if (task.data) return <EditTaskForm task={task.data} resource={task} />;
   return <PendingScreen title="Edit task" resource={task} subject="the task" />;
 }

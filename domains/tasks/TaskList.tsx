@@ -2,28 +2,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 
 import { Chip, ChipRow } from '@/components/controls/Chip';
-import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { PagedList } from '@/components/lists/PagedList';
-import type { ListTasksArgs, Task, TaskCounts, TaskStatus } from '@/core/api/generated/endpoints';
+import type { Task, TaskCounts } from '@/core/api/generated/endpoints';
 import type { PagedResource } from '@/core/api/usePagedResource';
 
 import { TaskRow } from './TaskRow';
-import { statusLabels } from './taskText';
-
-export type TaskFilter = 'all' | 'due' | TaskStatus;
-
-const filterLabels: Record<TaskFilter, string> = { all: 'All', due: 'Due', ...statusLabels };
-
-export function parseTaskFilter(text: string | undefined): TaskFilter {
-  return listOptions(filterLabels).find((option) => option.value === text)?.value ?? 'all';
-}
-
-export function buildFilterArgs(filter: TaskFilter): ListTasksArgs {
-  if (filter === 'all') return {};
-  return filter === 'due' ? { due: true } : { status: filter };
-}
+import { filterOptions, type TaskFilter } from './taskFilters';
 
 type ChipsProps = { value: TaskFilter; counts: TaskCounts | undefined; onChange: (filter: TaskFilter) => void };
 
@@ -35,7 +21,7 @@ export function TaskFilterChips({ value, counts, onChange }: ChipsProps) {
   };
   return (
     <ChipRow>
-      {listOptions(filterLabels).map((option) => (
+      {filterOptions.map((option) => (
         <Chip
           key={option.value}
           label={`${option.label} ${countsByFilter[option.value] || ''}`.trim()}

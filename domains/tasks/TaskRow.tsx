@@ -1,12 +1,16 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
-import { ListRow } from '@/components/lists/ListRow';
+import { Column, Row } from '@/components/base/Stack';
+import { Touchable } from '@/components/base/Touchable';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ProgressRing } from '@/components/meters/ProgressRing';
 import type { Task } from '@/core/api/generated/endpoints';
 import { useToday } from '@/core/session/clock';
 import type { ColorName } from '@/tokens/colors';
+import { spacing } from '@/tokens/layout';
 
 import { COMPLETE_PROGRESS, isOverdue, isUnfinished } from './taskRules';
 import { describeDueDate, priorityLabels, statusLabels, statusTones } from './taskText';
@@ -32,26 +36,32 @@ function TaskBadge({ task }: { task: Task }) {
 /** `counterpart` is the person whom the row names: the one that the list does not already imply. */
 export function TaskRow({ task, counterpart }: { task: Task; counterpart: 'assigner' | 'assignee' }) {
   const today = useToday();
-  const dueText = describeDueDate(task, today);
+  const isNarrow = useIsNarrow();
+  const isTaskOverdue = isOverdue(task, today);
   const assigneeText = task.assigneeActive ? task.assigneeName : `${task.assigneeName} (deactivated)`;
   return (
-    <ListRow
-      title={task.title}
-      leading={<TaskRing task={task} size={56} isAnimated={false} />}
-      subtitle={
-        <>
-          {isOverdue(task, today) ? (
-            <AppText variant="captionStrong" color="danger">
-              {dueText}
-            </AppText>
-          ) : (
-            dueText
-          )}
-          {`\n${counterpart === 'assigner' ? `From ${task.assignerName}` : assigneeText}`}
-        </>
-      }
-      trailing={<TaskBadge task={task} />}
-      onPress={() => router.push(`/tasks/${task.id}`)}
-    />
+    <Touchable style={styles.row} onPress={() => router.push(`/tasks/${task.id}`)}>
+      <TaskRing task={task} size={56} isAnimated={false} />
+      <Column grow style={styles.text}>
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {task.title}
+        </AppText>
+        <AppText variant={isTaskOverdue ? 'captionStrong' : 'caption'} color={isTaskOverdue ? 'danger' : 'muted'}>
+          {describeDueDate(task, today)}
+        </AppText>
+        <Row gap="xs" spread wrap>
+          <AppText variant="caption" color="muted" numberOfLines={2}>
+            {counterpart === 'assigner' ? `From ${task.assignerName}` : assigneeText}
+          </AppText>
+          {isNarrow && <TaskBadge task={task} />}
+        </Row>
+      </Column>
+      {!isNarrow && <TaskBadge task={task} />}
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, padding: 14 },
+  text: { gap: 2 },
+});

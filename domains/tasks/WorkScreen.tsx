@@ -7,7 +7,6 @@ import Users from 'lucide-react-native/icons/users';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 
-import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { SearchField } from '@/components/controls/SearchField';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
@@ -21,10 +20,15 @@ import { useSearchText } from '@/core/forms/useSearchText';
 import { useCan, useMe } from '@/core/session/MeContext';
 import { TodayWorksheetCard } from '@/domains/worksheets/TodayWorksheetCard';
 
-import { buildFilterArgs, NoMatchingTasks, parseTaskFilter, TaskFilterChips, TaskList } from './TaskList';
+import { NoMatchingTasks, TaskFilterChips, TaskList } from './TaskList';
+import { buildFilterArgs, parseTaskFilter } from './taskFilters';
 import { summarizeCounts } from './taskText';
 
 const viewLabels = { mine: 'My tasks', assigned: 'Assigned by me' };
+
+function openNewTask() {
+  router.push('/tasks/new');
+}
 
 function NoTasks({ isAssignedView }: { isAssignedView: boolean }) {
   if (!isAssignedView) {
@@ -33,7 +37,7 @@ function NoTasks({ isAssignedView }: { isAssignedView: boolean }) {
         compact
         icon={ListChecks}
         title="No tasks yet"
-        message="Tasks that are assigned to you appear here."
+        message="You are notified when one is assigned to you."
       />
     );
   }
@@ -43,7 +47,7 @@ function NoTasks({ isAssignedView }: { isAssignedView: boolean }) {
       icon={ListPlus}
       title="You haven’t assigned a task"
       message="Give a colleague a task and follow its progress here."
-      action={{ label: 'New task', icon: Plus, onPress: () => router.push('/tasks/new') }}
+      action={{ label: 'New task', icon: Plus, onPress: openNewTask }}
     />
   );
 }
@@ -62,6 +66,7 @@ export function WorkScreen() {
     ...buildFilterArgs(filter),
     q: search.query,
   });
+  const hasNoTasks = filter === 'all' && !search.query && tasks.data?.items.length === 0;
 
   function clearFilters() {
     search.setText('');
@@ -73,8 +78,8 @@ export function WorkScreen() {
     setIsSearching(!isSearching);
   }
 
-  function renderEmpty() {
-    if (search.query) return <NoResults onClear={clearFilters} />;
+  function renderEmptyState() {
+    if (search.query) return <NoResults criteria={filter === 'all' ? 'search' : 'both'} onClear={clearFilters} />;
     return filter === 'all' ? (
       <NoTasks isAssignedView={isAssignedView} />
     ) : (
@@ -87,9 +92,10 @@ export function WorkScreen() {
       header={
         <LargeHeader
           title="Work"
-          subtitle={tasks.data && summarizeCounts(tasks.data.counts)}
+          subtitle={tasks.data ? summarizeCounts(tasks.data.counts) : 'Tasks and worksheets'}
           actions={
             <>
+              {isAssignedView && !hasNoTasks && <IconButton icon={Plus} label="New task" onPress={openNewTask} />}
               {canReadTeam && (
                 <IconButton icon={Users} label="Team worksheets" onPress={() => router.push('/worksheets/team')} />
               )}
@@ -111,7 +117,7 @@ export function WorkScreen() {
       <TaskList
         resource={tasks}
         counterpart={isAssignedView ? 'assignee' : 'assigner'}
-        empty={renderEmpty()}
+        empty={renderEmptyState()}
         header={
           <>
             {!isSearching && <TodayWorksheetCard />}
@@ -124,13 +130,12 @@ export function WorkScreen() {
             ) : (
               <SectionHeader title={viewLabels.mine} />
             )}
-            <TaskFilterChips
-              value={filter}
-              counts={tasks.data?.counts}
-              onChange={(value) => router.setParams({ filter: value })}
-            />
-            {isAssignedView && tasks.items.length > 0 && (
-              <Button compact variant="tinted" icon={Plus} label="New task" onPress={() => router.push('/tasks/new')} />
+            {!hasNoTasks && (
+              <TaskFilterChips
+                value={filter}
+                counts={tasks.data?.counts}
+                onChange={(value) => router.setParams({ filter: value })}
+              />
             )}
           </>
         }

@@ -3,7 +3,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import History from 'lucide-react-native/icons/history';
-import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -16,12 +15,11 @@ import { PageSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { formatDate, formatRelativeDate } from '@/core/format/dates';
-import { joinDetails } from '@/core/format/text';
-import { useFormat } from '@/core/format/useFormat';
 
 import { DraftEditor, SubmitDraftFooter } from './DraftEditor';
 import { EntryList } from './EntryList';
 import { RecoveryFooter } from './RecoveryFooter';
+import { SubmittedNotice } from './SubmittedNotice';
 import { UnsentDayNotices } from './UnsentDayNotices';
 import { WorksheetSummary } from './WorksheetSummary';
 import { useWorksheetSources } from './useWorksheetSources';
@@ -33,7 +31,6 @@ function selectDate(date: string) {
 }
 
 function DayStatus({ day }: { day: WorksheetDay }) {
-  const { formatInstant } = useFormat();
   switch (day.phase) {
     case 'pending':
       return (
@@ -46,13 +43,7 @@ function DayStatus({ day }: { day: WorksheetDay }) {
     case 'blocked':
       return <Notice tone="danger" message={day.reason} />;
     case 'submitted':
-      return (
-        <Notice
-          tone="success"
-          icon={Lock}
-          message={joinDetails('Submitted and locked', formatInstant(day.submittedAt))}
-        />
-      );
+      return <SubmittedNotice submittedAt={day.submittedAt} />;
     default:
       return null;
   }
@@ -71,7 +62,7 @@ function DayContent({ day }: { day: WorksheetDay }) {
   }
   return (
     <>
-      <WorksheetSummary title={formatDate(day.date, 'EEEE, d MMMM')} day={day} />
+      <WorksheetSummary title={formatDate(day.date, 'EEEE, d\u00a0MMMM')} day={day} />
       <DayStatus day={day} />
       {day.phase === 'draft' ? <DraftEditor key={day.date} day={day} /> : <EntryList entries={day.entries} />}
     </>

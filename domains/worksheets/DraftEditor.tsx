@@ -65,7 +65,7 @@ export function DraftEditor({ day }: { day: WorksheetDay }) {
           compact
           icon={NotebookPen}
           title="What did you work on?"
-          message="Add each activity with its hours. Your draft stays on this phone until you submit it."
+          message="Add each activity with its hours. The draft stays on this phone until you submit."
           action={{ label: 'Add entry', icon: Plus, onPress: openNewEntry }}
         />
       ) : (

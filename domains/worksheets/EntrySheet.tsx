@@ -27,7 +27,7 @@ import {
   sumHours,
 } from './worksheetRules';
 
-const commonHours = ['0.5', '1', '1.5', '2', '3'];
+const hourPresets = ['0.5', '1', '1.5', '2', '3'];
 
 type Props = {
   day: WorksheetDay;
@@ -80,7 +80,7 @@ export function EntrySheet({ day: { date, entries }, index, onClose }: Props) {
         placeholder={`${MIN_ENTRY_HOURS} to ${MAX_ENTRY_HOURS}`}
       />
       <ChipRow>
-        {commonHours.map((hours) => (
+        {hourPresets.map((hours) => (
           <Chip
             key={hours}
             label={formatHours(Number(hours))}

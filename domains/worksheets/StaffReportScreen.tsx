@@ -10,6 +10,7 @@ import { DateRangeChips } from '@/components/controls/DateRangeChips';
 import { IconButton } from '@/components/controls/IconButton';
 import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { PageSkeleton } from '@/components/feedback/Skeleton';
 import { useCsvExport } from '@/components/feedback/useCsvExport';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -30,7 +31,7 @@ import { changeReportFilter, useReportFilter } from '@/domains/reports/useReport
 import { buildStaffTable, type SortKey, sortLabels, sortRows, sumRows } from './staffReport';
 import { formatHours } from './worksheetRules';
 
-function Totals({ rows }: { rows: StaffReportRow[] }) {
+function ReportTotals({ rows }: { rows: StaffReportRow[] }) {
   const { formatCount, formatNumber } = useFormat();
   const totals = sumRows(rows);
   return (
@@ -40,9 +41,9 @@ function Totals({ rows }: { rows: StaffReportRow[] }) {
         value={formatNumber(totals.hours)}
         footer={formatCount(totals.worksheetCount, 'worksheet')}
       />
-      <StatCard label="Leave taken" value={formatCount(totals.leaveDays, 'day')} footer="Approved, all types" />
-      <StatCard label="Tasks done" value={formatNumber(totals.doneTaskCount)} />
-      <StatCard label="Tasks overdue" value={formatNumber(totals.overdueTaskCount)} />
+      <StatCard label="Leave taken" value={formatCount(totals.leaveDays, 'day')} footer="Approved" />
+      <StatCard label="Tasks done" value={formatNumber(totals.doneTaskCount)} footer="In this period" />
+      <StatCard label="Tasks overdue" value={formatNumber(totals.overdueTaskCount)} footer="As of today" />
     </Row>
   );
 }
@@ -101,12 +102,13 @@ export function StaffReportScreen() {
       <PagedList
         resource={presentAsSinglePage(report, rows)}
         subject="the staff report"
+        skeleton={<PageSkeleton />}
         getKey={(row) => row.staffId}
         renderItem={(row) => <MemberRow row={row} />}
         header={
           hasRecords && (
             <>
-              <Totals rows={rows} />
+              <ReportTotals rows={rows} />
               <SectionHeader title="By member" />
               <ChipRow>
                 {listOptions(sortLabels).map(({ value, label }) => (
@@ -121,6 +123,7 @@ export function StaffReportScreen() {
             icon={ChartColumn}
             title="No data for this period"
             message="Choose a range that has worksheets, tasks or leave."
+            action={{ label: 'See today’s worksheets', onPress: () => router.dismissTo('/worksheets/team') }}
           />
         }
       />

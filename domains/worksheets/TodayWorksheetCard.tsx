@@ -13,7 +13,7 @@ export function TodayWorksheetCard() {
       <WorksheetSummary
         title="Daily worksheet"
         day={day}
-        caption={!recent.data && day.entries.length === 0 ? 'Record today’s work' : undefined}
+        isUnknown={!recent.data && day.entries.length === 0}
         onPress={() => router.push('/worksheet')}
       />
       <UnsentDayNotices

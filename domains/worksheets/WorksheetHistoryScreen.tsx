@@ -8,12 +8,17 @@ import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
+import type { WorksheetEntry } from '@/core/api/generated/endpoints';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { formatDate, formatRelativeDate } from '@/core/format/dates';
 import { useToday } from '@/core/session/clock';
 
 import { formatHours } from './worksheetRules';
+
+function summarizeActivities([first, ...others]: WorksheetEntry[]) {
+  return others.length > 0 ? `${first?.activity} and ${others.length}\u00a0more` : first?.activity;
+}
 
 export function WorksheetHistoryScreen() {
   const { staffId } = useLocalSearchParams<{ staffId?: string }>();
@@ -29,7 +34,7 @@ export function WorksheetHistoryScreen() {
         renderItem={({ id, date, entries, totalHours }) => (
           <ListRow
             title={formatRelativeDate(date, today)}
-            subtitle={entries.map((entry) => entry.activity).join(', ')}
+            subtitle={summarizeActivities(entries)}
             leading={<IconTile text={formatDate(date, 'EEE')} size={44} />}
             trailing={<Badge label={formatHours(totalHours)} />}
             onPress={() => router.push(`/worksheets/${id}`)}
@@ -39,8 +44,10 @@ export function WorksheetHistoryScreen() {
           <EmptyState
             icon={NotebookPen}
             title="No worksheets yet"
-            message="Submitted worksheets are kept here."
-            action={staffId ? undefined : { label: 'Fill in today’s', onPress: () => router.dismissTo('/worksheet') }}
+            message="Each submitted day is kept here, with its activities and hours."
+            action={
+              staffId ? undefined : { label: 'Open today’s worksheet', onPress: () => router.dismissTo('/worksheet') }
+            }
           />
         }
       />

@@ -26,14 +26,19 @@ const phaseTexts: Record<WorksheetDay['phase'], string> = {
 type Props = {
   title: string;
   day: Pick<WorksheetDay, 'phase' | 'entries'>;
-  /** Replaces the entry count and phase while they are unknown. */
-  caption?: string;
+  /** True until the server has said whether the day is submitted. */
+  isUnknown?: boolean;
   onPress?: () => void;
 };
 
+function describeEntries({ phase, entries }: Props['day']) {
+  if (entries.length === 0) return 'No entries yet';
+  return joinDetails(pluralize(entries.length, 'entry', 'entries'), phaseTexts[phase]);
+}
+
 /** The hero card with a day's running total. */
-export function WorksheetSummary({ title, day: { phase, entries }, caption, onPress }: Props) {
-  const totalHours = sumHours(entries);
+export function WorksheetSummary({ title, day, isUnknown, onPress }: Props) {
+  const totalHours = sumHours(day.entries);
   return (
     <Card variant="hero" onPress={onPress}>
       <Row>
@@ -41,20 +46,16 @@ export function WorksheetSummary({ title, day: { phase, entries }, caption, onPr
           size={68}
           color="onPrimary"
           percentage={Math.min((totalHours / FULL_DAY_HOURS) * 100, 100)}
-          label={formatHours(totalHours)}
+          label={isUnknown ? '–' : formatHours(totalHours)}
         />
         <Column gap="xs" grow>
           <AppText variant="heading" color="onPrimary">
             {title}
           </AppText>
           <AppText variant="caption" color="onPrimaryMuted">
-            {caption ??
-              joinDetails(
-                entries.length > 0 ? pluralize(entries.length, 'entry', 'entries') : 'No entries yet',
-                phaseTexts[phase],
-              )}
+            {isUnknown ? 'Record today’s work' : describeEntries(day)}
           </AppText>
-          {phase === 'pending' && <Badge tone="onPrimary" icon={CloudUpload} label="Pending sync" />}
+          {day.phase === 'pending' && <Badge tone="onPrimary" icon={CloudUpload} label="Pending sync" />}
         </Column>
         {onPress && <Icon icon={ChevronRight} color="onPrimary" />}
       </Row>
