@@ -37,4 +37,10 @@ export const scenes: Scene[] = [
   { name: 'new', role: 'admin', path: '/enquiries/new', steps: submitShortPhone },
   { name: 'edit', role: 'admin', path: async (api) => `${await createPathLookup('new')(api)}/edit` },
   { name: 'no-results', role: 'admin', path: '/enquiries', steps: searchWithoutResults },
+  {
+    name: 'no-results-in-status',
+    role: 'admin',
+    path: '/enquiries?filter=lost',
+    steps: searchWithoutResults,
+  },
 ];

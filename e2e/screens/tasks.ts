@@ -25,6 +25,17 @@ export const scenes: Scene[] = [
   { name: 'new', role: 'hr', path: '/tasks/new' },
   { name: 'staff', role: 'hr', path: async (api) => `/tasks?assigneeId=${await findFacultyId(api)}` },
   {
+    name: 'cancelled',
+    role: 'admin',
+    path: '/work?filter=cancelled',
+  },
+  {
+    name: 'note',
+    role: 'faculty',
+    path: (api) => findTaskPath(api, 'assigneeId'),
+    steps: (page) => page.getByRole('button', { name: 'Add note' }).click(),
+  },
+  {
     name: 'no-results',
     role: 'faculty',
     path: '/work',

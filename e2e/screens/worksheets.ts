@@ -29,5 +29,17 @@ export const scenes: Scene[] = [
     path: '/worksheets/team',
     steps: (page) => page.getByRole('button', { name: 'Previous day' }).click(),
   },
+  {
+    name: 'team-no-results',
+    role: 'hr',
+    path: '/worksheets/team',
+    steps: (page) => page.getByRole('radio', { name: 'Submitted', exact: true }).click(),
+  },
+  {
+    name: 'closed',
+    role: 'faculty',
+    path: '/worksheet?date=2026-10-11',
+    steps: (page) => page.getByText('This day is closed').waitFor(),
+  },
   { name: 'report', role: 'management', path: '/worksheets/report' },
 ];
