@@ -28,7 +28,7 @@ func seedTimetable(ctx context.Context, tx pgx.Tx, college *College) error {
 	if err != nil {
 		return err
 	}
-	subjectsByFaculty := college.assignSubjects()
+	subjectsByAssignment := college.assignSubjects()
 	var rows [][]any
 	for weekday := 1; weekday <= saturday; weekday++ {
 		periodCount := len(periodStartHours)
@@ -37,7 +37,8 @@ func seedTimetable(ctx context.Context, tx pgx.Tx, college *College) error {
 		}
 		for period := 1; period <= periodCount; period++ {
 			for sectionID, facultyID := range college.assignFaculty(weekday, period) {
-				rows = append(rows, []any{college.ID, sectionID, weekday, period, subjectsByFaculty[facultyID], facultyID, college.YearStart})
+				subject := subjectsByAssignment[assignment{sectionID, facultyID}]
+				rows = append(rows, []any{college.ID, sectionID, weekday, period, subject, facultyID, college.YearStart})
 			}
 		}
 	}
@@ -48,16 +49,19 @@ func seedTimetable(ctx context.Context, tx pgx.Tx, college *College) error {
 	return seedHolidays(ctx, tx, college)
 }
 
-// assignSubjects gives each faculty member one subject of their department's programme.
-func (c *College) assignSubjects() map[uuid.UUID]string {
-	subjectsByFaculty := map[uuid.UUID]string{}
-	for programmeIndex, departmentID := range c.DepartmentIDs {
-		subjects := programmes[programmeIndex].Subjects
-		for index, member := range c.listFaculty(departmentID) {
-			subjectsByFaculty[member.ID] = subjects[index%len(subjects)]
+type assignment struct{ sectionID, facultyID uuid.UUID }
+
+// assignSubjects gives each faculty member of a section one subject. The subjects rotate from one
+// section of a programme to the next, so that a member teaches several.
+func (c *College) assignSubjects() map[assignment]string {
+	subjectsByAssignment := map[assignment]string{}
+	for sectionIndex, section := range c.Sections {
+		rotation := sectionIndex / len(programmes)
+		for index, facultyID := range section.FacultyIDs {
+			subjectsByAssignment[assignment{section.ID, facultyID}] = section.Subjects[(index+rotation)%len(section.Subjects)]
 		}
 	}
-	return subjectsByFaculty
+	return subjectsByAssignment
 }
 
 // assignFaculty returns the faculty id by section id for one period. A section whose faculty
