@@ -56,12 +56,18 @@ async function requestCorrection(page: Page) {
   await pressButton(page, 'Request correction');
 }
 
+async function searchForNobody(page: Page) {
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill('Zzyzx');
+}
+
 export const scenes: Scene[] = [
   { name: 'classes', role: 'faculty', path: '/attendance' },
   { name: 'classes-unsent', role: 'faculty', path: '/attendance', steps: queueAndRefuseSubmits },
   { name: 'choose-class', role: 'faculty', path: '/attendance/mark' },
   { name: 'roster', role: 'faculty', path: findUnmarkedPath, steps: changeMarks },
   { name: 'roster-menu', role: 'faculty', path: findUnmarkedPath, steps: (page) => pressButton(page, 'More actions') },
+  { name: 'roster-no-results', role: 'faculty', path: findUnmarkedPath, steps: searchForNobody },
   { name: 'roster-marked', role: 'faculty', path: findMarkedPath },
   { name: 'result', role: 'faculty', path: findUnmarkedPath, steps: submitChanges },
   {
@@ -75,6 +81,7 @@ export const scenes: Scene[] = [
   { name: 'history', role: 'faculty', path: findEditedPath, steps: (page) => pressButton(page, 'History') },
   { name: 'correction-request', role: 'faculty', path: findClassPath(0, '2026-10-14'), steps: requestCorrection },
   { name: 'corrections', role: 'admin', path: '/attendance/corrections' },
+  { name: 'corrections-decided', role: 'faculty', path: '/attendance/corrections?view=decided' },
   { name: 'board', role: 'management', path: '/attendance/board' },
   { name: 'board-section', role: 'admin', path: '/attendance/board', steps: (page) => pressButton(page, /B\.Com 1 A/) },
   {

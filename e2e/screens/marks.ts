@@ -2,6 +2,8 @@ import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
 import type { SectionList, StudentList } from '@/core/api/generated/endpoints';
 
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
 async function findAcademicTab(api: HttpClient) {
   return `/students/${(await api.get<StudentList>('/students?year=2')).items[0]?.id}?tab=academic`;
 }
@@ -32,4 +34,5 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'results', role: 'management', path: '/reports/results' },
+  { name: 'results-no-results', role: 'management', path: `/reports/results?departmentId=${UNKNOWN_ID}` },
 ];
