@@ -33,7 +33,7 @@ export function BarChart<Point extends ChartPoint>(props: ChartProps<Point>) {
           <Path
             d={points.map(({ value }, index) => traceBar(plot, index, value)).join('')}
             fill={colors.primary}
-            fillOpacity={plot.bandWidth < MIN_GAPPED_BAND ? 0.6 : 0.38}
+            fillOpacity={plot.bandWidth < MIN_GAPPED_BAND ? 0.75 : 0.48}
           />
           <Path
             d={traceBar(plot, selectedIndex, points[selectedIndex]?.value ?? null, MIN_BAR_SIZE)}

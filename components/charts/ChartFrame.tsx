@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line } from 'react-native-svg';
 
 import { AppText } from '../base/AppText';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
@@ -11,9 +12,10 @@ import { NoChartData } from './NoChartData';
 import { type Axis, type ChartPoint, createPlot, findNearestIndex, type Plot, summarizePoints } from './geometry';
 
 const PLOT_HEIGHT = 112;
-/** Room above and below the plot for a marker, and for half of a tick label. */
+/** Room above and below the plot for a marker, and for half of a tick label at the default text size. */
 const PLOT_INSET = 8;
 const MAX_LABELLED_POINTS = 5;
+const MAX_LARGE_TEXT_LABELLED_POINTS = 3;
 
 export type ChartProps<Point extends ChartPoint> = {
   /** Names the chart for screen readers. */
@@ -33,21 +35,14 @@ type Props<Point extends ChartPoint> = ChartProps<Point> & {
 
 function AxisLabel({ text, align, grow }: { text: string; align?: 'center' | 'right'; grow?: boolean }) {
   return (
-    <AppText
-      variant="small"
-      color="muted"
-      align={align}
-      numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
-      style={grow && { flex: 1 }}
-    >
+    <AppText variant="small" color="muted" align={align} style={grow && { flex: 1 }}>
       {text}
     </AppText>
   );
 }
 
 function PointLabels({ points }: { points: ChartPoint[] }) {
-  const showsAll = points.length <= MAX_LABELLED_POINTS;
+  const showsAll = points.length <= (useHasLargeText() ? MAX_LARGE_TEXT_LABELLED_POINTS : MAX_LABELLED_POINTS);
   const labelled = showsAll
     ? points
     : [0, Math.floor((points.length - 1) / 2), -1].flatMap((index) => points.at(index) ?? []);
@@ -65,6 +60,8 @@ function PointLabels({ points }: { points: ChartPoint[] }) {
 export function ChartFrame<Point extends ChartPoint>(props: Props<Point>) {
   const { title, points, axis, formatValue, formatTick = formatValue, onOpenPoint, children } = props;
   const colors = useColors();
+  const inset = PLOT_INSET * Math.max(useWindowDimensions().fontScale, 1);
+  const height = PLOT_HEIGHT + 2 * inset;
   const [width, setWidth] = useState(0);
   const [selectedKey, setSelectedKey] = useState<string>();
 
@@ -90,15 +87,15 @@ export function ChartFrame<Point extends ChartPoint>(props: Props<Point>) {
         onPress={onOpenPoint && (() => onOpenPoint(selected))}
       />
       <View style={styles.row}>
-        <View aria-hidden style={styles.ticks}>
+        <View aria-hidden style={[styles.ticks, { height }]}>
           {ticks.map((tick) => (
             <AxisLabel key={tick} text={formatTick(tick)} />
           ))}
         </View>
         <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          <View style={styles.canvas}>
-            <Svg width={width} height={styles.canvas.height} style={StyleSheet.absoluteFill}>
-              <G transform={`translate(0 ${PLOT_INSET})`}>
+          <View style={{ height }}>
+            <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
+              <G transform={`translate(0 ${inset})`}>
                 {ticks.map((tick) => (
                   <Line key={tick} x1={0} x2={width} y1={plot.getY(tick)} y2={plot.getY(tick)} stroke={colors.border} />
                 ))}
@@ -130,7 +127,6 @@ export function ChartFrame<Point extends ChartPoint>(props: Props<Point>) {
 const styles = StyleSheet.create({
   chart: { marginTop: -spacing.sm },
   row: { flexDirection: 'row' },
-  ticks: { height: PLOT_HEIGHT + 2 * PLOT_INSET, justifyContent: 'space-between', paddingRight: spacing.sm },
+  ticks: { justifyContent: 'space-between', paddingRight: spacing.sm },
   plot: { flex: 1 },
-  canvas: { height: PLOT_HEIGHT + 2 * PLOT_INSET },
 });

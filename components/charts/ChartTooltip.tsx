@@ -24,7 +24,7 @@ export function ChartTooltip({ text, rightOffset, onPress }: Props) {
     <View style={styles.row}>
       <Container {...(onPress && { onPress })} style={styles.target}>
         <View style={styles.bubble} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-          <AppText variant="badge" color="background" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText variant="badge" color="background">
             {text}
           </AppText>
           {onPress && <Icon icon={ChevronRight} color="background" size={14} />}

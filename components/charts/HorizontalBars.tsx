@@ -5,6 +5,7 @@ import { AppText } from '../base/AppText';
 import { Row } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
 import { Button } from '../controls/Button';
+import { useHasLargeText } from '../layout/useHasLargeText';
 import { ProgressBar } from '../meters/ProgressBar';
 import type { ColorName } from '@/tokens/colors';
 import { sizes, spacing } from '@/tokens/layout';
@@ -38,11 +39,12 @@ type RowProps = Scale & { bar: Omit<HorizontalBar, 'key'>; labelVariant?: TextVa
 /** One labelled bar, also for use as the row of a list. */
 export function HorizontalBarRow({ bar, maximum, target, labelVariant }: RowProps) {
   const { label, value, valueText, detail, color, onPress } = bar;
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <Container accessible {...(onPress && { onPress })} style={styles.row}>
-      <Row spread align="flex-start">
-        <AppText variant={labelVariant} numberOfLines={2}>
+      <Row spread wrap={hasLargeText} align="flex-start" style={styles.text}>
+        <AppText variant={labelVariant} numberOfLines={hasLargeText ? undefined : 2}>
           {label}
         </AppText>
         <AppText variant="bodyStrong" style={styles.value}>
@@ -71,7 +73,7 @@ export function HorizontalBars({ bars, maximum, target }: Partial<Scale> & { bar
   const isCollapsed = !isExpanded && bars.length > COLLAPSED_COUNT + 1;
   const fullValue = maximum ?? (Math.max(...bars.map((bar) => bar.value)) || 1);
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isCollapsed && styles.collapsedList]}>
       {(isCollapsed ? bars.slice(0, COLLAPSED_COUNT) : bars).map((bar) => (
         <HorizontalBarRow key={bar.key} bar={bar} maximum={fullValue} target={target} />
       ))}
@@ -82,6 +84,8 @@ export function HorizontalBars({ bars, maximum, target }: Partial<Scale> & { bar
 
 const styles = StyleSheet.create({
   list: { marginTop: -spacing.xs, marginBottom: -2 },
+  collapsedList: { marginBottom: -spacing.gap },
   row: { minHeight: sizes.touchTarget, gap: 5, paddingVertical: 6 },
+  text: { rowGap: 0 },
   value: { flexShrink: 0 },
 });

@@ -18,11 +18,14 @@ function Series({ points, plot, selectedIndex, target }: SeriesProps) {
     value === null ? [] : { index, x: plot.getX(index), y: plot.getY(value) },
   );
   const selected = positions.find(({ index }) => index === selectedIndex);
-  const line = `M${positions.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+  // The only point of a one-point chart is drawn as a level across the plot.
+  const vertices =
+    points.length === 1 ? positions.flatMap(({ y }) => [0, plot.width].map((x) => ({ x, y }))) : positions;
+  const line = `M${vertices.map(({ x, y }) => `${x} ${y}`).join('L')}`;
   const markerInset = MARKER_RADIUS + 1;
   return (
     <>
-      <Path d={`${line}V${plot.height}H${positions[0]?.x}z`} fill={colors.primary} fillOpacity={0.13} />
+      <Path d={`${line}V${plot.height}H${vertices[0]?.x}z`} fill={colors.primary} fillOpacity={0.13} />
       {target !== undefined && (
         <Line
           x1={0}

@@ -15,12 +15,16 @@ test.each([
   expect(fitZeroBasedAxis(createPoints(null, highest)).maximum).toBe(expectedMaximum);
 });
 
-test('a percentage axis starts at 50 when nothing is lower', () => {
+test('a percentage axis starts at 50 when every value is well above it', () => {
   expect(fitPercentageAxis(createPoints(80, null), 75).minimum).toBe(50);
 });
 
 test('a percentage axis starts at 0 to include a low target', () => {
   expect(fitPercentageAxis(createPoints(80), 40).minimum).toBe(0);
+});
+
+test('a percentage axis starts at 0 when a value is just above 50', () => {
+  expect(fitPercentageAxis(createPoints(80, 56), 75).minimum).toBe(0);
 });
 
 test('a single point is centred', () => {

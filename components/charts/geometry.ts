@@ -14,6 +14,8 @@ export type Plot = {
 };
 
 const roundSteps = [1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10];
+/** On an axis from 50, a lower value would lie along the bottom and read as zero. */
+const MIN_HALF_AXIS_VALUE = 60;
 
 function listValues(points: ChartPoint[]) {
   return points.flatMap(({ value }) => value ?? []);
@@ -27,9 +29,9 @@ export function fitZeroBasedAxis(points: ChartPoint[]): Axis {
   return { minimum: 0, maximum: 2 * (steps.find((step) => step >= half && Number.isInteger(step)) ?? half) };
 }
 
-/** An axis up to 100 that starts at 50 when every value and the target allow it. */
+/** An axis up to 100 that starts at 50 when every value and the target stay well above it. */
 export function fitPercentageAxis(points: ChartPoint[], target = 100): Axis {
-  return { minimum: Math.min(...listValues(points), target) >= 50 ? 50 : 0, maximum: 100 };
+  return { minimum: Math.min(...listValues(points), target) >= MIN_HALF_AXIS_VALUE ? 50 : 0, maximum: 100 };
 }
 
 export function createPlot(width: number, height: number, pointCount: number, { minimum, maximum }: Axis): Plot {

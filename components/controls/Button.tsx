@@ -4,12 +4,10 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
+import { useRowShareStyle } from '../layout/useRowShareStyle';
 import type { ColorName } from '@/tokens/colors';
 import { radii, sizes, spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
-
-/** Keeps a one-word label from breaking in a third of a row. */
-const SHARED_ROW_MAX_FONT_SCALE = 1.5;
 
 const colorsByVariant = {
   primary: { background: 'primaryFill', content: 'onPrimary' },
@@ -27,7 +25,7 @@ type Props = {
   icon?: LucideIcon;
   /** The height of a touch target, for a button inside a card or row. */
   compact?: boolean;
-  /** Shares a row equally with its siblings. */
+  /** Shares a `<Row wrap>` equally with its siblings. */
   grow?: boolean;
   isBusy?: boolean;
   disabled?: boolean;
@@ -46,6 +44,7 @@ export function Button({
   accessibilityLabel,
 }: Props) {
   const colors = useColors();
+  const shareStyle = useRowShareStyle();
   const { background, content } = colorsByVariant[variant];
   return (
     <Touchable
@@ -56,17 +55,12 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        grow && styles.grow,
+        grow && [shareStyle, styles.grow],
         background ? { backgroundColor: colors[background] } : styles.link,
       ]}
     >
       {isBusy ? <ActivityIndicator color={colors[content]} /> : icon && <Icon icon={icon} color={content} size={18} />}
-      <AppText
-        variant={background ? 'bodyStrong' : 'captionStrong'}
-        color={content}
-        align="center"
-        maxFontSizeMultiplier={grow ? SHARED_ROW_MAX_FONT_SCALE : 2}
-      >
+      <AppText variant={background ? 'bodyStrong' : 'captionStrong'} color={content} align="center">
         {label}
       </AppText>
     </Touchable>
@@ -85,6 +79,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: radii.input, paddingHorizontal: spacing.card },
-  grow: { flex: 1, paddingHorizontal: spacing.sm },
+  grow: { paddingHorizontal: spacing.sm },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
 });

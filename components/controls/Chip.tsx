@@ -29,7 +29,7 @@ export function Chip({ label, isSelected, onPress, opensPicker, accessibilityLab
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        <AppText variant="captionStrong" color={color} numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <AppText variant="captionStrong" color={color} numberOfLines={1}>
           {label}
         </AppText>
         {opensPicker && <Icon icon={ChevronDown} color={color} size={15} />}
@@ -69,7 +69,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: 240, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: 280, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

@@ -28,7 +28,7 @@ export function ContactActions({ phone, email }: { phone?: string; email?: strin
   const { callPhone, textPhone, writeEmail } = useContactLinks();
   if (!phone && !email) return null;
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       {!!phone && <Button compact grow variant="tinted" icon={Phone} label="Call" onPress={() => callPhone(phone)} />}
       {!!phone && (
         <Button compact grow variant="tinted" icon={MessageCircle} label="Text" onPress={() => textPhone(phone)} />

@@ -1,18 +1,25 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../base/AppText';
+import { Card } from '../base/Card';
 import { Row } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
 import { formatDate, getIsoWeekday, getMonthRange, listDates, shiftMonths } from '@/core/format/dates';
 import type { Tone } from '@/tokens/colors';
-import { radii, sizes } from '@/tokens/layout';
+import { radii, sizes, spacing } from '@/tokens/layout';
 import { createStyles, useColors } from '@/tokens/theme';
 
 import { IconButton } from './IconButton';
 
 const weekdayInitials = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const MIN_GRID_WIDTH = weekdayInitials.length * sizes.touchTarget;
+/** Under this window width the grid does not fit a card inside the screen's inset. */
+const MIN_INSET_WINDOW_WIDTH = MIN_GRID_WIDTH + 2 * (spacing.screen + spacing.xs);
+// Slightly under 100 / 7, so rounding never wraps the seventh column.
+const COLUMN_PERCENTAGE = 14.28;
 
 /** `description` is read to screen readers; `mark` is a short text under the number, so colour is not the only cue. */
 export type DayState = { tone: Tone; description: string; mark?: string };
@@ -24,16 +31,21 @@ type Props = {
   getDayState: (date: string) => DayState | undefined;
   selectedDate?: string;
   onSelectDate: (date: string) => void;
-  /** The last date that the arrows can reach. */
+  /** The last date that the arrows can reach. Later days have no tile. */
   maximum?: string;
+  /** A legend or notice under the days. */
+  children?: ReactNode;
 };
 
-export function MonthCalendar({ month, onMonthChange, getDayState, selectedDate, onSelectDate, maximum }: Props) {
+/** A card with a month's days. On a narrow phone it reaches the screen's edges, so each day is a full touch target. */
+export function MonthCalendar(props: Props) {
+  const { month, onMonthChange, getDayState, selectedDate, onSelectDate, maximum, children } = props;
+  const isEdgeToEdge = useWindowDimensions().width < MIN_INSET_WINDOW_WIDTH;
   const styles = useStyles();
   const colors = useColors();
   const range = getMonthRange(month);
   return (
-    <View>
+    <Card style={isEdgeToEdge && styles.edgeToEdge}>
       <Row gap="none" style={styles.header}>
         <AppText variant="heading" role="heading" style={{ flex: 1 }}>
           {formatDate(month, 'MMMM yyyy')}
@@ -52,23 +64,16 @@ export function MonthCalendar({ month, onMonthChange, getDayState, selectedDate,
           onPress={() => onMonthChange(shiftMonths(range.from, 1))}
         />
       </Row>
-      <View testID="weekday-columns" style={styles.grid}>
+      <View style={styles.grid}>
         {weekdayInitials.map((initial, index) => (
-          <AppText
-            key={index}
-            aria-hidden
-            variant="caption"
-            color="muted"
-            align="center"
-            maxFontSizeMultiplier={1.3}
-            style={styles.weekday}
-          >
+          <AppText key={index} aria-hidden variant="caption" color="muted" align="center" style={styles.weekday}>
             {initial}
           </AppText>
         ))}
         <View style={{ width: `${(getIsoWeekday(range.from) - 1) * COLUMN_PERCENTAGE}%` }} />
         {listDates(range).map((date) => {
           const { tone = 'neutral', description = '', mark } = getDayState(date) ?? {};
+          const isAfterMaximum = maximum !== undefined && date > maximum;
           return (
             <Touchable
               key={date}
@@ -80,15 +85,15 @@ export function MonthCalendar({ month, onMonthChange, getDayState, selectedDate,
               <View
                 style={[
                   styles.day,
-                  { backgroundColor: colors[`${tone}Tint`] },
+                  !isAfterMaximum && { backgroundColor: colors[`${tone}Tint`] },
                   date === selectedDate && styles.selected,
                 ]}
               >
-                <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.3}>
+                <AppText variant="badge" color={tone}>
                   {formatDate(date, 'd')}
                 </AppText>
                 {mark && (
-                  <AppText variant="small" color={tone} allowFontScaling={false} style={styles.mark}>
+                  <AppText variant="small" color={tone} numberOfLines={1} adjustsFontSizeToFit style={styles.mark}>
                     {mark}
                   </AppText>
                 )}
@@ -97,20 +102,19 @@ export function MonthCalendar({ month, onMonthChange, getDayState, selectedDate,
           );
         })}
       </View>
-    </View>
+      {children}
+    </Card>
   );
 }
 
-// Slightly under 100 / 7, so rounding never wraps the seventh column.
-const COLUMN_PERCENTAGE = 14.28;
-
 const useStyles = createStyles((colors) => ({
-  header: { marginTop: -8, marginRight: -10 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -6 },
+  edgeToEdge: { marginHorizontal: -spacing.screen, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
+  header: { marginTop: -spacing.sm, marginBottom: -spacing.gap, marginRight: -10 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', width: '100%', minWidth: MIN_GRID_WIDTH },
   weekday: { width: `${COLUMN_PERCENTAGE}%`, marginBottom: 4 },
-  cell: { width: `${COLUMN_PERCENTAGE}%`, height: sizes.touchTarget, padding: 2 },
+  cell: { width: `${COLUMN_PERCENTAGE}%`, minHeight: sizes.touchTarget, padding: 2 },
   day: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.small,

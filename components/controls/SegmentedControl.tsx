@@ -9,6 +9,7 @@ import type { Option } from './options';
 
 type Props<Value> = { options: Option<Value>[]; value: Value; onChange: (value: Value) => void };
 
+/** Segments that do not fit one line, as with large text, continue on the next. */
 export function SegmentedControl<Value extends string | number>({ options, value, onChange }: Props<Value>) {
   const styles = useStyles();
   return (
@@ -24,12 +25,7 @@ export function SegmentedControl<Value extends string | number>({ options, value
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText
-                variant="captionStrong"
-                color={isSelected ? 'text' : 'muted'}
-                align="center"
-                maxFontSizeMultiplier={1.3}
-              >
+              <AppText variant="captionStrong" color={isSelected ? 'text' : 'muted'} align="center">
                 {option.label}
               </AppText>
             </View>
@@ -43,6 +39,7 @@ export function SegmentedControl<Value extends string | number>({ options, value
 const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.input,
     backgroundColor: colors.fill,

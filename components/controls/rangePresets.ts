@@ -10,7 +10,7 @@ export function getMonthToDate(today: string): DateRange {
 }
 
 /** The academic year up to today. An early rollover puts `academicYearStart` in the future: the year before applies. */
-function getYearToDate(today: string, academicYearStart: string): DateRange {
+export function getYearToDate(today: string, academicYearStart: string): DateRange {
   const from = [academicYearStart, shiftMonths(academicYearStart, -12)].find((start) => start <= today);
   return { from: from ?? today, to: today };
 }

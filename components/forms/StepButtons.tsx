@@ -14,7 +14,7 @@ type Props = {
 export function StepButtons({ nextLabel, isBusy, onNext, onPrevious }: Props) {
   useAndroidBack(isBusy ? undefined : onPrevious);
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       {onPrevious && <Button variant="tinted" label="Previous" disabled={isBusy} onPress={onPrevious} />}
       <Button grow label={nextLabel} isBusy={isBusy} onPress={onNext} />
     </Row>

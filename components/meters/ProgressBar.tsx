@@ -28,7 +28,7 @@ function AnimatedFill({ percentage, style }: FillProps) {
 }
 
 /** Decorative: show the value as text beside it. */
-export function ProgressBar({ percentage, color = 'primaryFill', target, isAnimated = true }: Props) {
+export function ProgressBar({ percentage, color = 'primary', target, isAnimated = true }: Props) {
   const styles = useStyles();
   const backgroundColor = useColors()[color];
   const Fill = isAnimated ? AnimatedFill : StaticFill;

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { Circle, type CircleProps, G } from 'react-native-svg';
 
@@ -24,6 +24,8 @@ type Props = {
   target?: number;
   /** Off in a list row, which is recycled for other records. */
   isAnimated?: boolean;
+  /** Scales the ring and its label with the system text size, up to 200%. */
+  followsTextSize?: boolean;
 };
 
 type ArcProps = CircleProps & { percentage: number; circumference: number };
@@ -53,9 +55,12 @@ export function ProgressRing({
   color = 'primary',
   target,
   isAnimated = true,
+  followsTextSize = false,
 }: Props) {
   const colors = useColors();
-  const size = useIsNarrow() ? Math.min(regularSize, MAX_NARROW_SIZE) : regularSize;
+  const { fontScale } = useWindowDimensions();
+  const baseSize = useIsNarrow() ? Math.min(regularSize, MAX_NARROW_SIZE) : regularSize;
+  const size = followsTextSize ? baseSize * Math.min(fontScale, 2) : baseSize;
   const isOnHero = color === 'onPrimary';
   const strokeWidth = Math.round(size / 10.5);
   const center = size / 2;
@@ -89,7 +94,11 @@ export function ProgressRing({
           )}
         </G>
       </Svg>
-      <AppText variant={selectLabelVariant(size)} color={isOnHero ? 'onPrimary' : 'text'} allowFontScaling={false}>
+      <AppText
+        variant={selectLabelVariant(baseSize)}
+        color={isOnHero ? 'onPrimary' : 'text'}
+        allowFontScaling={followsTextSize}
+      >
         {label}
       </AppText>
     </View>

@@ -24,7 +24,8 @@ export function StatCard({ label, value, footer, onPress }: Props) {
       onPress={onPress}
       style={{ flexGrow: 1, flexBasis, gap: spacing.xs, paddingHorizontal: isNarrow && !hasLargeText ? 10 : 14 }}
     >
-      <AppText variant="captionStrong" color="muted">
+      {/* The label takes the spare height, so figures line up when a neighbour's label wraps. */}
+      <AppText variant="captionStrong" color="muted" style={{ flexGrow: 1 }}>
         {label}
       </AppText>
       <AppText variant={isNarrow ? 'title' : 'figure'} numberOfLines={1} adjustsFontSizeToFit>

@@ -9,7 +9,13 @@ import { ListRow } from '../lists/ListRow';
 
 import { runAfterDismissal, Sheet } from './Sheet';
 
-type MenuAction = { label: string; detail?: string; icon: LucideIcon; isDestructive?: boolean; onPress: () => void };
+export type MenuAction = {
+  label: string;
+  detail?: string;
+  icon: LucideIcon;
+  isDestructive?: boolean;
+  onPress: () => void;
+};
 
 /** A false entry is left out, so an action can be written as `canEdit && {…}`. */
 type Props = { title: string; actions: (MenuAction | false)[] };

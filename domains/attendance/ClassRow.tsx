@@ -1,7 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/base/Badge';
+import { Icon } from '@/components/base/Icon';
 import { IconTile } from '@/components/base/IconTile';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import { joinDetails, pluralize } from '@/core/format/text';
 import { useAppSelector } from '@/core/store/hooks';
@@ -16,8 +19,15 @@ const badgesByState = {
   refused: { label: 'Not saved', tone: 'danger' },
 } as const;
 
+/** In a narrow row, a marked class shows only the tick and leaves the width to its subject. */
 export function ClassStateBadge({ state }: { state: Exclude<ClassState, 'unmarked'> }) {
-  return <Badge {...badgesByState[state]} />;
+  const isNarrow = useIsNarrow();
+  if (state !== 'marked' || !isNarrow) return <Badge {...badgesByState[state]} />;
+  return (
+    <View role="img" aria-label={badgesByState.marked.label}>
+      <Icon icon={Check} color="success" size={18} />
+    </View>
+  );
 }
 
 export function PeriodTile({ period, state }: { period: number | null; state: ClassState }) {

@@ -38,7 +38,7 @@ function RefusedSubmitCard({ item }: { item: SubmitItem }) {
           </AppText>
         </Column>
       </Row>
-      <Row gap="sm" align="stretch">
+      <Row wrap gap="sm" align="stretch">
         <Button compact grow variant="neutral" label="Discard mine" onPress={discardMarks} />
         <Button compact grow label={isConflict(item) ? 'Compare' : 'Review'} onPress={() => openClassScreen(slot)} />
       </Row>

@@ -20,7 +20,7 @@ import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
 import { BreakdownCard } from '@/domains/reports/BreakdownCard';
 import { ExportButton } from '@/domains/reports/ExportButton';
-import { noRowsState } from '@/domains/reports/ReportListScreen';
+import { NoReportRows } from '@/domains/reports/NoReportRows';
 import { combineResources } from '@/domains/reports/combineResources';
 import { createListSource, createLoadedSource } from '@/domains/reports/csvSources';
 import {
@@ -76,7 +76,7 @@ function DepartmentCard({ filter, target }: { filter: ReportFilter; target: numb
 function RelatedReports({ filter }: { filter: ReportFilter }) {
   const openRegister = () => openReport('register', { sectionId: filter.sectionId, month: filter.to });
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       <Button compact grow variant="tinted" icon={Table} label="Register" onPress={openRegister} />
       <Button
         compact
@@ -167,7 +167,13 @@ export function AttendanceReportScreen() {
         }
         getKey={(row) => ('studentId' in row ? row.studentId : row.key)}
         renderItem={(row) => ('studentId' in row ? <StudentBarRow row={row} target={target} /> : renderGroup(row))}
-        empty={view === 'belowTarget' && report.data?.entryCount ? allOnTargetState : noRowsState}
+        empty={
+          view === 'belowTarget' && report.data?.entryCount ? (
+            allOnTargetState
+          ) : (
+            <NoReportRows compact filter={filter} />
+          )
+        }
       />
     </Screen>
   );

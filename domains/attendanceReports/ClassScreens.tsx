@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/base/Badge';
 import { IconTile } from '@/components/base/IconTile';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import type { MarkedClass, UnmarkedClass } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
@@ -29,11 +30,13 @@ const allMarkedState = (
 );
 
 function ReportClassRow({ row, trailing }: { row: MarkedClass | UnmarkedClass; trailing?: ReactNode }) {
+  const isNarrow = useIsNarrow();
+  const date = formatDate(row.date, 'EEE d MMM');
   return (
     <ListRow
       title={row.sectionLabel}
-      subtitle={joinDetails(formatDate(row.date, 'EEE d MMM'), row.subject)}
-      leading={<IconTile text={`P${row.period}`} />}
+      subtitle={isNarrow ? `${date} · Period ${row.period}\n${row.subject}`.trim() : joinDetails(date, row.subject)}
+      leading={!isNarrow && <IconTile text={`P${row.period}`} />}
       trailing={trailing}
       onPress={() => openClassScreen(row)}
     />
@@ -55,7 +58,7 @@ export function MarkedClassesScreen() {
       getSummary={({ percentage, attendedCount, entryCount, totalCount }) => ({
         label: subject === undefined ? 'All subjects' : subject || NO_SUBJECT_LABEL,
         value: formatPercentage(percentage),
-        detail: `${formatNumber(attendedCount)} attended of ${formatNumber(entryCount)} marked, in ${formatCount(totalCount, 'class', 'classes')}`,
+        detail: `${formatNumber(attendedCount)} of ${formatNumber(entryCount)} attended in ${formatCount(totalCount, 'class', 'classes')}`,
       })}
       getKey={(row) => row.id}
       renderItem={(row) => (

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ComponentProps, useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef, useAnimatedStyle, useScrollOffset } from 'react-native-reanimated';
 
 import { AppText } from '@/components/base/AppText';
@@ -18,8 +18,21 @@ import { formatAttendedClasses, getDayTone, getStandingTone } from './standing';
 
 const NAME_WIDTH = 132;
 const DAY_WIDTH = 38;
-/** The columns have fixed widths, so their text grows less than elsewhere. */
-const MAX_TEXT_SCALE = 1.2;
+const ROW_HEIGHT = 48;
+const MAX_NAME_WIDTH_SHARE = 0.48;
+
+/** The grid's sizes follow the system text size. The names leave about half of the window to the days. */
+function useGridSizes() {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), 2);
+  return {
+    nameWidth: Math.min(NAME_WIDTH * scale, MAX_NAME_WIDTH_SHARE * width),
+    dayWidth: DAY_WIDTH * scale,
+    rowHeight: ROW_HEIGHT * scale,
+  };
+}
+
+type GridSizes = ReturnType<typeof useGridSizes>;
 
 type PinnedStyle = ComponentProps<typeof Animated.View>['style'];
 
@@ -27,25 +40,29 @@ function DayCell({
   attendedCount = 0,
   entryCount = 0,
   date,
+  width,
 }: {
   attendedCount?: number;
   entryCount?: number;
   date: string;
+  width: number;
 }) {
   const styles = useStyles();
   const colors = useColors();
-  if (entryCount === 0) return <View style={styles.cell} />;
+  if (entryCount === 0)
+    return (
+      <View style={[styles.column, { width }]}>
+        <View style={styles.noClassDot} />
+      </View>
+    );
   const tone = getDayTone({ attendedCount, entryCount });
   return (
-    <View style={[styles.cell, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <AppText
-        variant="badge"
-        color={tone}
-        aria-label={`${date}: ${attendedCount} of ${entryCount}`}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      >
-        {attendedCount}/{entryCount}
-      </AppText>
+    <View style={[styles.column, { width }]}>
+      <View style={[styles.cell, { backgroundColor: colors[`${tone}Tint`] }]}>
+        <AppText variant="badge" color={tone} aria-label={`${date}: ${attendedCount} of ${entryCount}`}>
+          {attendedCount}/{entryCount}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -54,29 +71,27 @@ function StudentRow({
   row,
   dateLabels,
   pinnedStyle,
+  sizes,
 }: {
   row: RegisterRow;
   dateLabels: string[];
   pinnedStyle: PinnedStyle;
+  sizes: GridSizes;
 }) {
   const styles = useStyles();
   const { attendanceTarget } = useMe().institution;
   return (
-    <View style={styles.row}>
-      <Animated.View style={[styles.name, pinnedStyle]}>
+    <View style={[styles.row, { height: sizes.rowHeight }]}>
+      <Animated.View style={[styles.name, { width: sizes.nameWidth }, pinnedStyle]}>
         <Touchable
           aria-label={`${row.name}, ${formatAttendedClasses(row)}`}
           onPress={() => router.push(`/students/${row.studentId}?tab=attendance`)}
           style={styles.nameTarget}
         >
-          <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <AppText variant="captionStrong" numberOfLines={1}>
             {row.name}
           </AppText>
-          <AppText
-            variant="badge"
-            color={getStandingTone(row.percentage, attendanceTarget)}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
+          <AppText variant="badge" color={getStandingTone(row.percentage, attendanceTarget)}>
             {formatPercentage(row.percentage)}
           </AppText>
         </Touchable>
@@ -85,6 +100,7 @@ function StudentRow({
         <DayCell
           key={index}
           date={date}
+          width={sizes.dayWidth}
           attendedCount={row.attendedCounts[index]}
           entryCount={row.entryCounts[index]}
         />
@@ -96,6 +112,7 @@ function StudentRow({
 /** Students × days. The names and the dates stay in view while the other direction scrolls. */
 export function RegisterGrid({ register, refreshes }: { register: AttendanceRegister; refreshes: Refreshable }) {
   const styles = useStyles();
+  const sizes = useGridSizes();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const pinnedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollOffset.value }] }));
@@ -104,28 +121,28 @@ export function RegisterGrid({ register, refreshes }: { register: AttendanceRegi
   return (
     <View style={styles.frame}>
       <Animated.ScrollView ref={scrollRef} horizontal bounces={false} scrollEventThrottle={1}>
-        <View style={{ width: NAME_WIDTH + dates.length * DAY_WIDTH + spacing.sm }}>
-          <View aria-hidden style={[styles.row, styles.header]}>
-            <Animated.View style={[styles.name, pinnedStyle]}>
-              <AppText variant="label" color="muted" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        <View style={{ width: sizes.nameWidth + dates.length * sizes.dayWidth + spacing.sm }}>
+          <View aria-hidden style={[styles.row, styles.header, { height: sizes.rowHeight }]}>
+            <Animated.View style={[styles.name, { width: sizes.nameWidth }, pinnedStyle]}>
+              <AppText variant="label" color="muted">
                 Student
               </AppText>
             </Animated.View>
             {dates.map((date) => (
-              <View key={date} style={styles.cell}>
-                <AppText variant="small" color="muted" allowFontScaling={false}>
+              <View key={date} style={[styles.column, { width: sizes.dayWidth }]}>
+                <AppText variant="small" color="muted">
                   {formatDate(date, 'EEEEE')}
                 </AppText>
-                <AppText variant="badge" allowFontScaling={false}>
-                  {formatDate(date, 'd')}
-                </AppText>
+                <AppText variant="badge">{formatDate(date, 'd')}</AppText>
               </View>
             ))}
           </View>
           <FlashList
             data={register.students}
             keyExtractor={(row) => row.studentId}
-            renderItem={({ item }) => <StudentRow row={item} dateLabels={dateLabels} pinnedStyle={pinnedStyle} />}
+            renderItem={({ item }) => (
+              <StudentRow row={item} dateLabels={dateLabels} pinnedStyle={pinnedStyle} sizes={sizes} />
+            )}
             refreshControl={useRefreshControl(refreshes)}
           />
         </View>
@@ -143,12 +160,10 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  row: { height: 48, flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   header: { borderBottomWidth: 1, borderColor: colors.border },
   name: {
     zIndex: 1,
-    width: NAME_WIDTH - 2,
-    marginRight: 2,
     alignSelf: 'stretch',
     justifyContent: 'center',
     paddingLeft: 14,
@@ -158,10 +173,11 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   nameTarget: { flex: 1, justifyContent: 'center' },
+  column: { alignItems: 'center', paddingHorizontal: 2 },
+  noClassDot: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.border },
   cell: {
-    width: DAY_WIDTH - 4,
-    height: 36,
-    marginHorizontal: 2,
+    alignSelf: 'stretch',
+    paddingVertical: 10,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.small,

@@ -95,7 +95,12 @@ export function RegisterScreen() {
     >
       <Column grow style={{ ...insets, paddingBottom: insets.paddingBottom - spacing.section }}>
         {sections?.length === 0 ? (
-          <EmptyState icon={Users} title="No sections yet" message="The register starts once a section has students." />
+          <EmptyState
+            icon={Users}
+            title="No sections yet"
+            message="The register starts once a section has students."
+            action={{ label: 'Open sections', onPress: () => router.push('/sections') }}
+          />
         ) : (
           <ResourceView
             resource={combineResources({ sectionList, register })}

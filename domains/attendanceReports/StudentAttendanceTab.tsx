@@ -4,9 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
-import { Column, Row } from '@/components/base/Stack';
 import { ResourceView } from '@/components/feedback/ResourceView';
-import { ProgressRing } from '@/components/meters/ProgressRing';
+import { RingSummary } from '@/components/meters/RingSummary';
 import type { Student, StudentAttendanceSummary } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { formatDateRange } from '@/core/format/dates';
@@ -24,30 +23,27 @@ function SummaryCard({ summary, target, note }: { summary: StudentAttendanceSumm
   const tone = getStandingTone(percentage, target);
   return (
     <Card>
-      <Row gap="card">
-        <ProgressRing
-          size={96}
-          percentage={percentage}
-          label={formatPercentage(percentage)}
-          color={`${tone}Fill`}
-          target={target}
-        />
-        <Column gap="xs" grow>
-          {percentage !== null && (
-            <Badge
-              tone={tone}
-              icon={isBelowTarget ? TriangleAlert : CircleCheck}
-              label={isBelowTarget ? `Below ${target}%` : 'On track'}
-            />
-          )}
-          <AppText variant="bodyStrong">
-            {percentage === null ? 'No attendance yet' : formatAttendedClasses(summary)}
-          </AppText>
-          <AppText variant="caption" color="muted">
-            {note}
-          </AppText>
-        </Column>
-      </Row>
+      <RingSummary
+        size={96}
+        percentage={percentage}
+        label={formatPercentage(percentage)}
+        color={`${tone}Fill`}
+        target={target}
+      >
+        {percentage !== null && (
+          <Badge
+            tone={tone}
+            icon={isBelowTarget ? TriangleAlert : CircleCheck}
+            label={isBelowTarget ? `Below ${target}%` : 'On track'}
+          />
+        )}
+        <AppText variant="bodyStrong">
+          {percentage === null ? 'No attendance yet' : formatAttendedClasses(summary)}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {note}
+        </AppText>
+      </RingSummary>
     </Card>
   );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
-import { Card } from '@/components/base/Card';
 import { IconTile } from '@/components/base/IconTile';
 import { Row } from '@/components/base/Stack';
 import { type DayState, MonthCalendar } from '@/components/controls/MonthCalendar';
@@ -63,15 +62,14 @@ export function StudentCalendarCard({ studentId, initialDate }: { studentId: str
   const { data, error, refresh } = useResource('listStudentAttendanceEntries', { id: studentId, month });
   const listEntriesOn = (date: string) => data?.items.filter((entry) => entry.date === date) ?? [];
   return (
-    <Card>
-      <MonthCalendar
-        month={month}
-        maximum={today}
-        onMonthChange={setMonth}
-        getDayState={(date) => describeDay(listEntriesOn(date))}
-        selectedDate={selectedDate}
-        onSelectDate={setSelectedDate}
-      />
+    <MonthCalendar
+      month={month}
+      maximum={today}
+      onMonthChange={setMonth}
+      getDayState={(date) => describeDay(listEntriesOn(date))}
+      selectedDate={selectedDate}
+      onSelectDate={setSelectedDate}
+    >
       {error && !data ? (
         <Notice tone="warning" message="Couldn’t load this month." action={{ label: 'Try again', onPress: refresh }} />
       ) : (
@@ -84,6 +82,6 @@ export function StudentCalendarCard({ studentId, initialDate }: { studentId: str
           onClose={() => setSelectedDate(undefined)}
         />
       )}
-    </Card>
+    </MonthCalendar>
   );
 }

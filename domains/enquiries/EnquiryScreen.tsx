@@ -54,7 +54,7 @@ export function EnquiryScreen({ enquiryId }: { enquiryId: string }) {
     }
     if (!enquiry || !isEnquiryOpen(enquiry)) return undefined;
     return (
-      <Row gap="sm" align="stretch">
+      <Row wrap gap="sm" align="stretch">
         <Button grow variant="tinted" label="Add follow-up" onPress={() => setOpenSheet('followUp')} />
         <Button
           grow

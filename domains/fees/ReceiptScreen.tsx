@@ -102,7 +102,7 @@ function ReceiptDetails({ receipt }: Props) {
 function DocumentButtons({ receipt }: Props) {
   const { sharing, printing } = useReceiptDocument();
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       <Button
         grow
         variant="tinted"

@@ -51,7 +51,7 @@ function RowCounts({ report }: { report: ImportReport }) {
   if (hasOpenQuestion(report)) return <Notice tone="primary" message="Answer below, and the rows will be checked." />;
   const rejectedCount = report.rejectedRows.length;
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       <CountTile label="Ready" value={formatNumber(report.validCount)} tone="success" />
       <CountTile label="Already here" value={formatNumber(report.duplicateCount)} tone="neutral" />
       <CountTile label="To fix" value={formatNumber(rejectedCount)} tone={rejectedCount > 0 ? 'danger' : 'neutral'} />

@@ -4,7 +4,6 @@ import { useState } from 'react';
 
 import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
-import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Stack';
 import { type DayState, MonthCalendar } from '@/components/controls/MonthCalendar';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -52,19 +51,18 @@ export function AwayCalendar() {
       getKey={(request) => request.id}
       header={
         <>
-          <Card>
-            <MonthCalendar
-              month={date}
-              onMonthChange={setDate}
-              selectedDate={date}
-              onSelectDate={setDate}
-              getDayState={(day) => presentDay(listRequestsOn(day, requests))}
-            />
+          <MonthCalendar
+            month={date}
+            onMonthChange={setDate}
+            selectedDate={date}
+            onSelectDate={setDate}
+            getDayState={(day) => presentDay(listRequestsOn(day, requests))}
+          >
             <Row gap="sm" wrap>
               <Badge tone="primary" label={`${AWAY_MARK} Away`} />
               <Badge tone="warning" label={`${PENDING_MARK} Waiting for a decision`} />
             </Row>
-          </Card>
+          </MonthCalendar>
           <SectionHeader title={date === today ? 'Today' : formatDate(date, 'EEEE, d MMMM')} />
         </>
       }

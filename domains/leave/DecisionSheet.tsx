@@ -31,7 +31,7 @@ export function DecisionButtons({ review, compact, onSelect }: ButtonsProps) {
   const { staffName } = review.request;
   const isUnpaid = findShortfall(review.charges) !== undefined;
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       <Button
         grow
         compact={compact}

@@ -1,8 +1,7 @@
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
-import { Column, Row } from '@/components/base/Stack';
 import { PercentageChart } from '@/components/charts/PercentageChart';
-import { ProgressRing } from '@/components/meters/ProgressRing';
+import { RingSummary } from '@/components/meters/RingSummary';
 import type { ExamTotal } from '@/core/api/generated/endpoints';
 import { formatPercentage, getInitials } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
@@ -18,18 +17,15 @@ export function MarksSummary({ exams }: { exams: ExamTotal[] }) {
   if (!latest) return null;
   return (
     <Card>
-      <Row gap="card">
-        <ProgressRing
-          percentage={latest.percentage}
-          label={formatPercentage(latest.percentage)}
-          color={selectMarkColor(latest.percentage)}
-        />
-        <Column gap="xs" grow>
-          {previous && <ChangeBadge change={comparePercentages(latest.percentage, previous.percentage)} />}
-          <AppText variant="bodyStrong">{`${formatNumber(latest.marks)} of ${formatNumber(latest.maxMarks)} marks`}</AppText>
-          <AppText variant="caption" color="muted">{`Latest exam: ${latest.exam}, ${latest.term}`}</AppText>
-        </Column>
-      </Row>
+      <RingSummary
+        percentage={latest.percentage}
+        label={formatPercentage(latest.percentage)}
+        color={selectMarkColor(latest.percentage)}
+      >
+        {previous && <ChangeBadge change={comparePercentages(latest.percentage, previous.percentage)} />}
+        <AppText variant="bodyStrong">{`${formatNumber(latest.marks)} of ${formatNumber(latest.maxMarks)} marks`}</AppText>
+        <AppText variant="caption" color="muted">{`Latest exam: ${latest.exam}, ${latest.term}`}</AppText>
+      </RingSummary>
       {previous && (
         <PercentageChart
           title="Total by exam"

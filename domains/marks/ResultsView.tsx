@@ -4,10 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
-import { Column, Row } from '@/components/base/Stack';
 import { BarChart } from '@/components/charts/BarChart';
 import { HorizontalBars } from '@/components/charts/HorizontalBars';
-import { ProgressRing } from '@/components/meters/ProgressRing';
+import { RingSummary } from '@/components/meters/RingSummary';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { ResultsReport, ResultSummary, SectionResult } from '@/core/api/generated/endpoints';
 import { formatPercentage, joinDetails, pluralize } from '@/core/format/text';
@@ -58,24 +57,23 @@ export function ResultsView({ report: { summary, items } }: { report: ResultsRep
   const { formatNumber } = useFormat();
   const [openSection, setOpenSection] = useState<SectionResult>();
   const onlySection = items.length === 1 ? items[0] : undefined;
-  const lowMarksText = describeLowMarks(summary);
+  const [lowCount] = summary.bandCounts;
   return (
     <>
       <Card>
-        <Row gap="card">
-          <ProgressRing
-            percentage={summary.percentage}
-            label={formatPercentage(summary.percentage)}
-            color={selectMarkColor(summary.percentage)}
-          />
-          <Column gap="xs" grow>
-            {lowMarksText && <Badge tone="warning" icon={TriangleAlert} label={lowMarksText} />}
-            <AppText variant="bodyStrong">Average result</AppText>
-            <AppText variant="caption" color="muted">
-              {`From ${formatNumber(summary.markCount)} ${summary.markCount === 1 ? 'mark' : 'marks'} in ${onlySection?.sectionLabel ?? `${items.length} sections`}`}
-            </AppText>
-          </Column>
-        </Row>
+        <RingSummary
+          percentage={summary.percentage}
+          label={formatPercentage(summary.percentage)}
+          color={selectMarkColor(summary.percentage)}
+        >
+          {!!lowCount && (
+            <Badge tone="warning" icon={TriangleAlert} label={`${formatNumber(lowCount)} under ${LOW_PERCENTAGE}%`} />
+          )}
+          <AppText variant="bodyStrong">Average result</AppText>
+          <AppText variant="caption" color="muted">
+            {`From ${formatNumber(summary.markCount)} ${summary.markCount === 1 ? 'mark' : 'marks'} in ${onlySection?.sectionLabel ?? `${items.length}\u00A0sections`}`}
+          </AppText>
+        </RingSummary>
       </Card>
       {onlySection ? (
         <ResultCard title="By subject">

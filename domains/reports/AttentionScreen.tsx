@@ -20,7 +20,7 @@ import { CallButton } from './CallButton';
 import { ReportFilters } from './ReportFilters';
 import { ReportListScreen } from './ReportListScreen';
 import { attentionColumns } from './csvColumns';
-import { useReportFilter } from './useReportFilter';
+import { changeReportFilter, useReportFilter } from './useReportFilter';
 
 function AttentionListRow({ row, formatMoney }: { row: AttentionRow; formatMoney: (amount: number) => string }) {
   const isNarrow = useIsNarrow();
@@ -46,6 +46,13 @@ export function AttentionScreen() {
   const filter = useReportFilter();
   const [reason, setReason] = useState<AttentionReason>();
   const reasonLabels = { attendance: `Below ${attendanceTarget}%`, balance: 'Fees due', both: 'Both reasons' };
+  const isFiltered = !!reason || !!filter.departmentId;
+
+  function clearFilters() {
+    setReason(undefined);
+    changeReportFilter({ departmentId: undefined });
+  }
+
   return (
     <ReportListScreen
       title="Need attention"
@@ -67,7 +74,7 @@ export function AttentionScreen() {
       getSummary={({ totalCount, counts }) => ({
         label: 'Most urgent first',
         value: formatCount(totalCount, 'student'),
-        detail: `${formatNumber(counts.attendance)} below ${attendanceTarget}% · ${formatNumber(counts.balance)} with fees due · ${formatNumber(counts.both)} both`,
+        detail: `${formatNumber(counts.attendance)} below ${attendanceTarget}% · ${formatNumber(counts.balance)} with fees due · ${formatNumber(counts.both)}\u00A0both`,
       })}
       getKey={(row) => row.studentId}
       renderItem={(row) => <AttentionListRow row={row} formatMoney={formatMoney} />}
@@ -75,7 +82,8 @@ export function AttentionScreen() {
         <EmptyState
           icon={CircleCheck}
           title="Nobody needs a call"
-          message="No student matches this period and these filters."
+          message={isFiltered ? 'No student matches these filters.' : 'No student is below the target or owes fees.'}
+          action={isFiltered ? { label: 'Clear filters', onPress: clearFilters } : undefined}
         />
       }
     />

@@ -15,12 +15,12 @@ type Props = ComponentProps<typeof HorizontalBars> & {
 export function BreakdownCard({ title, detail, children, ...barProps }: Props) {
   return (
     <Card>
-      <Row spread>
+      <Row spread wrap style={{ rowGap: 0 }}>
         <AppText role="heading" variant="heading">
           {title}
         </AppText>
         {!!detail && barProps.bars.length > 0 && (
-          <AppText variant="captionStrong" color="primary" align="right">
+          <AppText variant="captionStrong" color="primary">
             {detail}
           </AppText>
         )}

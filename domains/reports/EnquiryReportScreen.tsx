@@ -4,6 +4,7 @@ import { useResource } from '@/core/api/useResource';
 import { pluralize } from '@/core/format/text';
 
 import { ConversionCard, ConversionStat, EnquiryCountCard, EnquiryCountStat } from './EnquiryCards';
+import { NoReportRows } from './NoReportRows';
 import { ReportScreen } from './ReportScreen';
 import { enquiryColumns, enquiryGroupColumns } from './csvColumns';
 import { createListSource, createLoadedSource } from './csvSources';
@@ -24,6 +25,7 @@ export function EnquiryReportScreen() {
     >
       <ResourceView resource={resource} subject="the enquiry report">
         {(report) => {
+          if (report.total === 0) return <NoReportRows filter={filter} />;
           const cardProps = { report, filter };
           return (
             <>

@@ -76,20 +76,23 @@ type CallListProps = { filter: ReportFilter; attention?: AttentionPage; balances
 export function CallListLinks({ filter, attention, balances }: CallListProps) {
   const { formatCount, formatMoney, formatNumber } = useFormat();
   const { attendanceTarget } = useMe().institution;
+  const describeAttention = ({ counts }: AttentionPage) =>
+    counts.attendance === 0
+      ? `Nobody is below ${attendanceTarget}%`
+      : `${formatNumber(counts.attendance)} below ${attendanceTarget}%, ${formatNumber(counts.both)} also owe fees`;
+  const describeBalances = ({ total, totalCount }: OutstandingBalancePage) =>
+    totalCount === 0 ? 'Nothing is due' : `${formatMoney(total)} from ${formatCount(totalCount, 'student')}`;
   return (
     <ListGroup>
       <ListRow
         title="Students who need attention"
-        subtitle={
-          attention &&
-          `${formatNumber(attention.counts.attendance)} below ${attendanceTarget}%, ${formatNumber(attention.counts.both)} also owe fees`
-        }
+        subtitle={attention && describeAttention(attention)}
         leading={<IconTile icon={PhoneCall} tone="danger" />}
         onPress={() => openReport('attention', filter)}
       />
       <ListRow
         title="Outstanding balances"
-        subtitle={balances && `${formatMoney(balances.total)} from ${formatCount(balances.totalCount, 'student')}`}
+        subtitle={balances && describeBalances(balances)}
         leading={<IconTile icon={Wallet} tone="warning" />}
         onPress={() => openReport('balances', { departmentId: filter.departmentId })}
       />

@@ -1,9 +1,7 @@
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/lists/PagedList';
@@ -12,17 +10,9 @@ import { usePagedResource } from '@/core/api/usePagedResource';
 import type { Columns } from '@/core/csv/buildRows';
 
 import { ExportButton } from './ExportButton';
+import { NoReportRows } from './NoReportRows';
 import { createListSource } from './csvSources';
 import { type ReportFilter, useFilterDescription } from './useReportFilter';
-
-export const noRowsState = (
-  <EmptyState
-    compact
-    icon={CalendarSearch}
-    title="No data for this period"
-    message="Try a longer period or another department."
-  />
-);
 
 /** What all of a list's rows add up to. */
 type Summary = { label: string; value: string; detail?: string };
@@ -70,7 +60,7 @@ export function ReportListScreen<Name extends PagedQueryName>(props: Props<Name>
     renderItem,
     getSummary,
     toolbar,
-    empty = noRowsState,
+    empty = <NoReportRows filter={filter} />,
   } = props;
   const resource = usePagedResource(operation, args);
   return (

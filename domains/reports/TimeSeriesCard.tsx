@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/base/Card';
 import { Column, Row } from '@/components/base/Stack';
@@ -36,11 +36,11 @@ export function TimeSeriesCard({ label, total, change, range, days, months, onOp
   return (
     <Card>
       <Row spread wrap align="flex-start">
-        <Column gap="xs" style={{ flexShrink: 1 }}>
+        <Column gap="xs" style={styles.total}>
           <Headline label={label} value={formatters.formatValue(total)} onPress={() => onOpenRows(range)} />
           <ChangeBadge change={change} />
         </Column>
-        <View style={{ width: 132 }}>
+        <View style={styles.units}>
           <SegmentedControl options={unitOptions} value={unit} onChange={setChosenUnit} />
         </View>
       </Row>
@@ -53,3 +53,9 @@ export function TimeSeriesCard({ label, total, change, range, days, months, onOp
     </Card>
   );
 }
+
+// The total takes nearly all spare width, so the units grow only when they wrap onto a line of their own.
+const styles = StyleSheet.create({
+  total: { flexGrow: 100, flexShrink: 1 },
+  units: { flexGrow: 1, minWidth: 116 },
+});

@@ -15,7 +15,7 @@ import { useFormat } from '@/core/format/useFormat';
 export function RolloverCounts({ result }: { result: RolloverResult }) {
   const { formatNumber } = useFormat();
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       <CountTile tone="primary" label="Promoted" value={formatNumber(result.promotedCount)} />
       <CountTile tone="success" label="Graduated" value={formatNumber(result.graduatedCount)} />
       <CountTile tone="warning" label="Held back" value={formatNumber(result.heldBackCount)} />

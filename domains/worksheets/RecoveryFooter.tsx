@@ -29,7 +29,7 @@ export function RecoveryFooter({ day, sources, onRecovered }: Props) {
     if (isConfirmed) await dispatch(discardBlockedDay(day));
   });
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       <Button grow variant="danger" label="Discard" isBusy={discard.isBusy} onPress={discard.run} />
       {canRecover && (
         <Button

@@ -85,7 +85,7 @@ export function TeamWorksheetsScreen() {
         header={
           members.length > 0 && (
             <>
-              <Row gap="sm" align="stretch">
+              <Row wrap gap="sm" align="stretch">
                 {countedStatuses.map((counted) => (
                   <CountTile
                     key={counted}

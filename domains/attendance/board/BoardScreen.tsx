@@ -18,7 +18,7 @@ import { PagedList } from '@/components/lists/PagedList';
 import { presentAsSinglePage } from '@/core/api/presentAsSinglePage';
 import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';
-import { pluralize } from '@/core/format/text';
+import { joinDetails, pluralize } from '@/core/format/text';
 import { useCan } from '@/core/session/MeContext';
 import { useClock } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
@@ -62,21 +62,24 @@ export function BoardScreen() {
     board.data?.sections.filter((section) => !departmentId || section.departmentId === departmentId) ?? [];
   const waitingSections = sections.filter(isWaiting);
   const openSection = sections.find(({ id }) => id === openSectionId);
+  const hasClasses = !!board.data?.sections.length;
   const listHeader = board.data && (
     <>
-      <BoardSummary summary={board.data.summary} />
+      {hasClasses && <BoardSummary summary={board.data.summary} />}
       <RefusedSubmits />
       <CorrectionsNotice />
-      <ChipRow>
-        <Chip label={`All ${sections.length}`} isSelected={view === 'all'} onPress={() => setView('all')} />
-        <Chip
-          label={`Waiting ${waitingSections.length}`}
-          isSelected={view === 'waiting'}
-          onPress={() => setView('waiting')}
-        />
-        <Chip label="Absentees" isSelected={view === 'absentees'} onPress={() => setView('absentees')} />
-        <DepartmentFilter value={departmentId} onChange={setDepartmentId} />
-      </ChipRow>
+      {(hasClasses || view !== 'all' || !!departmentId) && (
+        <ChipRow>
+          <Chip label={`All ${sections.length}`} isSelected={view === 'all'} onPress={() => setView('all')} />
+          <Chip
+            label={`Waiting ${waitingSections.length}`}
+            isSelected={view === 'waiting'}
+            onPress={() => setView('waiting')}
+          />
+          <Chip label="Absentees" isSelected={view === 'absentees'} onPress={() => setView('absentees')} />
+          <DepartmentFilter value={departmentId} onChange={setDepartmentId} />
+        </ChipRow>
+      )}
     </>
   );
 
@@ -93,7 +96,6 @@ export function BoardScreen() {
     if (departmentId) return <NoResults onClear={() => setDepartmentId(undefined)} />;
     return (
       <EmptyState
-        compact
         icon={CalendarCheck}
         title={board.data?.holidayName ?? 'No classes'}
         message="Classes appear here from the timetables of sections that have students."
@@ -102,16 +104,16 @@ export function BoardScreen() {
     );
   }
 
+  const showsLive = isToday && isLive;
+  const subtitle = joinDetails(showsLive && isNarrow && 'Live', formatDate(date, 'EEEE, d MMM'));
   const actions = (
     <>
-      {isToday && isLive && !isNarrow && <Badge tone="success" icon={Radio} label="Live" />}
+      {showsLive && !isNarrow && <Badge tone="success" icon={Radio} label="Live" />}
       {dateButton}
     </>
   );
   return (
-    <Screen
-      header={<NavigationHeader title="Attendance" subtitle={formatDate(date, 'EEEE, d MMM')} actions={actions} />}
-    >
+    <Screen header={<NavigationHeader title="Attendance" subtitle={subtitle} actions={actions} />}>
       {view === 'absentees' ? (
         <AbsenteeList date={date} departmentId={departmentId} header={listHeader} />
       ) : (

@@ -5,6 +5,8 @@ import { AppText } from '@/components/base/AppText';
 import { Icon } from '@/components/base/Icon';
 import { Column, Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import type { BoardClass, BoardSection } from '@/core/api/generated/endpoints';
 import { spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
@@ -15,12 +17,15 @@ const tonesByState = { marked: 'success', waiting: 'warning', upcoming: 'neutral
 
 function PeriodCell({ period, state }: Pick<BoardClass, 'period' | 'state'>) {
   const tone = tonesByState[state];
+  const backgroundColor = useColors()[`${tone}Tint`];
+  const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={[styles.cell, { backgroundColor: useColors()[`${tone}Tint`] }]}>
+    <View style={[styles.cell, isNarrow && styles.narrowCell, hasLargeText && styles.wideCell, { backgroundColor }]}>
       {state === 'marked' ? (
         <Icon icon={Check} color={tone} size={13} />
       ) : (
-        <AppText variant="badge" color={tone} allowFontScaling={false}>
+        <AppText variant="badge" color={tone}>
           {state === 'waiting' ? '!' : period}
         </AppText>
       )}
@@ -31,6 +36,7 @@ function PeriodCell({ period, state }: Pick<BoardClass, 'period' | 'state'>) {
 type Props = { section: BoardSection; nowMs: number | undefined; onPress: () => void };
 
 export function BoardSectionRow({ section, nowMs, onPress }: Props) {
+  const hasLargeText = useHasLargeText();
   const description = describeSection(section, nowMs);
   return (
     <Touchable aria-label={`${section.label}, ${description}`} onPress={onPress} style={styles.row}>
@@ -40,7 +46,7 @@ export function BoardSectionRow({ section, nowMs, onPress }: Props) {
           {description}
         </AppText>
       </Column>
-      <Row gap="xs">
+      <Row gap="none" align="stretch" style={[styles.cells, hasLargeText && styles.wideCells]}>
         {section.classes.map(({ period, state }) => (
           <PeriodCell key={period} period={period} state={state} />
         ))}
@@ -58,6 +64,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
-  text: { flexGrow: 1, flexBasis: 120 },
-  cell: { width: 22, height: 28, borderRadius: 7, alignItems: 'center', justifyContent: 'center' },
+  text: { flexGrow: 1, flexBasis: 110 },
+  cells: { gap: 3 },
+  wideCells: { width: '100%' },
+  cell: { minWidth: 23, minHeight: 28, borderRadius: 7, alignItems: 'center', justifyContent: 'center' },
+  narrowCell: { minWidth: 16, borderRadius: 5 },
+  wideCell: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Column, Row } from '@/components/base/Stack';
 import { ProgressBar } from '@/components/meters/ProgressBar';
-import { ProgressRing } from '@/components/meters/ProgressRing';
+import { RingSummary } from '@/components/meters/RingSummary';
 import type { AttendanceDaySummary } from '@/core/api/generated/endpoints';
 import { formatPercentage } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
@@ -13,9 +13,8 @@ export function BoardSummary({ summary }: { summary: AttendanceDaySummary }) {
   const entryCount = summary.presentCount + summary.lateCount + summary.absentCount;
   return (
     <Card>
-      <Row gap="card">
-        <ProgressRing percentage={summary.percentage} label={formatPercentage(summary.percentage)} />
-        <Column gap="sm" grow>
+      <RingSummary percentage={summary.percentage} label={formatPercentage(summary.percentage)}>
+        <Column gap="sm">
           {(['present', 'late', 'absent'] as const).map((status) => {
             const { label, tone } = getStatusStyle(status);
             const count = summary[`${status}Count`];
@@ -30,7 +29,7 @@ export function BoardSummary({ summary }: { summary: AttendanceDaySummary }) {
             );
           })}
         </Column>
-      </Row>
+      </RingSummary>
     </Card>
   );
 }

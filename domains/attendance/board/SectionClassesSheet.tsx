@@ -23,7 +23,7 @@ export function SectionClassesSheet({ section, date, onClose }: Props) {
           <ListRow
             key={period}
             title={subject || 'Not on the timetable'}
-            subtitle={joinDetails(facultyName, state === 'marked' && `${attendedCount} of ${entryCount}`)}
+            subtitle={joinDetails(facultyName, state === 'marked' && `${attendedCount}\u00A0of\u00A0${entryCount}`)}
             leading={<PeriodTile period={period} state={state === 'marked' ? 'marked' : 'unmarked'} />}
             trailing={badgesByState[state]}
             onPress={() => {

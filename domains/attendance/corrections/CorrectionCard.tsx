@@ -31,22 +31,31 @@ export function CorrectionCard({ correction, isApplying, onApply, onDecline }: P
   return (
     <Card>
       <Touchable accessibilityHint="Opens the class" onPress={() => openClassScreen(correction)}>
-        <Row>
+        <Row align="flex-start">
           <Avatar name={requestedByName} />
           <Column gap="none" grow>
-            <AppText variant="bodyStrong">{requestedByName}</AppText>
-            <AppText variant="caption" color="muted">
-              {joinDetails(sectionLabel, `${formatRelativeDate(date, today)}, period ${period}`, subject)}
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {requestedByName}
             </AppText>
+            <AppText variant="caption" color="muted">
+              {joinDetails(`${formatRelativeDate(date, today)}, period ${period}`, sectionLabel)}
+            </AppText>
+            {!!subject && (
+              <AppText variant="caption" color="muted" numberOfLines={1}>
+                {subject}
+              </AppText>
+            )}
           </Column>
-          {!canDecide && <Badge {...badge} />}
         </Row>
       </Touchable>
       <AppText>{reason}</AppText>
       <ChangeList changes={changes} />
-      {reviewerName && <Notice message={`${badge.label} by ${reviewerName}${comment && `: ${comment}`}`} />}
+      {!canDecide && !reviewerName && <Badge {...badge} />}
+      {reviewerName && (
+        <Notice tone={badge.tone} message={`${badge.label} by ${reviewerName}${comment && `: ${comment}`}`} />
+      )}
       {canDecide && (
-        <Row gap="sm" align="stretch">
+        <Row wrap gap="sm" align="stretch">
           <Button compact grow variant="danger" label="Decline" disabled={isApplying} onPress={onDecline} />
           <Button compact grow label="Apply" isBusy={isApplying} onPress={onApply} />
         </Row>

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState } from 'react';
 import { z } from 'zod';
@@ -87,7 +87,14 @@ export function CorrectionsScreen() {
             onDecline={() => setDecliningId(correction.id)}
           />
         )}
-        empty={<EmptyState icon={FilePen} title={`No ${view} requests`} message={emptyMessage} />}
+        empty={
+          <EmptyState
+            icon={FilePen}
+            title={`No ${view} requests`}
+            message={emptyMessage}
+            action={{ label: 'Open a class', onPress: () => router.push('/attendance/mark') }}
+          />
+        }
       />
       {decliningId && <DeclineSheet correctionId={decliningId} onClose={() => setDecliningId(undefined)} />}
     </Screen>

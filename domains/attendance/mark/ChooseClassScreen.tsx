@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Users from 'lucide-react-native/icons/users';
@@ -9,6 +10,7 @@ import { convertItemToClass } from '../dayClasses';
 import { selectPrefetch } from '../prefetch';
 import { selectSubmitItems } from '../submits';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
@@ -75,12 +77,14 @@ export function ChooseClassScreen(initial: { sectionId?: string; date?: string }
 
   return (
     <ScrollScreen header={<NavigationHeader title="Choose a class" />} refreshes={sections}>
+      <OfflineNotice resource={sections} />
       {!section && !sections.data && <ResourcePlaceholder resource={sections} subject="the sections" />}
       {!section && sections.data && (
         <EmptyState
           icon={Users}
           title="No sections yet"
           message="Attendance starts once the office has added a section and its students."
+          action={{ label: 'Open sections', onPress: () => router.push('/sections') }}
         />
       )}
       {section && (

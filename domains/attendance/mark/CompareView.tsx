@@ -36,10 +36,15 @@ function MarkChoice({ source, status, isSelected, onPress }: ChoiceProps) {
       onPress={onPress}
       style={[styles.choice, isSelected ? selectedStyle : { borderColor: colors.border }]}
     >
-      <Icon icon={icon} color={color} size={16} />
-      <AppText variant="captionStrong" color={color}>
-        {source}: {label}
+      <AppText variant="small" color={color}>
+        {source}
       </AppText>
+      <Row gap="xs">
+        <Icon icon={icon} color={color} size={16} />
+        <AppText variant="captionStrong" color={color}>
+          {label}
+        </AppText>
+      </Row>
     </Touchable>
   );
 }
@@ -85,7 +90,7 @@ export function CompareView({ openClass, saved, item, header, onSubmitted }: Pro
       <Notice tone="warning" message={describeRefusal(item, saved)} />
       {changes.length > 0 && (
         <>
-          <Row spread>
+          <Row spread wrap gap="none">
             <AppText role="heading" variant="heading">
               Choose a mark for each
             </AppText>
@@ -127,11 +132,9 @@ const styles = StyleSheet.create({
   choice: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    padding: spacing.xs,
     borderWidth: 1.5,
     borderRadius: radii.input,
   },

@@ -10,6 +10,7 @@ import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen, ScrollScreen } from '@/components/layout/Screen';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import type { Roster } from '@/core/api/generated/endpoints';
 import { formatRelativeDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
@@ -38,6 +39,7 @@ function ClassView({ slot, slotLabel, roster, rosterResource, sessions }: Props)
   const { saved, students, canMark } = openClass;
   const item = useAppSelector((state) => selectSubmitItem(state, openClass.slotKey));
   const [query, setQuery] = useState<string | null>(null);
+  const isNarrow = useIsNarrow();
   const [openSheet, setOpenSheet] = useState<'result' | 'history' | null>(null);
   const submit = useSubmitClass(openClass, () => setOpenSheet('result'));
   if (openSheet === 'result' && item?.refusal) setOpenSheet(null);
@@ -56,14 +58,15 @@ function ClassView({ slot, slotLabel, roster, rosterResource, sessions }: Props)
     );
   }
 
+  const searchAction =
+    query === null
+      ? { icon: Search, label: 'Search', onPress: () => setQuery('') }
+      : { icon: SearchX, label: 'Close search', onPress: () => setQuery(null) };
+  // A narrow header has room for the section's name and one button, so the search moves into the menu.
   const actions = (
     <>
-      <IconButton
-        icon={query === null ? Search : SearchX}
-        label={query === null ? 'Search' : 'Close search'}
-        onPress={() => setQuery(query === null ? '' : null)}
-      />
-      <RosterMenu openClass={openClass} sessions={sessions.data?.items ?? []} />
+      {!isNarrow && <IconButton {...searchAction} />}
+      <RosterMenu openClass={openClass} sessions={sessions.data?.items ?? []} firstAction={isNarrow && searchAction} />
     </>
   );
   return (
@@ -85,6 +88,7 @@ function ClassView({ slot, slotLabel, roster, rosterResource, sessions }: Props)
       <RosterList
         openClass={openClass}
         query={query ?? ''}
+        onClearQuery={() => setQuery('')}
         refreshes={rosterResource}
         header={
           <RosterNotices

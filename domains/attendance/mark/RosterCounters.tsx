@@ -10,7 +10,7 @@ import { useAppSelector } from '@/core/store/hooks';
 export function RosterCounters({ openClass }: { openClass: OpenClass }) {
   const counts = useAppSelector((state) => countStatuses(selectMarks(state, openClass)), shallowEqual);
   return (
-    <Row gap="sm" align="stretch">
+    <Row wrap gap="sm" align="stretch">
       {STATUSES.map((status) => {
         const { label, tone } = getStatusStyle(status);
         return <CountTile key={status} label={label} tone={tone} value={counts[status]} />;

@@ -15,9 +15,15 @@ import { useAppDispatch } from '@/core/store/hooks';
 
 import { RosterRow } from './RosterRow';
 
-type Props = { openClass: OpenClass; query: string; header: ReactElement; refreshes: Refreshable };
+type Props = {
+  openClass: OpenClass;
+  query: string;
+  onClearQuery: () => void;
+  header: ReactElement;
+  refreshes: Refreshable;
+};
 
-export function RosterList({ openClass, query, header, refreshes }: Props) {
+export function RosterList({ openClass, query, onClearQuery, header, refreshes }: Props) {
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
   const showToast = useToast();
@@ -48,7 +54,7 @@ export function RosterList({ openClass, query, header, refreshes }: Props) {
       ListHeaderComponent={header}
       ListEmptyComponent={
         openClass.students.length > 0 ? (
-          <NoResults />
+          <NoResults onClear={onClearQuery} />
         ) : (
           <EmptyState
             icon={Users}

@@ -11,7 +11,7 @@ import { convertToMarks, markAll, type Marks, pickMarks } from '../marks';
 import { useDiscardMarks } from '../refusals';
 import { selectSubmitItem, selectSubmitItems, type SubmitItem } from '../submits';
 import { useAction } from '@/components/feedback/useAction';
-import { ActionMenu } from '@/components/overlays/ActionMenu';
+import { ActionMenu, type MenuAction } from '@/components/overlays/ActionMenu';
 import { useToast } from '@/components/overlays/Toast';
 import type { AttendanceSession } from '@/core/api/generated/endpoints';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
@@ -30,7 +30,9 @@ function findPreviousPeriod({ slot }: OpenClass, sessions: AttendanceSession[], 
   return marks && { period, marks };
 }
 
-export function RosterMenu({ openClass, sessions }: { openClass: OpenClass; sessions: AttendanceSession[] }) {
+type Props = { openClass: OpenClass; sessions: AttendanceSession[]; firstAction: MenuAction | false };
+
+export function RosterMenu({ openClass, sessions, firstAction }: Props) {
   const { slot, slotKey, students } = openClass;
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
@@ -57,6 +59,7 @@ export function RosterMenu({ openClass, sessions }: { openClass: OpenClass; sess
     <ActionMenu
       title={openClass.sectionLabel}
       actions={[
+        firstAction,
         canMark &&
           !!previous && {
             label: 'Same as last period',

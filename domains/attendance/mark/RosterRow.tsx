@@ -9,6 +9,7 @@ import { Avatar } from '@/components/base/Avatar';
 import { Icon } from '@/components/base/Icon';
 import { Column } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import type { RosterStudent } from '@/core/api/generated/endpoints';
 import { useAppSelector } from '@/core/store/hooks';
@@ -24,6 +25,7 @@ export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }
   const { label, tone, icon } = getStatusStyle(useAppSelector((state) => selectStatus(state, openClass, student.id)));
   const backgroundColor = useColors()[`${tone}Tint`];
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
   const Container = openClass.canMark ? Touchable : View;
   const statusScale = useSharedValue(1);
   const statusScaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: statusScale.get() }] }));
@@ -39,10 +41,10 @@ export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }
       accessible
       aria-label={`${student.name}, ${label}`}
       {...(openClass.canMark && pressProps)}
-      style={styles.row}
+      style={[styles.row, hasLargeText && styles.stackedRow]}
     >
       {!isNarrow && <Avatar name={student.name} tone="neutral" />}
-      <Column gap="none" grow>
+      <Column gap="none" grow={!hasLargeText}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {student.name}
         </AppText>
@@ -52,7 +54,7 @@ export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }
       </Column>
       <Animated.View style={[styles.status, { backgroundColor }, statusScaleStyle]}>
         <Icon icon={icon} color={tone} size={16} />
-        <AppText variant="captionStrong" color={tone} maxFontSizeMultiplier={1.4}>
+        <AppText variant="captionStrong" color={tone}>
           {label}
         </AppText>
       </Animated.View>
@@ -62,6 +64,7 @@ export const RosterRow = memo(function RosterRow({ openClass, student, onCycle }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingHorizontal: 14, paddingVertical: 11 },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   status: {
     minWidth: 100,
     minHeight: 40,

@@ -5,6 +5,7 @@ import { receiptColumns } from '../csvColumns';
 import { useReportFilter } from '../useReportFilter';
 import { AppText } from '@/components/base/AppText';
 import { IconTile } from '@/components/base/IconTile';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import type { FeeMode } from '@/core/api/generated/endpoints';
 import { formatShortDate } from '@/core/format/dates';
@@ -15,6 +16,7 @@ import { feeModeIcons, feeModeLabels } from '@/domains/fees/labels';
 
 export function ReceiptRowsScreen() {
   const { formatCount, formatMoney } = useFormat();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const filter = useReportFilter();
   const { mode } = useLocalSearchParams<{ mode?: FeeMode }>();
@@ -39,10 +41,10 @@ export function ReceiptRowsScreen() {
               <AppText variant="mono" color="muted">
                 {row.receiptNo}
               </AppText>
-              {` · ${feeModeLabels[row.mode]} · ${formatShortDate(row.date, today)}`}
+              {`${isNarrow ? '\n' : ' · '}${feeModeLabels[row.mode]} · ${formatShortDate(row.date, today)}`}
             </>
           }
-          leading={<IconTile icon={feeModeIcons[row.mode]} tone="success" />}
+          leading={!isNarrow && <IconTile icon={feeModeIcons[row.mode]} tone="success" />}
           trailing={<AppText variant="bodyStrong">{formatMoney(row.amount)}</AppText>}
           onPress={() => router.push(`/fees/receipts/${row.id}`)}
         />

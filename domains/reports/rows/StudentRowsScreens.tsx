@@ -4,23 +4,29 @@ import { ReportListScreen } from '../ReportListScreen';
 import { reportStudentColumns } from '../csvColumns';
 import { useReportFilter } from '../useReportFilter';
 import { Avatar } from '@/components/base/Avatar';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import type { ReportStudent } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 
-const studentListProps = {
-  columns: reportStudentColumns,
-  getKey: (row: ReportStudent) => row.studentId,
-  renderItem: (row: ReportStudent) => (
+function ReportStudentRow({ row }: { row: ReportStudent }) {
+  const isNarrow = useIsNarrow();
+  return (
     <ListRow
       title={row.name}
       subtitle={joinDetails(row.sectionLabel, formatDate(row.admissionDate))}
-      leading={<Avatar name={row.name} />}
+      leading={!isNarrow && <Avatar name={row.name} />}
       onPress={() => router.push(`/students/${row.studentId}`)}
     />
-  ),
+  );
+}
+
+const studentListProps = {
+  columns: reportStudentColumns,
+  getKey: (row: ReportStudent) => row.studentId,
+  renderItem: (row: ReportStudent) => <ReportStudentRow row={row} />,
 };
 
 export function AdmissionRowsScreen() {
