@@ -43,6 +43,8 @@ type Operation struct {
 	GinPath   string
 	Roles     []string
 	BodyLimit int64
+	// AllowedBeforeTwoStepSetup admits a member who has yet to set up a required second factor.
+	AllowedBeforeTwoStepSetup bool
 }
 
 // Allows reports whether x-roles lists caller. An operation without x-roles allows nobody.
@@ -65,6 +67,8 @@ var LoadOperations = sync.OnceValues(func() ([]Operation, error) {
 				GinPath:   pathParameter.ReplaceAllString(path, ":$1"),
 				Roles:     readRoles(operation),
 				BodyLimit: readBodyLimit(operation),
+
+				AllowedBeforeTwoStepSetup: operation.Extensions["x-before-two-step-setup"] == true,
 			})
 		}
 	}

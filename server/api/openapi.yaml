@@ -160,6 +160,8 @@ components:
       properties:
         createdAt:
           $ref: '#/components/schemas/Instant'
+        deviceName:
+          $ref: '#/components/schemas/DeviceName'
         id:
           $ref: '#/components/schemas/Id'
         isCurrent:
@@ -989,6 +991,30 @@ components:
         - items
         - nextCursor
       type: object
+    AuthenticatorConfirmation:
+      additionalProperties: false
+      properties:
+        code:
+          example: "482913"
+          maxLength: 6
+          pattern: ^[0-9]{6}$
+          type: string
+      required:
+        - code
+      type: object
+    AuthenticatorKey:
+      properties:
+        key:
+          description: The TOTP secret in base 32.
+          example: JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP
+          type: string
+        url:
+          example: otpauth://totp/Rostra:asha@example.com?issuer=Rostra&secret=JBSWY3DPEHPK3PXPJBSWY3DPEHPK3PXP
+          type: string
+      required:
+        - key
+        - url
+      type: object
     BoardClass:
       properties:
         attendedCount:
@@ -1232,6 +1258,10 @@ components:
     Credentials:
       additionalProperties: false
       properties:
+        code:
+          $ref: '#/components/schemas/TwoStepCode'
+        deviceName:
+          $ref: '#/components/schemas/DeviceName'
         email:
           $ref: '#/components/schemas/Email'
         password:
@@ -1493,6 +1523,11 @@ components:
         - items
         - nextCursor
       type: object
+    DeviceName:
+      description: Names the session in the account's list.
+      example: Pixel 9
+      maxLength: 120
+      type: string
     Email:
       example: asha@example.com
       maxLength: 254
@@ -3893,6 +3928,28 @@ components:
       required:
         - token
       type: object
+    Reauthentication:
+      additionalProperties: false
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      properties:
+        code:
+          $ref: '#/components/schemas/TwoStepCode'
+        password:
+          $ref: '#/components/schemas/CurrentPassword'
+      required:
+        - password
+      type: object
+    RecoveryCodes:
+      description: Each code works once. The server keeps only their hashes.
+      properties:
+        recoveryCodes:
+          items:
+            example: 7QJ4M2-XKD5TB-W3ZRN6-HYCFLP
+            type: string
+          type: array
+      required:
+        - recoveryCodes
+      type: object
     RegisterRow:
       properties:
         admissionNo:
@@ -4486,6 +4543,8 @@ components:
           maxLength: 6
           pattern: ^[0-9]{6}$
           type: string
+        deviceName:
+          $ref: '#/components/schemas/DeviceName'
         email:
           $ref: '#/components/schemas/Email'
         name:
@@ -4533,6 +4592,10 @@ components:
           $ref: '#/components/schemas/OptionalPhone'
         role:
           $ref: '#/components/schemas/Role'
+        twoStepEnabled:
+          description: Sent to the member and to HR and Management.
+          example: false
+          type: boolean
         version:
           $ref: '#/components/schemas/Version'
       required:
@@ -5347,6 +5410,50 @@ components:
         - notifications
       example: students
       type: string
+    TwoStepCode:
+      description: |
+        The 6 digits from the authenticator app, or a recovery code. Only an account with two-step sign-in needs it.
+        Refused with `two_step_code_required`, `wrong_two_step_code` (400), `too_many_attempts` (429), or with
+        `authenticator_unreadable` (409) when JWT_SECRET was changed without PREVIOUS_JWT_SECRET.
+      example: "482913"
+      maxLength: 64
+      type: string
+    TwoStepPolicy:
+      additionalProperties: false
+      properties:
+        code:
+          $ref: '#/components/schemas/TwoStepCode'
+        isRequired:
+          example: true
+          type: boolean
+        password:
+          $ref: '#/components/schemas/CurrentPassword'
+      required:
+        - isRequired
+        - password
+      type: object
+    TwoStepStatus:
+      properties:
+        isEnabled:
+          example: false
+          type: boolean
+        isRequired:
+          description: Whether the institution requires it of every member.
+          example: false
+          type: boolean
+        recoveryCodeCount:
+          description: The unused codes.
+          example: 0
+          type: integer
+        unenrolledMemberCount:
+          description: Members who can sign in and have no authenticator. Sent to Management.
+          example: 38
+          type: integer
+      required:
+        - isEnabled
+        - isRequired
+        - recoveryCodeCount
+      type: object
     UnmarkedClass:
       properties:
         date:
@@ -5933,6 +6040,31 @@ paths:
         - faculty
         - hr
         - management
+  /auth/sessions/{id}/sign-out:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      operationId: signOutDevice
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmation'
+        required: true
+      responses:
+        "204":
+          description: Signed out.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: End one of the caller's sessions
+      tags:
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
   /auth/set-password:
     post:
       description: A reset ends the account's sessions. Refused with `link_expired` (400) or `email_in_use` (409).
@@ -5954,7 +6086,9 @@ paths:
         - public
   /auth/sign-in:
     post:
-      description: Refused with `invalid_credentials` (401), `account_disabled` (403) or `too_many_attempts` (429), which adds `retryAfterSeconds`.
+      description: |
+        Refused with `invalid_credentials` (401), `account_disabled` (403) or `too_many_attempts` (429), which adds `retryAfterSeconds`.
+        The correct password of an account with two-step sign-in is refused with `two_step_code_required` (401) until `code` is sent too.
       operationId: signIn
       requestBody:
         content:
@@ -5984,6 +6118,7 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: End the caller's session
+      x-before-two-step-setup: true
       x-roles:
         - account
         - admin
@@ -6055,6 +6190,131 @@ paths:
       summary: Create an account with a mailed code
       x-roles:
         - public
+  /auth/two-step:
+    get:
+      operationId: getTwoStepStatus
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TwoStepStatus'
+          description: The state.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Get the state of the caller's two-step sign-in
+      tags:
+        - staff
+        - institution
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /auth/two-step/confirm:
+    post:
+      description: |
+        Refused with `wrong_two_step_code` (400) or `two_step_setup_expired` (409). It has no tags, because a
+        refetch of `/me` would close the app's required setup before the recovery codes are saved.
+      operationId: confirmTwoStepSetup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AuthenticatorConfirmation'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryCodes'
+          description: Turned on.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Turn two-step sign-in on with a code of the new key, and end the caller's other sessions
+      x-before-two-step-setup: true
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /auth/two-step/recovery-codes:
+    post:
+      description: Refused with `two_step_off` (409).
+      operationId: replaceRecoveryCodes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reauthentication'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecoveryCodes'
+          description: Replaced.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Replace the caller's recovery codes
+      tags:
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /auth/two-step/setup:
+    post:
+      description: The key has no effect until this session confirms it, within 15 minutes. An earlier authenticator works until then.
+      operationId: startTwoStepSetup
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reauthentication'
+        required: true
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthenticatorKey'
+          description: The key.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Create a key for an authenticator app
+      x-before-two-step-setup: true
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /auth/two-step/turn-off:
+    post:
+      description: Refused with `two_step_off` (409), or with `two_step_mandatory` (403) while the institution requires it.
+      operationId: turnOffTwoStep
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reauthentication'
+        required: true
+      responses:
+        "204":
+          description: Turned off.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Turn two-step sign-in off, and end the caller's other sessions
+      tags:
+        - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
   /dashboard:
     get:
       description: A part that the caller's role may not read is absent.
@@ -6687,6 +6947,28 @@ paths:
         default:
           $ref: '#/components/responses/Problem'
       summary: Export all of the institution's data as a ZIP of CSV files
+      x-roles:
+        - management
+  /institution/two-step:
+    put:
+      description: |
+        While it is required, a member without it is refused with `two_step_setup_required` (403) by each operation
+        that lacks `x-before-two-step-setup`. A caller without it is refused here with `two_step_off` (409).
+      operationId: setTwoStepPolicy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TwoStepPolicy'
+        required: true
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Require two-step sign-in of every member, or stop requiring it
+      tags:
+        - institution
       x-roles:
         - management
   /institutions:
@@ -8256,7 +8538,9 @@ paths:
         - hr
         - management
     post:
-      description: Refused with `management_required` when HR grants the Management role, and with `staff_email_taken`.
+      description: |
+        Refused with `management_required` when HR grants the Management role, and with `staff_email_taken`. Each operation
+        that mails an invitation can be refused with `recipient_invitation_limit` or `institution_invitation_limit` (429).
       operationId: inviteStaff
       requestBody:
         content:
@@ -8388,6 +8672,23 @@ paths:
         - management
     parameters:
       - $ref: '#/components/parameters/PathId'
+  /staff/{id}/sign-out:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `management_required` or `own_account_locked` (403).
+      operationId: signOutMember
+      responses:
+        "204":
+          description: Signed out.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: End each session of a colleague
+      tags:
+        - staff
+      x-roles:
+        - hr
+        - management
   /staff/{id}/task-reassignments:
     parameters:
       - $ref: '#/components/parameters/PathId'
@@ -8439,6 +8740,29 @@ paths:
         - management
     parameters:
       - $ref: '#/components/parameters/PathId'
+  /staff/{id}/two-step-reset:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `management_required` or `own_account_locked` (403), or with `two_step_off` (409).
+      operationId: resetTwoStep
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/Reauthentication'
+        required: true
+      responses:
+        "204":
+          description: Removed.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Remove a member's authenticator and recovery codes, and end their sessions
+      tags:
+        - staff
+      x-roles:
+        - hr
+        - management
   /staff/import:
     post:
       description: Works like importStudents. Each valid row is mailed an invitation, so the file holds at most 1,000 rows.

@@ -3,7 +3,9 @@ paths:
     post:
       operationId: signIn
       summary: Exchange an email and password for a session token
-      description: Refused with `invalid_credentials` (401), `account_disabled` (403) or `too_many_attempts` (429), which adds `retryAfterSeconds`.
+      description: |
+        Refused with `invalid_credentials` (401), `account_disabled` (403) or `too_many_attempts` (429), which adds `retryAfterSeconds`.
+        The correct password of an account with two-step sign-in is refused with `two_step_code_required` (401) until `code` is sent too.
       x-roles: [public]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Credentials' } } } }
       responses:
@@ -13,6 +15,7 @@ paths:
       operationId: signOut
       summary: End the caller's session
       x-roles: [account, admin, faculty, hr, management]
+      x-before-two-step-setup: true
       responses:
         '204': { description: Signed out. }
   /auth/sign-out-others:
@@ -33,6 +36,27 @@ paths:
       x-roles: [admin, faculty, hr, management]
       responses:
         '200': { description: The sessions., content: { application/json: { schema: { $ref: '#/components/schemas/ActiveSignInList' } } } }
+  /auth/sessions/{id}/sign-out:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    post:
+      operationId: signOutDevice
+      summary: End one of the caller's sessions
+      description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      tags: [staff]
+      x-roles: [admin, faculty, hr, management]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordConfirmation' } } } }
+      responses:
+        '204': { description: Signed out. }
+  /staff/{id}/sign-out:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    post:
+      operationId: signOutMember
+      summary: End each session of a colleague
+      description: Refused with `management_required` or `own_account_locked` (403).
+      tags: [staff]
+      x-roles: [hr, management]
+      responses:
+        '204': { description: Signed out. }
   /auth/sign-up:
     post:
       operationId: signUp
@@ -102,12 +126,14 @@ components:
       maxLength: 1000
       example: correct horse battery
     LinkToken: { type: string, maxLength: 200, example: 7QJ4M2XKD5TBW3ZRN6HYCFLPVA }
+    DeviceName: { type: string, maxLength: 120, description: Names the session in the account's list., example: Pixel 9 }
     ActiveSignIn:
       type: object
       required: [id, createdAt, isCurrent]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         createdAt: { $ref: '#/components/schemas/Instant' }
+        deviceName: { $ref: '#/components/schemas/DeviceName' }
         isCurrent: { type: boolean, example: true }
     ActiveSignInList:
       type: object
@@ -130,6 +156,7 @@ components:
         code: { type: string, maxLength: 6, pattern: '^[0-9]{6}$', example: '482913' }
         name: { $ref: '#/components/schemas/Name' }
         password: { $ref: '#/components/schemas/NewPassword' }
+        deviceName: { $ref: '#/components/schemas/DeviceName' }
     LinkPassword:
       type: object
       additionalProperties: false
@@ -151,6 +178,8 @@ components:
       properties:
         email: { $ref: '#/components/schemas/Email' }
         password: { $ref: '#/components/schemas/CurrentPassword' }
+        code: { $ref: '#/components/schemas/TwoStepCode' }
+        deviceName: { $ref: '#/components/schemas/DeviceName' }
     SignInResult:
       type: object
       description: '`staff` is absent until the account has set up its institution.'

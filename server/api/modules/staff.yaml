@@ -19,7 +19,9 @@ paths:
     post:
       operationId: inviteStaff
       summary: Add a member and mail their invitation
-      description: Refused with `management_required` when HR grants the Management role, and with `staff_email_taken`.
+      description: |
+        Refused with `management_required` when HR grants the Management role, and with `staff_email_taken`. Each operation
+        that mails an invitation can be refused with `recipient_invitation_limit` or `institution_invitation_limit` (429).
       tags: [staff]
       x-roles: [hr, management]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/NewStaff' } } } }
@@ -79,6 +81,7 @@ components:
         active: { type: boolean, example: true }
         invitationPending: { type: boolean, example: false }
         leaveBalance: { type: number, format: double, description: Days left this calendar year. Sent to the member and to HR and Management., example: 12 }
+        twoStepEnabled: { type: boolean, description: Sent to the member and to HR and Management., example: false }
         version: { $ref: '#/components/schemas/Version' }
         createdAt: { $ref: '#/components/schemas/Instant' }
     StaffList:

@@ -36,6 +36,15 @@ var adjustments = map[string]adjustment{
 	"signOutOtherDevices": combine(callAsNewMember, confirmPassword),
 	"closeAccount":        combine(callAsNewMember, confirmPassword),
 
+	"signOutDevice":        endOwnSession,
+	"signOutMember":        func(b *Builder, r *Request) { r.Parameters["id"] = b.createMember().ID.String() },
+	"startTwoStepSetup":    combine(callAsNewMember, confirmPassword),
+	"confirmTwoStepSetup":  confirmNewKey,
+	"replaceRecoveryCodes": combine(callAsNewMember, confirmBothFactors),
+	"turnOffTwoStep":       combine(callAsNewMember, confirmBothFactors),
+	"resetTwoStep":         resetNewMember,
+	"setTwoStepPolicy":     combine(callAsFounder, confirmBothFactors),
+
 	"createInstitution": func(b *Builder, r *Request) { r.AccountID = b.createAccount().ID },
 	"updateInstitution": setUniqueText("name"),
 	"deleteInstitution": confirmPassword,

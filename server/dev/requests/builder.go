@@ -23,7 +23,7 @@ type Target struct {
 	URL     string
 	DB      *pgxpool.Pool
 	College *demo.College
-	// GetToken returns a bearer token of the account.
+	// GetToken returns a bearer token of the account, the same one on each call.
 	GetToken func(accountID uuid.UUID) (string, error)
 	// Inbox holds the mail that has left the outbox. It is nil when the server delivers none.
 	Inbox *mailcatcher.Catcher

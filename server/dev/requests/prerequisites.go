@@ -42,26 +42,33 @@ func (b *Builder) NewHTTPRequest(accountID uuid.UUID, method, path, contentType 
 
 // post returns the id in the response, if it has one.
 func (b *Builder) post(accountID uuid.UUID, path string, body Object) (id string) {
-	encoded, err := json.Marshal(body)
+	var record struct{ ID string }
+	b.sendJSON(accountID, http.MethodPost, path, body, &record)
+	return record.ID
+}
+
+// sendJSON sends no body when body is nil, and decodes the response's body, if it has one, into result.
+func (b *Builder) sendJSON(accountID uuid.UUID, method, path string, body Object, result any) {
+	encoded, err := Request{Body: body}.EncodeBody()
 	b.recordError(err)
-	request := b.NewHTTPRequest(accountID, http.MethodPost, path, "application/json", encoded)
+	request := b.NewHTTPRequest(accountID, method, path, "application/json", encoded)
 	if b.err != nil {
-		return ""
+		return
 	}
 	response, err := http.DefaultClient.Do(request)
 	if err != nil {
 		b.recordError(err)
-		return ""
+		return
 	}
 	defer response.Body.Close()
 	content, err := io.ReadAll(response.Body)
 	b.recordError(err)
 	if response.StatusCode >= http.StatusMultipleChoices {
-		b.recordError(fmt.Errorf("POST %s: %s", path, content))
+		b.recordError(fmt.Errorf("%s %s: %s", method, path, content))
 	}
-	var record struct{ ID string }
-	_ = json.Unmarshal(content, &record) // A response without a body has no id.
-	return record.ID
+	if len(content) > 0 {
+		b.recordError(json.Unmarshal(content, result))
+	}
 }
 
 func (b *Builder) createRecord(path string, body Object) (id string) {

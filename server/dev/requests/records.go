@@ -47,6 +47,9 @@ var resourcesByField = map[string]string{
 
 // FindPathID returns an id of the college that the {id} of path can name.
 func (b *Builder) FindPathID(path string) string {
+	if strings.HasPrefix(path, "/auth/sessions/") {
+		return b.createSession(b.College.Management.ID)
+	}
 	return b.findResourceID(strings.Split(path, "/")[1], path)
 }
 

@@ -27,6 +27,8 @@ const (
 	StartTime = "2026-06-10T05:00:00Z"
 	// PublicURL is the base of the links in mail.
 	PublicURL = "https://rostra.example"
+	// JWTSecret is the server's JWT_SECRET.
+	JWTSecret = "a test secret of at least 32 bytes"
 )
 
 // Environment is one server with its database and clock.
@@ -51,15 +53,15 @@ func NewEnvironment(t testing.TB, overrides ...func(*server.Options)) *Environme
 }
 
 // StartReplica starts a second server on the same database and clock.
-func (e *Environment) StartReplica() *Environment {
+func (e *Environment) StartReplica(overrides ...func(*server.Options)) *Environment {
 	replica := &Environment{DB: e.DB, t: e.t, now: e.now}
-	replica.startServer()
+	replica.startServer(overrides...)
 	return replica
 }
 
 func (e *Environment) startServer(overrides ...func(*server.Options)) {
 	options := server.Options{
-		Config:     config.Config{PublicURL: PublicURL, JWTSecret: "a test secret of at least 32 bytes", SignUpOpen: true},
+		Config:     config.Config{PublicURL: PublicURL, JWTSecret: JWTSecret, SignUpOpen: true},
 		DB:         e.DB,
 		Logger:     slog.New(slog.NewTextHandler(e.t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Now:        e.Now,

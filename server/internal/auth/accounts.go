@@ -31,8 +31,8 @@ func DeleteAccount(ctx context.Context, tx pgx.Tx, accountID uuid.UUID) error {
 	return err
 }
 
-// endSessions deletes the account's sessions other than keptSessionID and ends their streams.
-func endSessions(ctx context.Context, tx pgx.Tx, institutionID, accountID, keptSessionID uuid.UUID) error {
+// EndSessions deletes the account's sessions other than keptSessionID and ends their streams.
+func EndSessions(ctx context.Context, tx pgx.Tx, institutionID, accountID, keptSessionID uuid.UUID) error {
 	if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE account_id = $1 AND id <> $2`, accountID, keptSessionID); err != nil {
 		return err
 	}

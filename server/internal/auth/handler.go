@@ -6,14 +6,16 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"rostra/internal/authenticator"
 	"rostra/internal/session"
 )
 
 // Handler serves this package's operations.
 type Handler struct {
-	DB       *pgxpool.Pool
-	Sessions *session.Manager
-	Now      func() time.Time
+	DB             *pgxpool.Pool
+	Sessions       *session.Manager
+	Authenticators authenticator.Store
+	Now            func() time.Time
 	// PublicURL is the base of the links in mail.
 	PublicURL  string
 	SignUpOpen bool

@@ -16,7 +16,7 @@ func ListJobs() []jobs.Job {
 }
 
 func deleteExpiredCredentials(ctx context.Context, tx pgx.Tx, now time.Time) error {
-	for _, table := range []string{"sessions", "sign_up_codes", "password_links", "throttle_counters"} {
+	for _, table := range []string{"sessions", "authenticator_setups", "sign_up_codes", "password_links", "throttle_counters"} {
 		if _, err := tx.Exec(ctx, `DELETE FROM `+table+` WHERE expires_at <= $1`, now); err != nil {
 			return fmt.Errorf("delete expired rows of %s: %w", table, err)
 		}

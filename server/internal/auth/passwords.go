@@ -4,13 +4,12 @@ import (
 	"context"
 	"fmt"
 	"regexp"
-	"slices"
 	"strings"
 
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/trustelem/zxcvbn/frequency"
 	"golang.org/x/crypto/bcrypt"
 
+	"rostra/internal/commonpasswords"
 	"rostra/internal/database"
 	"rostra/internal/problem"
 	"rostra/internal/session"
@@ -28,8 +27,11 @@ func checkNewPassword(field, password string) error {
 	if len(password) > maxPasswordBytes {
 		return problem.InvalidField("password_too_long", field, fmt.Sprintf("must be at most %d bytes of UTF-8", maxPasswordBytes))
 	}
-	lowercase := strings.ToLower(password)
-	if contextWordsPattern.MatchString(lowercase) || slices.Contains(frequency.FrequencyLists["passwords"], lowercase) {
+	isCommon, err := commonpasswords.Contains(password)
+	if err != nil {
+		return err
+	}
+	if isCommon || contextWordsPattern.MatchString(strings.ToLower(password)) {
 		return problem.InvalidField("password_too_common", field, "is a common password or consists of words that describe this service")
 	}
 	return nil

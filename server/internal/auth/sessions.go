@@ -3,18 +3,22 @@ package auth
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
+	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/events"
 	"rostra/internal/session"
+	"rostra/internal/staff"
 )
 
 // ListSignIns returns the caller's unexpired sessions, the current one first.
 func (h Handler) ListSignIns(ctx context.Context, _ api.ListSignInsRequestObject) (api.ListSignInsResponseObject, error) {
 	actor := session.GetActor(ctx)
 	items, err := database.QueryAll[api.ActiveSignIn](ctx, h.DB, `
-		SELECT id, created_at, id = $2 AS is_current FROM sessions WHERE account_id = $1 AND expires_at > $3
+		SELECT id, created_at, device_name, id = $2 AS is_current FROM sessions WHERE account_id = $1 AND expires_at > $3
 		ORDER BY is_current DESC, created_at DESC`, actor.ID, actor.SessionID, actor.Now)
 	return api.ListSignIns200JSONResponse{Items: items}, err
 }
@@ -27,6 +31,36 @@ func (h Handler) SignOutOtherDevices(ctx context.Context, request api.SignOutOth
 		return nil, err
 	}
 	return api.SignOutOtherDevices204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
-		return endSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID)
+		return EndSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID)
+	})
+}
+
+// SignOutDevice deletes one session of the caller. Like SignOutOtherDevices, it asks for the password.
+func (h Handler) SignOutDevice(ctx context.Context, request api.SignOutDeviceRequestObject) (api.SignOutDeviceResponseObject, error) {
+	actor := session.GetActor(ctx)
+	if err := VerifyPassword(ctx, h.DB, actor, "password", request.Body.Password); err != nil {
+		return nil, err
+	}
+	return api.SignOutDevice204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
+		_, err := database.QueryValue[uuid.UUID](ctx, tx, `DELETE FROM sessions WHERE id = $1 AND account_id = $2 RETURNING id`, request.ID, actor.ID)
+		if err != nil {
+			return err
+		}
+		return events.PublishAccessChange(ctx, tx, actor.InstitutionID, actor.ID)
+	})
+}
+
+// SignOutMember deletes each session of a colleague, who can sign in again at once.
+func (h Handler) SignOutMember(ctx context.Context, request api.SignOutMemberRequestObject) (api.SignOutMemberResponseObject, error) {
+	actor := session.GetActor(ctx)
+	return api.SignOutMember204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
+		member, err := staff.LockColleague(ctx, tx, actor, request.ID)
+		if err != nil {
+			return err
+		}
+		if err := EndSessions(ctx, tx, actor.InstitutionID, member.ID, uuid.Nil); err != nil {
+			return err
+		}
+		return audit.Record(ctx, tx, actor, audit.Entry{Topic: api.TopicStaff, Action: "staff.signed_out", RecordID: member.ID, RecordLabel: member.Name})
 	})
 }

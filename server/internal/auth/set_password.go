@@ -22,7 +22,8 @@ const passwordChangedBody = `The password of your Rostra account was just change
 If this wasn't you, choose "Forgot password?" in the app now and tell your institution's management.
 `
 
-// ForgotPassword mails a reset link to an enabled account. It answers alike for any other email.
+// ForgotPassword mails a reset link to an enabled account. It answers alike, and runs the same
+// statements, for any other email.
 func (h Handler) ForgotPassword(ctx context.Context, request api.ForgotPasswordRequestObject) (api.ForgotPasswordResponseObject, error) {
 	email := plaintext.NormalizeEmail(request.Body.Email)
 	if err := h.throttleMail(ctx, email); err != nil {
@@ -32,7 +33,7 @@ func (h Handler) ForgotPassword(ctx context.Context, request api.ForgotPasswordR
 		accountID, err := database.QueryValue[uuid.UUID](ctx, tx,
 			`SELECT id FROM accounts LEFT JOIN staff USING (id) WHERE accounts.email = $1 AND active IS NOT false`, email)
 		if errors.Is(err, pgx.ErrNoRows) {
-			return nil
+			return passwordlinks.SendDecoyReset(ctx, tx, h.Now(), h.PublicURL, email)
 		}
 		if err != nil {
 			return err
@@ -99,7 +100,7 @@ func replacePassword(ctx context.Context, tx pgx.Tx, accountID uuid.UUID, passwo
 	if err != nil {
 		return err
 	}
-	if err := endSessions(ctx, tx, institutionID.UUID, accountID, keptSessionID); err != nil {
+	if err := EndSessions(ctx, tx, institutionID.UUID, accountID, keptSessionID); err != nil {
 		return err
 	}
 	return mail.Enqueue(ctx, tx, mail.Message{Recipient: email, Subject: "Your Rostra password was changed", Body: passwordChangedBody})

@@ -7,8 +7,10 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
+	"rostra/internal/authenticator"
 	"rostra/internal/database"
 	"rostra/internal/events"
+	"rostra/internal/optional"
 	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 	"rostra/internal/session"
@@ -16,13 +18,24 @@ import (
 	"rostra/internal/throttle"
 )
 
-// SignIn creates a session for a correct email and password.
+// SignIn creates a session for a correct email and password, and a correct code if the account has an authenticator.
 func (h Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (api.SignInResponseObject, error) {
-	stored, err := h.verifyCredentials(ctx, plaintext.NormalizeEmail(request.Body.Email), request.Body.Password)
+	email := plaintext.NormalizeEmail(request.Body.Email)
+	stored, err := h.verifyCredentials(ctx, email, request.Body.Password)
 	if err != nil {
 		return nil, err
 	}
-	token, err := h.Sessions.Create(ctx, h.DB, stored.ID)
+	err = h.Authenticators.VerifyCode(ctx, h.Now(), stored.ID, optional.GetOr(request.Body.Code, ""))
+	if errors.Is(err, authenticator.ErrCodeRequired) {
+		return nil, problem.Unauthorized("two_step_code_required", "the account has two-step sign-in; send code with email and password")
+	}
+	if err != nil {
+		return nil, err
+	}
+	if err := h.trustClientNetwork(ctx, email); err != nil {
+		return nil, err
+	}
+	token, err := h.Sessions.CreateForDevice(ctx, h.DB, stored.ID, optional.GetTrimmedOr(request.Body.DeviceName, ""))
 	if err != nil {
 		return nil, err
 	}
@@ -57,10 +70,7 @@ func (h Handler) verifyCredentials(ctx context.Context, email, password string) 
 	if !matchesPassword(stored.PasswordHash, password) {
 		return account{}, problem.Unauthorized("invalid_credentials", "Email or password incorrect")
 	}
-	if err := throttle.Refund(ctx, h.DB, counters...); err != nil {
-		return account{}, err
-	}
-	return stored, h.trustClientNetwork(ctx, email)
+	return stored, throttle.Refund(ctx, h.DB, counters...)
 }
 
 // SignOut deletes the caller's session and ends its streams.

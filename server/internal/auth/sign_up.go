@@ -17,6 +17,7 @@ import (
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/mail"
+	"rostra/internal/optional"
 	"rostra/internal/plaintext"
 	"rostra/internal/problem"
 )
@@ -92,7 +93,7 @@ func (h Handler) ConfirmSignUp(ctx context.Context, request api.ConfirmSignUpReq
 		if err := h.insertAccount(ctx, tx, created); err != nil {
 			return "", err
 		}
-		return h.Sessions.Create(ctx, tx, created.ID)
+		return h.Sessions.CreateForDevice(ctx, tx, created.ID, optional.GetTrimmedOr(request.Body.DeviceName, ""))
 	})
 	return api.ConfirmSignUp200JSONResponse{Token: token, AccountID: created.ID}, err
 }

@@ -19,12 +19,14 @@ type Config struct {
 	DatabaseURL string `env:"DATABASE_URL" validate:"required"`
 	HTTPAddr    string `env:"HTTP_ADDR"    envDefault:":8080" validate:"hostname_port|tcp_addr"`
 	// MetricsAddr is empty when metrics are not served.
-	MetricsAddr    string   `env:"METRICS_ADDR"    validate:"omitempty,hostname_port|tcp_addr"`
-	PublicURL      string   `env:"PUBLIC_URL"      validate:"required,http_url"`
-	JWTSecret      string   `env:"JWT_SECRET"      validate:"required,min=32"`
-	TrustedProxies []string `env:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
-	SignUpOpen     bool     `env:"SIGN_UP_OPEN"    envDefault:"true"`
-	SMTP           mail.SMTPSender
+	MetricsAddr string `env:"METRICS_ADDR"    validate:"omitempty,hostname_port|tcp_addr"`
+	PublicURL   string `env:"PUBLIC_URL"      validate:"required,http_url"`
+	JWTSecret   string `env:"JWT_SECRET"      validate:"required,min=32"`
+	// PreviousJWTSecret only decrypts authenticator secrets after a change of JWTSecret. It verifies no token.
+	PreviousJWTSecret string   `env:"PREVIOUS_JWT_SECRET" validate:"omitempty,min=32"`
+	TrustedProxies    []string `env:"TRUSTED_PROXIES" validate:"dive,cidr|ip"`
+	SignUpOpen        bool     `env:"SIGN_UP_OPEN"    envDefault:"true"`
+	SMTP              mail.SMTPSender
 }
 
 // Load parses environment, which maps variable names to values. An error names each bad setting.

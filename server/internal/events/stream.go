@@ -115,7 +115,7 @@ func (b *Broker) hasLostAccess(ctx context.Context, actor session.Actor) bool {
 		_, refused := errors.AsType[*problem.Error](err)
 		return refused
 	}
-	return current.Role != actor.Role
+	return current.Role != actor.Role || current.NeedsTwoStepSetup
 }
 
 func writeFrames(w http.ResponseWriter, frames []byte) error {

@@ -41,6 +41,9 @@ func authorizeRequest(c *gin.Context, operation api.Operation, sessions *session
 	if actor.Role == "" && !operation.Allows(api.CallerAccount) {
 		return problem.Forbidden("setup_required", "the account has no institution")
 	}
+	if actor.NeedsTwoStepSetup && !operation.AllowedBeforeTwoStepSetup {
+		return problem.Forbidden("two_step_setup_required", "the institution requires two-step sign-in, and the account has no authenticator")
+	}
 	if actor.Role != "" && !operation.Allows(string(actor.Role)) {
 		return problem.Forbidden("role_forbidden", fmt.Sprintf("role %s may not call %s", actor.Role, operation.ID))
 	}

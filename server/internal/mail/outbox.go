@@ -16,7 +16,7 @@ import (
 
 const pollInterval = 500 * time.Millisecond
 
-// Message is a plain-text mail.
+// Message is a plain-text mail. One with no Recipient is queued like any other and never sent.
 type Message struct {
 	Recipient string
 	Subject   string
@@ -85,7 +85,7 @@ func (d Dispatcher) deliverNext(ctx context.Context, tx pgx.Tx) error {
 	if err != nil {
 		return err
 	}
-	if sendErr := d.Sender.Send(ctx, row.Message); sendErr != nil {
+	if sendErr := d.sendMessage(ctx, row.Message); sendErr != nil {
 		d.Logger.Warn("mail delivery failed", "messageId", row.ID, "discarded", row.Expired, "error", sendErr)
 		if !row.Expired {
 			_, err = tx.Exec(ctx, `
@@ -98,4 +98,11 @@ func (d Dispatcher) deliverNext(ctx context.Context, tx pgx.Tx) error {
 	// The body can hold a sign-up code or a password link, so it is not kept after delivery.
 	_, err = tx.Exec(ctx, `DELETE FROM mail_outbox WHERE id = $1`, row.ID)
 	return err
+}
+
+func (d Dispatcher) sendMessage(ctx context.Context, message Message) error {
+	if message.Recipient == "" {
+		return nil
+	}
+	return d.Sender.Send(ctx, message)
 }

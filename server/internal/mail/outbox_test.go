@@ -84,3 +84,17 @@ func TestConcurrentDispatchersSendEachMessageOnce(t *testing.T) {
 	dispatchers.Wait()
 	assert.EqualValues(t, 20, sender.attemptCount.Load())
 }
+
+func TestAMessageWithNoRecipientIsDeletedUnsent(t *testing.T) {
+	t.Parallel()
+	sender := new(fakeSender)
+	dispatcher := newDispatcher(t, sender, 0)
+	require.NoError(t, pgx.BeginFunc(t.Context(), dispatcher.DB, func(tx pgx.Tx) error {
+		return mail.Enqueue(t.Context(), tx, mail.Message{Subject: "Decoy"})
+	}))
+
+	require.NoError(t, dispatcher.DeliverDue(t.Context()))
+
+	assert.Zero(t, sender.attemptCount.Load())
+	assert.Zero(t, countMessages(t, dispatcher))
+}

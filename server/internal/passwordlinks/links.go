@@ -31,6 +31,10 @@ const (
 	resetLifetime      = time.Hour
 )
 
+// decoyNamespace gives each unknown email an id of its own, so a repeated request updates its row as a real one does.
+// It is random, because a client chooses the ids of invited members and must not be able to choose a decoy's.
+var decoyNamespace = uuid.New()
+
 const invitationBody = `Hello %s,
 
 %s has invited you to join %s on Rostra.
@@ -63,6 +67,9 @@ type Link struct {
 // SendInvitation mails a link to an invited member and invalidates their earlier link.
 // It does not read the accounts table, so its result cannot reveal whether email has an account.
 func SendInvitation(ctx context.Context, tx pgx.Tx, actor session.Actor, publicURL string, staffID uuid.UUID, name, email string) error {
+	if err := throttleInvitation(ctx, tx, actor, email); err != nil {
+		return err
+	}
 	institutionName, err := database.QueryValue[string](ctx, tx, `SELECT name FROM institutions WHERE id = $1`, actor.InstitutionID)
 	if err != nil {
 		return err
@@ -85,6 +92,12 @@ func SendReset(ctx context.Context, tx pgx.Tx, now time.Time, publicURL string, 
 		return err
 	}
 	return mail.Enqueue(ctx, tx, mail.Message{Recipient: email, Subject: "Reset your Rostra password", Body: fmt.Sprintf(resetBody, url)})
+}
+
+// SendDecoyReset does the writes of SendReset for an email with no account, so that both take equally long.
+// Its link matches no account and its message has no recipient, so Find and the dispatcher ignore them.
+func SendDecoyReset(ctx context.Context, tx pgx.Tx, now time.Time, publicURL, email string) error {
+	return SendReset(ctx, tx, now, publicURL, uuid.NewSHA1(decoyNamespace, []byte(email)), "")
 }
 
 // Revoke invalidates the member's link, if they have one.

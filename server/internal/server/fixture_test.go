@@ -27,6 +27,8 @@ type fixture struct {
 	*apitest.Environment
 	seed
 	t *testing.T
+	// senders holds the one session per account that builds and sends requests.
+	senders map[uuid.UUID]*apitest.Client
 }
 
 func createSeed(t *testing.T) seed {
@@ -53,7 +55,10 @@ func createSeed(t *testing.T) seed {
 }
 
 func startFixture(t *testing.T, source seed) fixture {
-	return fixture{Environment: apitest.OpenEnvironment(t, source.DatabaseURL, examples.Instant), seed: source, t: t}
+	return fixture{
+		Environment: apitest.OpenEnvironment(t, source.DatabaseURL, examples.Instant), seed: source, t: t,
+		senders: map[uuid.UUID]*apitest.Client{},
+	}
 }
 
 func startFixtureOnCopy(t *testing.T, source seed) fixture {

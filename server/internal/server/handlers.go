@@ -6,6 +6,7 @@ import (
 	"rostra/internal/attendancereports"
 	"rostra/internal/audit"
 	"rostra/internal/auth"
+	"rostra/internal/authenticator"
 	"rostra/internal/dashboard"
 	"rostra/internal/departments"
 	"rostra/internal/enquiries"
@@ -27,6 +28,7 @@ import (
 	"rostra/internal/students"
 	"rostra/internal/tasks"
 	"rostra/internal/timetable"
+	"rostra/internal/twostep"
 	"rostra/internal/worksheets"
 )
 
@@ -56,6 +58,7 @@ type (
 	studentsHandler          = students.Handler
 	tasksHandler             = tasks.Handler
 	timetableHandler         = timetable.Handler
+	twoStepHandler           = twostep.Handler
 	worksheetsHandler        = worksheets.Handler
 )
 
@@ -85,17 +88,18 @@ type handlers struct {
 	studentsHandler
 	tasksHandler
 	timetableHandler
+	twoStepHandler
 	worksheetsHandler
 }
 
-func newHandlers(options Options, sessions *session.Manager, broker *events.Broker) api.StrictServerInterface {
+func newHandlers(options Options, sessions *session.Manager, authenticators authenticator.Store, broker *events.Broker) api.StrictServerInterface {
 	db, publicURL := options.DB, options.Config.PublicURL
 	return handlers{
 		attendanceHandler:        attendance.Handler{DB: db, Broker: broker},
 		attendanceReportsHandler: attendancereports.Handler{DB: db},
 		auditHandler:             audit.Handler{DB: db},
 		authHandler: auth.Handler{
-			DB: db, Sessions: sessions, Now: options.Now, PublicURL: publicURL,
+			DB: db, Sessions: sessions, Authenticators: authenticators, Now: options.Now, PublicURL: publicURL,
 			SignUpOpen: options.Config.SignUpOpen, BcryptCost: options.BcryptCost,
 		},
 		dashboardHandler:     dashboard.Handler{DB: db},
@@ -118,6 +122,7 @@ func newHandlers(options Options, sessions *session.Manager, broker *events.Brok
 		studentsHandler:      students.Handler{DB: db},
 		tasksHandler:         tasks.Handler{DB: db},
 		timetableHandler:     timetable.Handler{DB: db},
+		twoStepHandler:       twostep.Handler{DB: db, Authenticators: authenticators},
 		worksheetsHandler:    worksheets.Handler{DB: db},
 	}
 }

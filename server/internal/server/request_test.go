@@ -20,7 +20,7 @@ import (
 func runBuilder[T any](f fixture, college *demo.College, build func(*requests.Builder) T) T {
 	target := requests.Target{
 		URL: f.URL, DB: f.DB, College: college,
-		GetToken: func(accountID uuid.UUID) (string, error) { return f.SignInAs(accountID).Token, nil },
+		GetToken: func(accountID uuid.UUID) (string, error) { return f.getSender(accountID).Token, nil },
 	}
 	builder := target.NewBuilder(f.t.Context(), 0)
 	built := build(builder)
@@ -50,7 +50,14 @@ func (f fixture) signInSender(request requests.Request) *apitest.Client {
 	if request.AccountID == uuid.Nil {
 		return f.Anonymous
 	}
-	return f.SignInAs(request.AccountID)
+	return f.getSender(request.AccountID)
+}
+
+func (f fixture) getSender(accountID uuid.UUID) *apitest.Client {
+	if f.senders[accountID] == nil {
+		f.senders[accountID] = f.SignInAs(accountID)
+	}
+	return f.senders[accountID]
 }
 
 // send returns the complete response, so a stream must be refused for it to return.

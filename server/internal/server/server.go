@@ -14,6 +14,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/sync/errgroup"
 
+	"rostra/internal/authenticator"
 	"rostra/internal/config"
 	"rostra/internal/events"
 	"rostra/internal/httpapi"
@@ -43,17 +44,22 @@ type Server struct {
 	Handler  http.Handler
 	Sessions *session.Manager
 	Broker   *events.Broker
+	cipher   authenticator.Cipher
 	metrics  *metrics.Registry
 	options  Options
 }
 
 // New builds a server on a migrated database.
 func New(options Options) (*Server, error) {
+	cipher, err := authenticator.NewCipher(options.Config.JWTSecret)
+	if err != nil {
+		return nil, err
+	}
 	sessions := &session.Manager{DB: options.DB, Secret: []byte(options.Config.JWTSecret), Now: options.Now}
 	broker := events.NewBroker(options.DB, sessions, options.Logger)
 	registry := metrics.NewRegistry(options.DB, broker.CountStreams)
 	router, err := httpapi.NewRouter(httpapi.Options{
-		Handlers:       newHandlers(options, sessions, broker),
+		Handlers:       newHandlers(options, sessions, authenticator.Store{DB: options.DB, Cipher: cipher}, broker),
 		Sessions:       sessions,
 		Logger:         options.Logger,
 		TrustedProxies: options.Config.TrustedProxies,
@@ -62,12 +68,15 @@ func New(options Options) (*Server, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &Server{Handler: router, Sessions: sessions, Broker: broker, metrics: registry, options: options}, nil
+	return &Server{Handler: router, Sessions: sessions, Broker: broker, cipher: cipher, metrics: registry, options: options}, nil
 }
 
 // Serve runs the API on listener, with the workers, until ctx is cancelled. It then ends the
 // streams and lets requests in progress finish.
 func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
+	if err := s.reencryptSecrets(ctx); err != nil {
+		return err
+	}
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, listener, s.Handler) })
 	group.Go(func() error { return s.serveMetrics(ctx) })
@@ -81,6 +90,17 @@ func (s *Server) Serve(ctx context.Context, listener net.Listener) error {
 	})
 	group.Go(func() error { return jobs.RunSchedule(ctx, s.options.DB, listJobs(), s.options.Now, s.options.Logger) })
 	return group.Wait()
+}
+
+// reencryptSecrets completes a change of JWT_SECRET. An unreadable secret does not stop the server,
+// because it must also start after the previous value is lost.
+func (s *Server) reencryptSecrets(ctx context.Context) error {
+	unreadableCount, err := s.cipher.ReencryptSecrets(ctx, s.options.DB, s.options.Config.PreviousJWTSecret)
+	if unreadableCount > 0 {
+		s.options.Logger.Error("authenticator secrets are encrypted under another JWT_SECRET; set PREVIOUS_JWT_SECRET to that value",
+			"accountCount", unreadableCount)
+	}
+	return err
 }
 
 // serveMetrics has a listener of its own, so a proxy in front of the API never exposes the metrics.

@@ -22,6 +22,8 @@ type Actor struct {
 	Name          string
 	InstitutionID uuid.UUID
 	AcademicYear  string
+	// NeedsTwoStepSetup is true when the institution requires a second factor and the account has none.
+	NeedsTwoStepSetup bool
 	// Now is the time of the request in the institution's time zone.
 	Now time.Time
 }

@@ -34,9 +34,14 @@ type Manager struct {
 
 // Create stores a session for accountID and returns its token.
 func (m *Manager) Create(ctx context.Context, db database.Querier, accountID uuid.UUID) (string, error) {
+	return m.CreateForDevice(ctx, db, accountID, "")
+}
+
+// CreateForDevice is Create with the name under which the account's owner sees the session.
+func (m *Manager) CreateForDevice(ctx context.Context, db database.Querier, accountID uuid.UUID, deviceName string) (string, error) {
 	sessionID, now := uuid.New(), m.Now()
-	_, err := db.Exec(ctx, `INSERT INTO sessions (id, account_id, created_at, expires_at) VALUES ($1, $2, $3, $4)`,
-		sessionID, accountID, now, now.Add(idleTimeout))
+	_, err := db.Exec(ctx, `INSERT INTO sessions (id, account_id, created_at, expires_at, device_name) VALUES ($1, $2, $3, $4, nullif($5, ''))`,
+		sessionID, accountID, now, now.Add(idleTimeout), deviceName)
 	if err != nil {
 		return "", fmt.Errorf("insert session: %w", err)
 	}
@@ -66,12 +71,15 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 	err := m.DB.QueryRow(ctx, `
 		SELECT sessions.account_id, staff.institution_id, coalesce(staff.role, ''), coalesce(staff.name, ''),
 			coalesce(staff.active, true), coalesce(institutions.academic_year, ''), coalesce(institutions.time_zone, 'UTC'),
-			sessions.created_at, sessions.expires_at
+			sessions.created_at, sessions.expires_at,
+			institutions.two_step_required IS true
+				AND (SELECT true FROM authenticators WHERE authenticators.account_id = sessions.account_id) IS NULL
 		FROM sessions
 		LEFT JOIN staff ON staff.id = sessions.account_id
 		LEFT JOIN institutions ON institutions.id = staff.institution_id
 		WHERE sessions.id = $1 AND sessions.expires_at > $2`, sessionID, actor.Now,
-	).Scan(&actor.ID, &institutionID, &actor.Role, &actor.Name, &active, &actor.AcademicYear, &timeZone, &createdAt, &expiresAt)
+	).Scan(&actor.ID, &institutionID, &actor.Role, &actor.Name, &active, &actor.AcademicYear, &timeZone, &createdAt, &expiresAt,
+		&actor.NeedsTwoStepSetup)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return Actor{}, newInvalidTokenError()
 	}

@@ -95,7 +95,7 @@ func (h Handler) RevokeInvitation(ctx context.Context, request api.RevokeInvitat
 }
 
 func lockInvitee(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.Staff, error) {
-	member, err := lockMember(ctx, tx, actor, id)
+	member, err := Lock(ctx, tx, actor, id)
 	if err != nil {
 		return member, err
 	}

@@ -32,9 +32,11 @@ type directoryRow struct {
 // Get returns a member as actor may see them.
 func Get(ctx context.Context, db database.Querier, actor session.Actor, id uuid.UUID) (api.Staff, error) {
 	return database.QueryOne[api.Staff](ctx, db, `
-		SELECT `+staffColumns+`, CASE WHEN $3 THEN get_leave_balance(staff.institution_id, staff.id, $4) END AS leave_balance
+		SELECT `+staffColumns+`, CASE WHEN $3 THEN get_leave_balance(staff.institution_id, staff.id, $4) END AS leave_balance,
+			CASE WHEN $5 THEN EXISTS (SELECT FROM authenticators WHERE account_id = $2) END AS two_step_enabled
 		FROM `+staffTables+` WHERE staff.institution_id = $1 AND staff.id = $2`,
-		actor.InstitutionID, id, id == actor.ID || actor.CanReadAll(api.TopicLeave), actor.Today().Year())
+		actor.InstitutionID, id, id == actor.ID || actor.CanReadAll(api.TopicLeave), actor.Today().Year(),
+		id == actor.ID || actor.HasRole(api.RoleHr, api.RoleManagement))
 }
 
 // GetStaff returns one member.
@@ -79,7 +81,8 @@ func (h Handler) ListStaff(ctx context.Context, request api.ListStaffRequestObje
 	return api.ListStaff200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
-func lockMember(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.Staff, error) {
+// Lock is Get, and locks the member's row until tx ends.
+func Lock(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.Staff, error) {
 	if _, err := tx.Exec(ctx, `SELECT FROM staff WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE`, actor.InstitutionID, id); err != nil {
 		return api.Staff{}, err
 	}

@@ -21,6 +21,19 @@ func CheckManagesRole(actor session.Actor, role api.Role) error {
 	return nil
 }
 
+// LockColleague is Lock for a change to another member's sessions or second factor. It returns a 403
+// for actor's own id, and for a member whose role actor may not manage.
+func LockColleague(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID) (api.Staff, error) {
+	if id == actor.ID {
+		return api.Staff{}, problem.Forbidden("own_account_locked", "id is the caller's own; the /auth operations change that account")
+	}
+	member, err := Lock(ctx, tx, actor, id)
+	if err != nil {
+		return member, err
+	}
+	return member, CheckManagesRole(actor, member.Role)
+}
+
 // LockLastManagement reports whether id is the only Management member who can sign in. It locks all
 // of them until tx ends, so two concurrent removals cannot each count on the other member.
 // Call it before locking any other staff row, to keep one lock order.

@@ -24,7 +24,7 @@ func (h Handler) UpdateStaff(ctx context.Context, request api.UpdateStaffRequest
 		if err != nil {
 			return api.Staff{}, err
 		}
-		before, err := lockMember(ctx, tx, actor, request.ID)
+		before, err := Lock(ctx, tx, actor, request.ID)
 		if err != nil {
 			return before, err
 		}

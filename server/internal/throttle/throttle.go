@@ -2,6 +2,7 @@
 package throttle
 
 import (
+	"cmp"
 	"context"
 	"crypto/sha256"
 	"fmt"
@@ -19,6 +20,8 @@ type Limit struct {
 	Name        string
 	MaxAttempts int
 	Window      time.Duration
+	// ProblemCode replaces too_many_attempts as the code of a refusal.
+	ProblemCode string
 }
 
 // Counter is the count of one Limit for one subject.
@@ -52,7 +55,7 @@ func Consume(ctx context.Context, db database.Querier, now time.Time, counters .
 		}
 		if attemptCount > counter.limit.MaxAttempts {
 			detail := fmt.Sprintf("%s allows %d attempts in %s", counter.limit.Name, counter.limit.MaxAttempts, counter.limit.Window)
-			return problem.New(http.StatusTooManyRequests, "too_many_attempts", detail).
+			return problem.New(http.StatusTooManyRequests, cmp.Or(counter.limit.ProblemCode, "too_many_attempts"), detail).
 				With("retryAfterSeconds", int(math.Ceil(expiresAt.Sub(now).Seconds())))
 		}
 	}
