@@ -48,6 +48,7 @@ export function createFakeServices(credentials = null) {
     streams: connections,
     emitReconnect: reconnects.emit,
     emitPush: pushMessages.emit,
+    deviceName: 'Test phone',
     credentialStorage: {
       read: jest.fn(async () => credentials),
       write: jest.fn(async (value) => void (credentials = value)),

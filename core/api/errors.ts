@@ -21,6 +21,10 @@ const sharedMessages: ErrorMessages = {
   invalid_text: 'The text has a character that can’t be saved. Retype it instead of pasting.',
   range_reversed: 'The end date must be on or after the start date.',
   range_too_long: 'Choose a range of five years or less.',
+  two_step_setup_required: 'Your college now requires two-step sign-in. Set it up to continue.',
+  recipient_invitation_limit: ({ members }) =>
+    `${members.email} has had too many invitations today. Try again tomorrow.`,
+  institution_invitation_limit: 'This is more invitations than your college can send in a day. Try again tomorrow.',
   body_too_large: 'This is too large to send.',
 };
 
@@ -50,7 +54,8 @@ export function isApiError(error: unknown): error is ApiError {
 }
 
 /** Whether the same request can succeed later without any change. */
-export function isTransientError({ status }: ApiError) {
+export function isTransientError({ status, code }: ApiError) {
+  if (code === 'two_step_setup_required') return true;
   return status === null || status === 408 || status === 429 || status >= 500;
 }
 

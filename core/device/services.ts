@@ -7,7 +7,11 @@ export type LocationPermission = 'undetermined' | 'granted' | 'denied' | 'blocke
 
 export type Position = { lat: number; lng: number; accuracyMetres: number | null };
 
-type SharedFile = { name: string; content: string | Uint8Array; mimeType: 'text/csv' | 'application/zip' };
+type SharedFile = {
+  name: string;
+  content: string | Uint8Array;
+  mimeType: 'text/csv' | 'text/plain' | 'application/zip';
+};
 
 /** `formPart` is what `FormData.append` takes to upload the file. */
 export type PickedFile = { name: string; size: number | null; formPart: Blob };
@@ -35,6 +39,8 @@ export interface PushService {
 
 /** Everything that the app needs from the phone. The entry point supplies the implementation. */
 export interface DeviceServices {
+  /** Names this phone in the account's list of signed-in devices. */
+  deviceName: string | undefined;
   credentialStorage: {
     read(): Promise<Credentials | null>;
     write(credentials: Credentials): Promise<void>;

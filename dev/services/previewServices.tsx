@@ -31,6 +31,7 @@ function BrowserDatePicker({ mode, value, minimum, maximum, onChange }: DatePick
 
 /** Stand-ins for the phone's services in the browser preview. */
 export const previewServices: Omit<DeviceServices, 'push'> = {
+  deviceName: 'Browser preview',
   credentialStorage: {
     read: async () => JSON.parse(readSwitch('credentials') ?? 'null'),
     write: async (credentials) => writeSwitch('credentials', JSON.stringify(credentials)),

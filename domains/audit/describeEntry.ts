@@ -20,6 +20,12 @@ const wordingByIdentifier: Record<string, string> = {
   false: 'No',
   'follow_up.added': 'Follow-up added',
   'receipt.created': 'Fee collected',
+  'two_step.turned_on': 'Two-step sign-in turned on',
+  'two_step.turned_off': 'Two-step sign-in turned off',
+  'two_step.reset': 'Two-step sign-in reset',
+  'two_step.required': 'Two-step sign-in required',
+  'two_step.made_optional': 'Two-step sign-in made optional',
+  'staff.signed_out': 'Signed out everywhere',
   'institution.exported': 'Data exported',
 };
 

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
@@ -7,11 +8,15 @@ import { Column, Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
 import { Notice } from '@/components/feedback/Notice';
 import { TextField } from '@/components/forms/TextField';
+import { isApiError } from '@/core/api/errors';
+import type { Credentials } from '@/core/api/generated/endpoints';
 import { sendMutation } from '@/core/api/requests';
+import { useServices } from '@/core/device/ServicesContext';
 import { emailSchema } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { startSession } from '@/core/session/sessionLifecycle';
 import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
+import { SignInCodeScreen } from '@/domains/twoStep/SignInCodeScreen';
 
 import { WelcomeScreen } from './WelcomeScreen';
 import { credentialMessages, currentPasswordSchema } from './credentialRules';
@@ -28,18 +33,40 @@ function SessionEndNotice() {
 
 export function SignInScreen() {
   const dispatch = useAppDispatch();
+  const { deviceName } = useServices();
+  const [credentialsAwaitingCode, setCredentialsAwaitingCode] = useState<Credentials>();
+
+  async function signIn(credentials: Credentials) {
+    const { token, accountId } = await dispatch(
+      sendMutation('signIn', { credentials: { ...credentials, deviceName } }),
+    );
+    await dispatch(startSession({ token, accountId }));
+  }
+
   const form = useAppForm({
     schema,
     defaultValues: { email: '', password: '' },
     errorMessages: credentialMessages,
     async onSubmit(credentials) {
-      const { token, accountId } = await dispatch(sendMutation('signIn', { credentials }));
-      await dispatch(startSession({ token, accountId }));
+      try {
+        await signIn(credentials);
+      } catch (error) {
+        if (!isApiError(error) || error.code !== 'two_step_code_required') throw error;
+        setCredentialsAwaitingCode(credentials);
+      }
     },
   });
   const openForgotPassword = () =>
     router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } });
 
+  if (credentialsAwaitingCode) {
+    return (
+      <SignInCodeScreen
+        onSubmit={(code) => signIn({ ...credentialsAwaitingCode, code })}
+        onBack={() => setCredentialsAwaitingCode(undefined)}
+      />
+    );
+  }
   return (
     <WelcomeScreen title="Welcome to Rostra" message="Your college’s day, in one place.">
       {form.submitError ? <Notice tone="danger" message={form.submitError} /> : <SessionEndNotice />}

@@ -9,6 +9,7 @@ import { goBack } from '@/components/layout/Header';
 import { useAndroidBack } from '@/components/layout/useAndroidBack';
 import { useToast } from '@/components/overlays/Toast';
 import { sendMutation } from '@/core/api/requests';
+import { useServices } from '@/core/device/ServicesContext';
 import { createRequiredText } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { startSession } from '@/core/session/sessionLifecycle';
@@ -53,6 +54,7 @@ export function SignUpScreen() {
 function AccountStep({ email, onBack }: { email: string; onBack: () => void }) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
+  const { deviceName } = useServices();
   useAndroidBack(onBack);
   const form = useAppForm({
     schema: accountSchema,
@@ -60,7 +62,7 @@ function AccountStep({ email, onBack }: { email: string; onBack: () => void }) {
     errorMessages: credentialMessages,
     async onSubmit(values) {
       const { token, accountId } = await dispatch(
-        sendMutation('confirmSignUp', { signUpConfirmation: { ...values, email } }),
+        sendMutation('confirmSignUp', { signUpConfirmation: { ...values, email, deviceName } }),
       );
       await dispatch(startSession({ token, accountId }));
     },

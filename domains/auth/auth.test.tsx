@@ -29,6 +29,25 @@ test('a throttled sign-in says how long to wait', async () => {
   expect(await screen.findByText('Too many attempts. Try again in 11 minutes.')).toBeOnTheScreen();
 });
 
+test('a chosen device is signed out with the password', async () => {
+  const createdAt = '2026-06-09T05:00:00Z';
+  const items = [
+    { id: 'session-1', createdAt, isCurrent: true },
+    { id: 'session-2', createdAt, isCurrent: false, deviceName: 'Pixel 9' },
+  ];
+  const signOutDevice = jest.fn();
+  await renderApp('/profile/devices', {
+    routes: { 'GET /auth/sessions': { items }, 'POST /auth/sessions/session-2/sign-out': signOutDevice },
+  });
+
+  await pressButton('Sign out Pixel 9');
+  await userEvent.paste(await screen.findByLabelText('Your password'), 'a password for tests');
+  await pressButton('Sign it out');
+
+  await screen.findByText('That device is signed out');
+  expect(signOutDevice).toHaveBeenCalledWith(expect.objectContaining({ body: { password: 'a password for tests' } }));
+});
+
 describe('sign-out', () => {
   test('removes the token and the cache although the server is unreachable', async () => {
     const { server, services } = await renderApp('/profile');

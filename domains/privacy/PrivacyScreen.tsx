@@ -26,7 +26,7 @@ const collectedData: Fact[] = [
   {
     icon: User,
     title: 'Your details',
-    text: 'Name, email, phone, role and department, to sign you in and list you for colleagues.',
+    text: 'Name, email, phone, role and department, to sign you in and list you for colleagues. Your phone’s name, to show you where you are signed in.',
   },
   {
     icon: ClipboardList,

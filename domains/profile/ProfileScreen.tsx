@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -75,6 +76,12 @@ export function ProfileScreen() {
       <SectionHeader title="Security" />
       <ListGroup>
         <BiometricRow />
+        <ListRow
+          title="Two-step sign-in"
+          subtitle={staff.twoStepEnabled ? 'On' : 'Off'}
+          leading={<IconTile icon={LockKeyhole} />}
+          onPress={() => router.push('/profile/two-step')}
+        />
         <ListRow
           title="Change password"
           leading={<IconTile icon={KeyRound} />}

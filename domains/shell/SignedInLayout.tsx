@@ -17,6 +17,7 @@ import { AttendancePrefetch } from '@/domains/attendance/AttendancePrefetch';
 import { BiometricLock } from '@/domains/auth/BiometricLock';
 import { SetupScreen } from '@/domains/institution/SetupScreen';
 import { usePushMessages } from '@/domains/notifications/usePushMessages';
+import { RequiredSetupScreen } from '@/domains/twoStep/RequiredSetupScreen';
 
 /** Rounding keeps network latency from changing the clock context on each refetch. */
 const SKEW_PRECISION_MS = 5000;
@@ -32,6 +33,13 @@ export function SignedInLayout() {
     return (
       <ConfirmProvider>
         <SetupScreen />
+      </ConfirmProvider>
+    );
+  }
+  if (me.error?.code === 'two_step_setup_required') {
+    return (
+      <ConfirmProvider>
+        <RequiredSetupScreen isCheckingAccess={me.isFetching} onCheckAccess={me.refresh} />
       </ConfirmProvider>
     );
   }

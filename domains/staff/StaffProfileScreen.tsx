@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import LogOut from 'lucide-react-native/icons/log-out';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
@@ -13,6 +15,7 @@ import { IconButton } from '@/components/controls/IconButton';
 import { Notice } from '@/components/feedback/Notice';
 import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { ProfileSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { PersonHeader } from '@/components/layout/PersonHeader';
 import { ScrollScreen } from '@/components/layout/Screen';
@@ -25,6 +28,7 @@ import { useResource } from '@/core/api/useResource';
 import { useCan, useMe } from '@/core/session/MeContext';
 import { StaffLeaveCard } from '@/domains/leave/StaffLeaveCard';
 import { StaffTasksCard } from '@/domains/tasks/StaffTasksCard';
+import { ResetTwoStepSheet } from '@/domains/twoStep/ResetTwoStepSheet';
 
 import { DeactivateSheet } from './DeactivateSheet';
 import { StaffStatusBadge } from './StaffRow';
@@ -38,7 +42,7 @@ export function StaffProfileScreen() {
   if (profile.data) return <StaffProfile member={profile.data} profile={profile} />;
   return (
     <ScrollScreen header={<NavigationHeader />}>
-      <ResourcePlaceholder resource={profile} subject="this profile" />
+      <ResourcePlaceholder resource={profile} subject="this profile" skeleton={<ProfileSkeleton />} />
     </ScrollScreen>
   );
 }
@@ -46,11 +50,13 @@ export function StaffProfileScreen() {
 function StaffProfile({ member, profile }: { member: Staff; profile: Resource<Staff> }) {
   const viewer = useMe().staff;
   const isStaffManager = useCan('updateStaff');
-  const { resend, revoke, setActive } = useStaffActions(member);
+  const { resend, revoke, setActive, signOut } = useStaffActions(member);
   const [isDeactivating, setIsDeactivating] = useState(false);
+  const [isResettingTwoStep, setIsResettingTwoStep] = useState(false);
   const canManage = canManageRole(viewer.role, member.role);
   const isSelf = member.id === viewer.id;
   const isInvited = member.active && member.invitationPending;
+  const canSignIn = member.active && !member.invitationPending;
 
   const headerActions = canManage && (
     <>
@@ -65,6 +71,20 @@ function StaffProfile({ member, profile }: { member: Staff; profile: Resource<St
             isDestructive: true,
             onPress: revoke.run,
           },
+          canSignIn &&
+            !isSelf && {
+              label: 'Sign out everywhere',
+              detail: 'For a lost or stolen phone',
+              icon: LogOut,
+              onPress: signOut.run,
+            },
+          member.twoStepEnabled === true &&
+            !isSelf && {
+              label: 'Reset two-step sign-in',
+              detail: 'When they have lost their app and codes',
+              icon: ShieldOff,
+              onPress: () => setIsResettingTwoStep(true),
+            },
           member.active &&
             !isSelf && {
               label: 'Deactivate',
@@ -102,6 +122,9 @@ function StaffProfile({ member, profile }: { member: Staff; profile: Resource<St
       <ListGroup>
         <DetailRow label="Email" value={member.email} />
         <DetailRow label="Work phone" value={member.phone} />
+        {canSignIn && isStaffManager && (
+          <DetailRow label="Two-step sign-in" value={member.twoStepEnabled ? 'On' : 'Off'} />
+        )}
       </ListGroup>
       <StaffSections member={member} />
       {(isStaffManager || isSelf) && (
@@ -110,6 +133,7 @@ function StaffProfile({ member, profile }: { member: Staff; profile: Resource<St
           <StaffLeaveCard staffId={member.id} />
         </>
       )}
+      {isResettingTwoStep && <ResetTwoStepSheet member={member} onClose={() => setIsResettingTwoStep(false)} />}
       {isDeactivating && (
         <DeactivateSheet
           member={member}

@@ -6,6 +6,7 @@ import {
   type Staff,
   useResendInvitationMutation,
   useRevokeInvitationMutation,
+  useSignOutMemberMutation,
   useUpdateStaffMutation,
 } from '@/core/api/generated/endpoints';
 
@@ -18,6 +19,7 @@ export function useStaffActions({ id, name, email }: Staff) {
   const [updateStaff] = useUpdateStaffMutation();
   const [resendInvitation] = useResendInvitationMutation();
   const [revokeInvitation] = useRevokeInvitationMutation();
+  const [signOutMember] = useSignOutMemberMutation();
   return {
     resend: useAction(async () => {
       await resendInvitation({ id }).unwrap();
@@ -31,6 +33,13 @@ export function useStaffActions({ id, name, email }: Staff) {
       await revokeInvitation({ id }).unwrap();
       showToast({ message: 'Invitation revoked' });
       goBack();
+    }, staffErrorMessages),
+
+    signOut: useAction(async () => {
+      const message = `${name} is signed out on every device, and can sign in again. Unsent work stays on their phone.`;
+      if (!(await confirm({ title: 'Sign them out everywhere?', message, confirmLabel: 'Sign them out' }))) return;
+      await signOutMember({ id }).unwrap();
+      showToast({ message: `${name} was signed out` });
     }, staffErrorMessages),
 
     setActive: useAction(async (active: boolean) => {

@@ -1,5 +1,6 @@
 import { fetch } from 'expo/fetch';
 import { setStringAsync } from 'expo-clipboard';
+import Constants from 'expo-constants';
 import { selectionAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { addNetworkStateListener, type NetworkStateType } from 'expo-network';
@@ -15,12 +16,16 @@ import { documents } from './documents';
 import { location } from './location';
 import { streamPushService } from './streamPushService';
 
+/** The limit of the contract's DeviceName. A longer name would fail the sign-in. */
+const MAX_DEVICE_NAME_LENGTH = 120;
+
 export const deviceServices: DeviceServices = {
   appSwitcher,
   backgroundSync,
   biometrics,
   credentialStorage,
   datePicker,
+  deviceName: Constants.deviceName?.slice(0, MAX_DEVICE_NAME_LENGTH),
   documents,
   location,
   push: streamPushService,

@@ -11,6 +11,7 @@ const PICKED_DIRECTORY = 'DocumentPicker';
 
 const uniformTypeIdentifiers = {
   'text/csv': 'public.comma-separated-values-text',
+  'text/plain': 'public.plain-text',
   'application/zip': 'public.zip-archive',
   'application/pdf': 'com.adobe.pdf',
 };

@@ -1,0 +1,81 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import { IconTile } from '@/components/base/IconTile';
+import { Column, Row } from '@/components/base/Stack';
+import { SwitchRow } from '@/components/controls/SwitchRow';
+import { SectionHeader } from '@/components/layout/SectionHeader';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
+import { useToast } from '@/components/overlays/Toast';
+import type { Reauthentication, TwoStepStatus } from '@/core/api/generated/endpoints';
+import { sendMutation } from '@/core/api/requests';
+import { pluralize } from '@/core/format/text';
+import { useAppDispatch } from '@/core/store/hooks';
+
+import { ReauthenticationSheet } from './ReauthenticationSheet';
+
+const requireWording = {
+  title: 'Require it for everyone?',
+  message: 'From now on, anyone without it must set it up before using Rostra. Their drafts and unsent work are kept.',
+  submitLabel: 'Require it',
+};
+
+const makeOptionalWording = {
+  title: 'Make it optional?',
+  message: 'Everyone keeps it on until they turn it off themselves.',
+  submitLabel: 'Make it optional',
+};
+
+function describeAdoption({ unenrolledMemberCount }: TwoStepStatus) {
+  if (!unenrolledMemberCount) return 'Everyone has set it up';
+  return `${pluralize(unenrolledMemberCount, 'member')} still to set it up`;
+}
+
+/** Management's switch that requires two-step sign-in of the whole institution. */
+export function PolicySection({ status }: { status: TwoStepStatus }) {
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const [requested, setRequested] = useState<{ isRequired: boolean }>();
+
+  async function savePolicy(isRequired: boolean, reauthentication: Reauthentication) {
+    await dispatch(sendMutation('setTwoStepPolicy', { twoStepPolicy: { ...reauthentication, isRequired } }));
+    setRequested(undefined);
+    showToast({ message: `Two-step sign-in is now ${isRequired ? 'required' : 'optional'}` });
+  }
+
+  return (
+    <>
+      <SectionHeader title="Your college" />
+      <ListGroup>
+        {status.isEnabled ? (
+          <Row style={{ paddingHorizontal: 14, paddingVertical: 9 }}>
+            <IconTile icon={Users} />
+            <Column grow>
+              <SwitchRow
+                label="Require for everyone"
+                detail={describeAdoption(status)}
+                value={status.isRequired}
+                onChange={(isRequired) => setRequested({ isRequired })}
+              />
+            </Column>
+          </Row>
+        ) : (
+          <ListRow
+            title="Require for everyone"
+            subtitle="Turn it on for yourself first"
+            leading={<IconTile icon={Users} tone="neutral" />}
+          />
+        )}
+      </ListGroup>
+      {requested && (
+        <ReauthenticationSheet
+          needsCode
+          {...(requested.isRequired ? requireWording : makeOptionalWording)}
+          onConfirm={(reauthentication) => savePolicy(requested.isRequired, reauthentication)}
+          onClose={() => setRequested(undefined)}
+        />
+      )}
+    </>
+  );
+}
