@@ -75,6 +75,38 @@ func TestResultsFollowEditsAndRemovals(t *testing.T) {
 	assert.Equal(t, new(50.0), getResults(college, "").Summary.Percentage)
 }
 
+func TestMarkMovedToAnotherExamLeavesTheResultsOfTheFirst(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	moved := addMark(college, college.AddStudent("Diya Menon"), nil)
+
+	college.Admin.Patch("/marks/"+moved.ID.String(), apitest.Object{"exam": "Final"}).ExpectStatus(http.StatusOK)
+
+	assert.Zero(t, getResults(college, "exam=Midterm").Summary.MarkCount)
+	assert.Equal(t, 1, getResults(college, "exam=Final").Summary.MarkCount)
+}
+
+func TestSubjectSumsItsExamsWhateverTheCase(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentID := college.AddStudent("Diya Menon")
+	addMark(college, studentID, nil)
+	addMark(college, studentID, apitest.Object{"exam": "Final", "subject": "optics", "marks": 10})
+
+	assert.Equal(t, []api.SubjectResult{{Subject: "Optics", Summary: api.ResultSummary{
+		MarkCount: 2, Percentage: new(50.0), HighestPercentage: new(80.0), LowestPercentage: new(20.0), BandCounts: []int{1, 0, 0, 1, 0},
+	}}}, getResults(college, "").Items[0].Subjects)
+}
+
+func TestResultsFilterBySection(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	addMark(college, college.AddStudent("Aarav Shah"), nil)
+	addMark(college, college.AddStudentTo(college.AddSection("B.Sc Physics", 2, "A"), "Diya Menon", "2026-06-01"), nil)
+
+	assert.Equal(t, 1, getResults(college, "sectionId="+college.SectionID.String()).Summary.MarkCount)
+}
+
 func TestParallelWritesAreAllInTheResults(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
@@ -101,4 +133,15 @@ func TestLabelsListTheNewestExamFirst(t *testing.T) {
 		Exams:         []api.ExamLabel{{Term: "Semester 1", Exam: "Final"}, {Term: "Semester 1", Exam: "Midterm"}},
 		Subjects:      []string{"Mechanics", "Optics"},
 	}, apitest.Decode[api.MarkLabels](college.Admin.Get("/mark-labels")))
+}
+
+func TestLabelsOfASectionListOnlyItsSubjects(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	addMark(college, college.AddStudent("Aarav Shah"), nil)
+	addMark(college, college.AddStudentTo(college.AddSection("B.Com", 1, "A"), "Diya Menon", "2026-06-01"), apitest.Object{"subject": "Accounting"})
+
+	labels := apitest.Decode[api.MarkLabels](college.Admin.Get("/mark-labels?sectionId=" + college.SectionID.String()))
+
+	assert.Equal(t, []string{"Optics"}, labels.Subjects)
 }

@@ -24,6 +24,11 @@ type sheetKey struct {
 	AcademicYear, Term, Exam, Subject string
 }
 
+// listArguments returns the parameters of inSheet.
+func (k sheetKey) listArguments(institutionID uuid.UUID) []any {
+	return []any{institutionID, k.AcademicYear, k.SectionID, k.Term, k.Exam, k.Subject}
+}
+
 // sheetRow adds the stored mark's ids, which are nil while the student has no mark.
 type sheetRow struct {
 	api.MarkSheetRow
@@ -66,16 +71,19 @@ func (h Handler) UpdateMarkSheet(ctx context.Context, request api.UpdateMarkShee
 		if err != nil || len(changes) == 0 {
 			return rows, err
 		}
-		if err := saveChanges(ctx, tx, actor, key, edit.MaxMarks, changes); err != nil {
-			return nil, err
-		}
+		batch := &pgx.Batch{}
+		queueChanges(batch, actor, key, edit.MaxMarks, changes)
 		entry := audit.Entry{
 			Topic: api.TopicMarks, Action: "marks.entered", RecordID: section.ID, RecordLabel: section.Label + " · " + key.Exam + " · " + key.Subject,
 		}
-		if err := audit.RecordAll(ctx, tx, actor, entry, "", describeChanges(changes, edit.MaxMarks)...); err != nil {
+		if err := audit.RecordAllAfter(ctx, tx, batch, actor, entry, "", describeChanges(changes, edit.MaxMarks)...); err != nil {
 			return nil, err
 		}
-		return loadRows(ctx, tx, actor, key)
+		// Removing a mark can remove its row from the sheet.
+		if slices.ContainsFunc(changes, func(change rowChange) bool { return change.Marks == nil }) {
+			return loadRows(ctx, tx, actor, key)
+		}
+		return applyChanges(rows, changes, edit.MaxMarks), nil
 	})
 	return api.UpdateMarkSheet200JSONResponse(convertToSheet(rows)), err
 }
@@ -89,11 +97,9 @@ func newSheetKey(sectionID uuid.UUID, academicYear, term, exam, subject string) 
 func loadRows(ctx context.Context, db database.Querier, actor session.Actor, key sheetKey) ([]sheetRow, error) {
 	return database.QueryAll[sheetRow](ctx, db, `
 		WITH members AS (
-			SELECT student_id FROM student_balances WHERE (institution_id, academic_year, section_id) = ($1, $2, $3)
+			SELECT student_id FROM student_balances WHERE `+inSection+`
 			UNION
-			SELECT student_id FROM mark_records
-			WHERE (institution_id, academic_year, section_id) = ($1, $2, $3)
-				AND (lower(term), lower(exam), lower(subject)) = (lower($4), lower($5), lower($6))
+			SELECT student_id FROM mark_records WHERE `+inSheet+`
 		)
 		SELECT members.student_id, name, admission_no, marks, max_marks, coalesce(records.version, 0) AS version,
 			records.id AS mark_id, records.section_id AS mark_section_id
@@ -102,8 +108,7 @@ func loadRows(ctx context.Context, db database.Querier, actor session.Actor, key
 		LEFT JOIN mark_records AS records ON (records.institution_id, records.student_id, academic_year) = ($1, members.student_id, $2)
 			AND (lower(term), lower(exam), lower(subject)) = (lower($4), lower($5), lower($6))
 		WHERE status <> 'withdrawn' OR records.id IS NOT NULL
-		ORDER BY sort_name, students.id`,
-		actor.InstitutionID, key.AcademicYear, key.SectionID, key.Term, key.Exam, key.Subject)
+		ORDER BY sort_name, students.id`, key.listArguments(actor.InstitutionID)...)
 }
 
 // listChanges validates edit. An entry that equals the stored mark is skipped whatever its version,
@@ -147,18 +152,16 @@ func hasMark(row sheetRow, marks *decimal.Decimal, maxMarks decimal.Decimal) boo
 	return row.Marks.Equal(*marks) && row.MaxMarks.Equal(maxMarks)
 }
 
-func saveChanges(ctx context.Context, tx pgx.Tx, actor session.Actor, key sheetKey, maxMarks decimal.Decimal, changes []rowChange) error {
-	batch := &pgx.Batch{}
+func queueChanges(batch *pgx.Batch, actor session.Actor, key sheetKey, maxMarks decimal.Decimal, changes []rowChange) {
 	sectionIDs := []uuid.UUID{key.SectionID}
+	var newIDs, newStudentIDs []uuid.UUID
+	var newMarks []string
 	for _, change := range changes {
 		row := change.Row
 		switch {
 		case row.MarkID == nil:
-			batch.Queue(`
-				INSERT INTO mark_records (institution_id, id, student_id, section_id, academic_year, term, exam, subject, marks, max_marks, created_at)
-				VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
-				actor.InstitutionID, uuid.Must(uuid.NewV7()), row.StudentID, key.SectionID, key.AcademicYear,
-				key.Term, key.Exam, key.Subject, change.Marks, maxMarks, actor.Now)
+			newIDs, newStudentIDs = append(newIDs, uuid.Must(uuid.NewV7())), append(newStudentIDs, row.StudentID)
+			newMarks = append(newMarks, change.Marks.String())
 		case change.Marks == nil:
 			batch.Queue(`DELETE FROM mark_records WHERE institution_id = $1 AND id = $2`, actor.InstitutionID, row.MarkID)
 		default:
@@ -170,10 +173,28 @@ func saveChanges(ctx context.Context, tx pgx.Tx, actor session.Actor, key sheetK
 			sectionIDs = append(sectionIDs, *row.MarkSectionID)
 		}
 	}
-	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-		return err
+	batch.Queue(`
+		INSERT INTO mark_records (institution_id, academic_year, section_id, term, exam, subject, max_marks, created_at, id, student_id, marks)
+		SELECT $1, $2, $3, $4, $5, $6, $7, $8, * FROM unnest($9::uuid[], $10::uuid[], $11::text[]::numeric[])`,
+		append(key.listArguments(actor.InstitutionID), maxMarks, actor.Now, newIDs, newStudentIDs, newMarks)...)
+	for _, sectionID := range sectionIDs {
+		key.SectionID = sectionID
+		queueRebuild(batch, inSheet, key.listArguments(actor.InstitutionID)...)
 	}
-	return RebuildResults(ctx, tx, actor.InstitutionID, key.AcademicYear, sectionIDs)
+}
+
+// applyChanges updates rows to what changes have stored. No change may be a removal.
+func applyChanges(rows []sheetRow, changes []rowChange, maxMarks decimal.Decimal) []sheetRow {
+	marksByStudent := map[uuid.UUID]*decimal.Decimal{}
+	for _, change := range changes {
+		marksByStudent[change.Row.StudentID] = change.Marks
+	}
+	for index := range rows {
+		if row := &rows[index]; marksByStudent[row.StudentID] != nil {
+			row.Marks, row.MaxMarks, row.Version = marksByStudent[row.StudentID], &maxMarks, row.Version+1
+		}
+	}
+	return rows
 }
 
 func describeChanges(changes []rowChange, maxMarks decimal.Decimal) []audit.StudentChange {

@@ -87,7 +87,8 @@ func (h Handler) UpdateMark(ctx context.Context, request api.UpdateMarkRequestOb
 		if err != nil {
 			return after, err
 		}
-		return after, recordMarkWrite(ctx, tx, actor, after, audit.Entry{Action: "mark.updated", Before: newAuditFields(before), After: newAuditFields(after)})
+		entry := audit.Entry{Action: "mark.updated", Before: newAuditFields(before), After: newAuditFields(after)}
+		return after, recordMarkWrite(ctx, tx, actor, entry, before, after)
 	})
 	return api.UpdateMark200JSONResponse(mark), err
 }
@@ -103,7 +104,7 @@ func (h Handler) DeleteMark(ctx context.Context, request api.DeleteMarkRequestOb
 		if _, err := tx.Exec(ctx, `DELETE FROM mark_records WHERE institution_id = $1 AND id = $2`, actor.InstitutionID, mark.ID); err != nil {
 			return err
 		}
-		return recordMarkWrite(ctx, tx, actor, mark, audit.Entry{Action: "mark.deleted", Before: newAuditFields(mark)})
+		return recordMarkWrite(ctx, tx, actor, audit.Entry{Action: "mark.deleted", Before: newAuditFields(mark)}, mark)
 	})
 }
 
@@ -131,7 +132,7 @@ func insertMark(ctx context.Context, tx pgx.Tx, actor session.Actor, id, student
 	if err != nil {
 		return mark, err
 	}
-	return mark, recordMarkWrite(ctx, tx, actor, mark, audit.Entry{Action: "mark.created", After: newAuditFields(mark)})
+	return mark, recordMarkWrite(ctx, tx, actor, audit.Entry{Action: "mark.created", After: newAuditFields(mark)}, mark)
 }
 
 func applyEdit(mark api.MarkRecord, edit api.MarkEdit) api.MarkRecord {
@@ -150,11 +151,18 @@ func lockMark(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID)
 	return database.QueryOne[api.MarkRecord](ctx, tx, selectMarks+` AND id = $2`, actor.InstitutionID, id)
 }
 
-// recordMarkWrite rebuilds the results of mark's section, then completes entry and records it.
-func recordMarkWrite(ctx context.Context, tx pgx.Tx, actor session.Actor, mark api.MarkRecord, entry audit.Entry) error {
-	if err := RebuildResults(ctx, tx, actor.InstitutionID, mark.AcademicYear, []uuid.UUID{mark.SectionID}); err != nil {
+// recordMarkWrite rebuilds the results that each version of a mark counts in, then completes entry
+// from the last version and records it.
+func recordMarkWrite(ctx context.Context, tx pgx.Tx, actor session.Actor, entry audit.Entry, versions ...api.MarkRecord) error {
+	batch := &pgx.Batch{}
+	for _, version := range versions {
+		key := sheetKey{version.SectionID, version.AcademicYear, version.Term, version.Exam, version.Subject}
+		queueRebuild(batch, inSheet, key.listArguments(actor.InstitutionID)...)
+	}
+	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 		return err
 	}
+	mark := versions[len(versions)-1]
 	studentName, err := getStudentName(ctx, tx, actor, mark.StudentID)
 	if err != nil {
 		return err
