@@ -63,16 +63,22 @@ func (h Handler) GetEnquiryReport(ctx context.Context, request api.GetEnquiryRep
 	return api.GetEnquiryReport200JSONResponse(report), err
 }
 
-// buildEnquiryGroupQuery groups by exact value, then merges the few groups that differ only in case.
+// buildEnquiryGroupQuery reads the enquiries once, into one row per combination of keys. It groups those
+// by each dimension's exact value, then merges the few groups that differ only in case.
 func buildEnquiryGroupQuery(scope reportquery.Scope) string {
-	var groupQueries []string
+	var keys, columns, groupQueries []string
 	for _, dimension := range slices.Sorted(maps.Keys(keysByDimension)) {
-		key := keysByDimension[dimension]
+		key, column := keysByDimension[dimension], string(dimension)+`_key`
+		keys, columns = append(keys, key), append(columns, column)
 		groupQueries = append(groupQueries, `
-			SELECT '`+string(dimension)+`' AS dimension, (`+key+`)::text AS value, count(*), count(student_id) AS converted_count
-			FROM `+selectEnquiries(scope, "@from", "@to")+` AND (`+key+`) IS NOT NULL GROUP BY `+key)
+			SELECT '`+string(dimension)+`' AS dimension, `+column+`::text AS value, sum(count) AS count, sum(converted_count) AS converted_count
+			FROM combinations WHERE `+column+` IS NOT NULL GROUP BY `+column)
 	}
 	return `
+		WITH combinations (count, converted_count, ` + strings.Join(columns, `, `) + `) AS (
+			SELECT count(*)::integer, count(student_id)::integer, ` + strings.Join(keys, `, `) + `
+			FROM ` + selectEnquiries(scope, "@from", "@to") + ` GROUP BY ` + strings.Join(keys, `, `) + `
+		)
 		SELECT dimension, lower(value) AS key, min(coalesce(staff.name, value) COLLATE "C") AS label,
 			sum(count) AS count, sum(converted_count) AS converted_count,
 			compute_percentage(sum(converted_count)::bigint, sum(count)::bigint) AS conversion_rate
