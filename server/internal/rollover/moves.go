@@ -7,15 +7,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
-	"rostra/internal/database"
 )
-
-// activeStudent is a student as the rollover finds them.
-type activeStudent struct {
-	ID, SectionID uuid.UUID
-	// IsPlaced is true for a student who was admitted after the old year or already moved for the new one.
-	IsPlaced bool
-}
 
 // move takes a student out of a section. NextSectionID is nil for a graduation.
 type move struct {
@@ -23,8 +15,8 @@ type move struct {
 	NextSectionID        *uuid.UUID
 }
 
-// computeMoves validates request and returns what it does to each student. It writes nothing.
-func computeMoves(ctx context.Context, tx pgx.Tx, college api.Institution, request api.NewRollover) ([]move, api.RolloverResult, error) {
+// computeMoves validates request and returns its counts and, unless isPreview, what it does to each student. It writes nothing.
+func computeMoves(ctx context.Context, tx pgx.Tx, college api.Institution, request api.NewRollover, isPreview bool) ([]move, api.RolloverResult, error) {
 	result := api.RolloverResult{AcademicYear: request.AcademicYear, Sections: []api.RolloverSectionCount{}}
 	sections, err := listSections(ctx, tx, college.ID, college.AcademicYear)
 	if err != nil {
@@ -37,40 +29,44 @@ func computeMoves(ctx context.Context, tx pgx.Tx, college api.Institution, reque
 	if err := checkStudentsExist(ctx, tx, college.ID, request.HeldBackStudentIds); err != nil {
 		return nil, result, err
 	}
-	students, err := database.QueryAll[activeStudent](ctx, tx, `
-		SELECT id, students.section_id, admission_date > $2 OR from_date >= $3 AS is_placed
-		FROM students
-		JOIN section_memberships AS memberships ON (memberships.institution_id, student_id) = (students.institution_id, id) AND until_date IS NULL
-		WHERE students.institution_id = $1 AND status = 'active' ORDER BY sort_name, id`, college.ID, college.AcademicYearEnd, request.StartDate)
+	var groups []studentGroup
+	if isPreview {
+		groups, err = countStudentGroups(ctx, tx, college, request, sections)
+	} else {
+		groups, err = listStudentGroups(ctx, tx, college, request, "")
+	}
 	if err != nil {
 		return nil, result, err
 	}
 
-	isHeldBack := map[uuid.UUID]bool{}
-	for _, id := range request.HeldBackStudentIds {
-		isHeldBack[id] = true
-	}
 	var moves []move
 	countsBySection := map[uuid.UUID]int{}
-	for _, student := range students {
-		switch decision, isDecided := decisions[student.SectionID]; {
-		case !isDecided || student.IsPlaced || decision.Outcome == api.RolloverOutcomeStay:
-			result.UnchangedCount++
-			countsBySection[student.SectionID]++
-		case isHeldBack[student.ID]:
-			result.HeldBackCount++
-			countsBySection[student.SectionID]++
+	for _, group := range groups {
+		switch decision, isDecided := decisions[group.SectionID]; {
+		case !isDecided || group.IsPlaced || decision.Outcome == api.RolloverOutcomeStay:
+			result.UnchangedCount += group.StudentCount
+			countsBySection[group.SectionID] += group.StudentCount
+		case group.IsHeldBack:
+			result.HeldBackCount += group.StudentCount
+			countsBySection[group.SectionID] += group.StudentCount
 		case decision.Outcome == api.RolloverOutcomePromote:
-			result.PromotedCount++
-			countsBySection[*decision.NextSectionID]++
-			moves = append(moves, move{StudentID: student.ID, SectionID: student.SectionID, NextSectionID: decision.NextSectionID})
+			result.PromotedCount += group.StudentCount
+			countsBySection[*decision.NextSectionID] += group.StudentCount
+			moves = appendMoves(moves, group, decision.NextSectionID)
 		default:
-			result.GraduatedCount++
-			moves = append(moves, move{StudentID: student.ID, SectionID: student.SectionID})
+			result.GraduatedCount += group.StudentCount
+			moves = appendMoves(moves, group, nil)
 		}
 	}
 	for _, section := range sections {
 		result.Sections = append(result.Sections, api.RolloverSectionCount{ID: section.ID, Label: section.Label, StudentCount: countsBySection[section.ID]})
 	}
 	return moves, result, nil
+}
+
+func appendMoves(moves []move, group studentGroup, nextSectionID *uuid.UUID) []move {
+	for _, studentID := range group.StudentIDs {
+		moves = append(moves, move{StudentID: studentID, SectionID: group.SectionID, NextSectionID: nextSectionID})
+	}
+	return moves
 }

@@ -40,12 +40,15 @@ func listSections(ctx context.Context, db database.Querier, institutionID uuid.U
 		SELECT id, label,
 			(SELECT count(*) FROM students WHERE institution_id = $1 AND section_id = sections.id AND status = 'active') AS student_count,
 			(SELECT amount FROM section_fees WHERE (institution_id, academic_year, section_id) = ($1, $2, sections.id)) AS fee,
-			(
-				SELECT id FROM sections AS later
-				WHERE later.institution_id = $1 AND lower(later.course) = lower(sections.course) AND later.year > sections.year
-				ORDER BY later.year, lower(later.name) = lower(sections.name) DESC, lower(later.name) LIMIT 1
-			) AS next_section_id
-		FROM sections WHERE institution_id = $1 ORDER BY lower(course), year, lower(name)`, institutionID, academicYear)
+			coalesce((
+				SELECT id FROM sections AS namesake
+				WHERE (institution_id, lower(course), year, lower(name)) = ($1, lower(sections.course), next_year.year, lower(sections.name))
+			), next_year.first_section_id) AS next_section_id
+		FROM sections LEFT JOIN LATERAL (
+			SELECT year, id AS first_section_id FROM sections AS later
+			WHERE institution_id = $1 AND lower(course) = lower(sections.course) AND year > sections.year ORDER BY year, lower(name) LIMIT 1
+		) AS next_year ON true
+		WHERE institution_id = $1 ORDER BY lower(course), sections.year, lower(name)`, institutionID, academicYear)
 }
 
 // getEarliestStartDate returns the first date after both the current year and the last marked class.

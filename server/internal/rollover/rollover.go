@@ -19,7 +19,7 @@ import (
 func (h Handler) PreviewRollover(ctx context.Context, request api.PreviewRolloverRequestObject) (api.PreviewRolloverResponseObject, error) {
 	body := normalizeRequest(*request.Body)
 	result, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (api.RolloverResult, error) {
-		_, result, err := evaluateRequest(ctx, tx, session.GetActor(ctx), body)
+		_, result, err := evaluateRequest(ctx, tx, session.GetActor(ctx), body, true)
 		return result, err
 	})
 	return api.PreviewRollover200JSONResponse(result), err
@@ -38,7 +38,7 @@ func (h Handler) RollOverYear(ctx context.Context, request api.RollOverYearReque
 		if !errors.Is(err, pgx.ErrNoRows) {
 			return api.RollOverYear200JSONResponse(storedResult), err
 		}
-		moves, result, err := evaluateRequest(ctx, tx, actor, body)
+		moves, result, err := evaluateRequest(ctx, tx, actor, body, false)
 		if err != nil {
 			return nil, err
 		}
@@ -60,7 +60,7 @@ func normalizeRequest(request api.NewRollover) api.NewRollover {
 	return request
 }
 
-func evaluateRequest(ctx context.Context, tx pgx.Tx, actor session.Actor, request api.NewRollover) ([]move, api.RolloverResult, error) {
+func evaluateRequest(ctx context.Context, tx pgx.Tx, actor session.Actor, request api.NewRollover, isPreview bool) ([]move, api.RolloverResult, error) {
 	college, err := institution.Get(ctx, tx, actor.InstitutionID)
 	if err != nil {
 		return nil, api.RolloverResult{}, err
@@ -68,7 +68,7 @@ func evaluateRequest(ctx context.Context, tx pgx.Tx, actor session.Actor, reques
 	if err := checkYear(ctx, tx, actor, college, request); err != nil {
 		return nil, api.RolloverResult{}, err
 	}
-	return computeMoves(ctx, tx, college, request)
+	return computeMoves(ctx, tx, college, request, isPreview)
 }
 
 // lockInstitutionAndStudents blocks a second rollover, and transfers and withdrawals, until tx ends.
