@@ -42,9 +42,16 @@ type knownStudents struct {
 	byNameKey     map[string][]*identity
 }
 
-func loadKnownStudents(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID) (knownStudents, error) {
+// loadKnownStudents loads the stored students who share a name or an admission number with one of candidates.
+func loadKnownStudents(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, candidates []studentRow) (knownStudents, error) {
+	names, admissionNos := make([]string, len(candidates)), make([]string, len(candidates))
+	for index, candidate := range candidates {
+		names[index], admissionNos[index] = candidate.student.Name, candidate.student.AdmissionNo
+	}
+	const selectStudents = `SELECT admission_no, name, dob, phone, guardian_name, section_id, erased_at FROM students WHERE institution_id = $1`
 	stored, err := database.QueryAll[api.Student](ctx, tx,
-		`SELECT admission_no, name, dob, phone, guardian_name, section_id, erased_at FROM students WHERE institution_id = $1`, institutionID)
+		selectStudents+` AND build_name_key(name) = ANY (ARRAY(SELECT build_name_key(unnest($2::text[]))))
+		UNION `+selectStudents+` AND lower(admission_no) = ANY (ARRAY(SELECT lower(unnest($3::text[]))))`, institutionID, names, admissionNos)
 	known := knownStudents{byAdmissionNo: map[string]*identity{}, byNameKey: map[string][]*identity{}}
 	for _, student := range stored {
 		storedIdentity := newIdentity(student)

@@ -39,11 +39,16 @@ type sectionFinder struct {
 	fallback *section
 }
 
-func loadSectionFinder(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, fallbackID *uuid.UUID) (sectionFinder, error) {
+// loadSectionFinder loads only the fallback for a file that has no column to name another section.
+func loadSectionFinder(ctx context.Context, tx pgx.Tx, institutionID uuid.UUID, fallbackID *uuid.UUID, hasSectionColumn bool) (sectionFinder, error) {
+	filter := ""
+	if !hasSectionColumn {
+		filter = ` AND sections.id = @fallback`
+	}
 	sections, err := database.QueryAll[section](ctx, tx, `
 		SELECT sections.id, departments.name AS department, course, sections.name, label, year FROM sections
 		JOIN departments ON (departments.institution_id, departments.id) = (sections.institution_id, department_id)
-		WHERE sections.institution_id = $1`, institutionID)
+		WHERE sections.institution_id = @institution`+filter, pgx.NamedArgs{"institution": institutionID, "fallback": fallbackID})
 	var finder sectionFinder
 	for _, item := range sections {
 		item.departmentKey, item.courseKey = buildKey(item.Department), buildKey(item.Course)

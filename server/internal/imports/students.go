@@ -55,31 +55,41 @@ func (h Handler) ImportStudents(ctx context.Context, request api.ImportStudentsR
 	return api.ImportStudents200JSONResponse(file.report), err
 }
 
+// studentRow is a row of the file with the student that it describes.
+type studentRow struct {
+	reader       *rowReader
+	student      api.Student
+	sectionLabel string
+}
+
 func checkStudentRows(ctx context.Context, tx pgx.Tx, actor session.Actor, file *upload, params api.ImportStudentsParams) ([]api.Student, error) {
-	finder, err := loadSectionFinder(ctx, tx, actor.InstitutionID, params.SectionID)
+	finder, err := loadSectionFinder(ctx, tx, actor.InstitutionID, params.SectionID, file.hasColumn(sectionFields...))
 	if err != nil {
 		return nil, err
 	}
-	known, err := loadKnownStudents(ctx, tx, actor.InstitutionID)
+	rows := make([]studentRow, len(file.table.Rows))
+	for index, tableRow := range file.table.Rows {
+		reader := file.newRowReader(tableRow)
+		student := readPersonalDetails(reader)
+		rowSection := finder.findSection(reader)
+		student.SectionID = rowSection.ID
+		readEnrolment(reader, &student, params.AdmissionDate, actor.Today())
+		rows[index] = studentRow{reader: reader, student: student, sectionLabel: rowSection.Label}
+	}
+	known, err := loadKnownStudents(ctx, tx, actor.InstitutionID, rows)
 	if err != nil {
 		return nil, err
 	}
 	var records []api.Student
-	for _, tableRow := range file.table.Rows {
-		row := file.newRowReader(tableRow)
-		student := readPersonalDetails(row)
-		rowSection := finder.findSection(row)
-		student.SectionID = rowSection.ID
-		readEnrolment(row, &student, params.AdmissionDate, actor.Today())
-
-		candidate := newIdentity(student)
+	for _, row := range rows {
+		candidate := newIdentity(row.student)
 		isDuplicate, numberHolder := known.findDuplicate(candidate)
 		if numberHolder != "" {
-			row.addError(api.ImportFieldAdmissionNo, api.ImportErrorCodeAdmissionNoTaken, numberHolder)
+			row.reader.addError(api.ImportFieldAdmissionNo, api.ImportErrorCodeAdmissionNoTaken, numberHolder)
 		}
-		if file.classifyRow(row, api.ImportPerson{Name: student.Name, Description: rowSection.Label}, isDuplicate) {
+		if file.classifyRow(row.reader, api.ImportPerson{Name: row.student.Name, Description: row.sectionLabel}, isDuplicate) {
 			known.addStudent(candidate)
-			records = append(records, student)
+			records = append(records, row.student)
 		}
 	}
 	return records, nil

@@ -156,6 +156,17 @@ func TestSecondImportOfAFileAddsNobody(t *testing.T) {
 	assert.Equal(t, 4, college.CountRows("students"))
 }
 
+func TestStoredStudentIsFoundWhateverTheSpelling(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	importStudents(t, college, "", "Name,Admission no\nZoë D’Souza-Rao,\nअनु राय,\nBen Roy,AB-7\n")
+
+	report := importStudents(t, college, "", "Name,Admission no\nZOE DSOUZA RAO,\nअनु. राय,\nCy Roy,ab-7\n")
+
+	assert.Equal(t, 2, report.DuplicateCount)
+	assert.Equal(t, api.ImportErrorCodeAdmissionNoTaken, report.Errors[0].Code)
+}
+
 func TestNamesakesAreDifferentStudents(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
