@@ -2,7 +2,6 @@ package privacy
 
 import (
 	"context"
-	"regexp"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -30,10 +29,11 @@ var erasureStatements = []string{
 		guardian_name = '', guardian_phone = '', erased_at = @now, version = version + 1
 	WHERE institution_id = @institution AND id = @student`,
 
-	`UPDATE enquiries SET name = @erasedName, phone = '', email = '', notes = '', lost_reason = '', version = version + 1
-	WHERE institution_id = @institution AND id = @enquiry`,
+	`UPDATE enquiries SET name = @erasedName, phone = '', email = '', notes = '', next_follow_up = NULL,
+		lost_reason = CASE WHEN status = 'lost' THEN 'Erased' ELSE '' END, version = version + 1
+	WHERE institution_id = @institution AND id = ANY (@enquiries)`,
 
-	`UPDATE follow_ups SET outcome = 'Erased' WHERE institution_id = @institution AND enquiry_id = @enquiry`,
+	`UPDATE follow_ups SET outcome = 'Erased' WHERE institution_id = @institution AND enquiry_id = ANY (@enquiries)`,
 
 	`UPDATE concessions SET reason = '' WHERE institution_id = @institution AND student_id = @student`,
 
@@ -44,17 +44,32 @@ var erasureStatements = []string{
 
 	`UPDATE audit_entries SET record_label = @label,
 		changes = (SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(changes) WHERE key = ANY (@retainedFields))
-	WHERE institution_id = @institution AND (student_id = @student OR (topic = 'enquiries' AND record_id = @enquiry))`,
-
-	`DELETE FROM notifications WHERE institution_id = @institution
-		AND (route ~ concat_ws('|', @student::uuid, @enquiry::uuid) OR title || ' ' || body ~* @namePattern)`,
+	WHERE institution_id = @institution AND (student_id = @student OR (topic = 'enquiries' AND record_id = ANY (@enquiries)))`,
 }
 
+// selectStudentEnquiries lists the enquiry of student $2 and its unconverted duplicates. A duplicate shares a phone
+// or an email with the student or that enquiry. Siblings do too, so all words of one name must also be in the other.
+const selectStudentEnquiries = `
+	WITH identities AS (
+		SELECT name, ARRAY[phone, guardian_phone] AS phones, email FROM students WHERE institution_id = $1 AND id = $2
+		UNION ALL
+		SELECT name, ARRAY[phone], email FROM enquiries WHERE institution_id = $1 AND student_id = $2
+	), contacts AS (
+		SELECT id, name, status FROM enquiries WHERE institution_id = $1 AND right(extract_digits(phone), 7) = ANY (ARRAY(
+			SELECT right(extract_digits(phone), 7) FROM identities, unnest(phones) AS phone WHERE phone <> ''))
+		UNION
+		SELECT id, name, status FROM enquiries
+		WHERE institution_id = $1 AND lower(email) = ANY (ARRAY(SELECT lower(email) FROM identities WHERE email <> ''))
+	)
+	SELECT id FROM enquiries WHERE institution_id = $1 AND student_id = $2
+	UNION
+	SELECT contacts.id FROM contacts, string_to_array(normalize_text(contacts.name), ' ') AS contact_words,
+		identities, string_to_array(normalize_text(identities.name), ' ') AS identity_words
+	WHERE status <> 'converted' AND (contact_words <@ identity_words OR contact_words @> identity_words)`
+
 type erasedStudent struct {
-	Name, AdmissionNo string
-	IsActive          bool
-	IsErased          bool
-	EnquiryID         *uuid.UUID
+	AdmissionNo        string
+	IsActive, IsErased bool
 }
 
 // EraseStudent removes a former student's personal details from every record that holds them.
@@ -62,7 +77,7 @@ func (h Handler) EraseStudent(ctx context.Context, request api.EraseStudentReque
 	actor := session.GetActor(ctx)
 	return api.EraseStudent204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
 		student, err := database.QueryOne[erasedStudent](ctx, tx, `
-			SELECT name, admission_no, enquiry_id, status = 'active' AS is_active, erased_at IS NOT NULL AS is_erased
+			SELECT admission_no, status = 'active' AS is_active, erased_at IS NOT NULL AS is_erased
 			FROM students WHERE institution_id = $1 AND id = $2 FOR UPDATE`, actor.InstitutionID, request.ID)
 		if err != nil || student.IsErased {
 			return err
@@ -70,11 +85,14 @@ func (h Handler) EraseStudent(ctx context.Context, request api.EraseStudentReque
 		if student.IsActive {
 			return problem.Conflict("student_active", "only a withdrawn or graduated student can be erased")
 		}
+		enquiryIDs, err := database.QueryValues[uuid.UUID](ctx, tx, selectStudentEnquiries, actor.InstitutionID, request.ID)
+		if err != nil {
+			return err
+		}
 		label := erasedName + " " + student.AdmissionNo
 		args := pgx.NamedArgs{
-			"institution": actor.InstitutionID, "student": request.ID, "enquiry": student.EnquiryID, "now": actor.Now,
+			"institution": actor.InstitutionID, "student": request.ID, "enquiries": enquiryIDs, "now": actor.Now,
 			"erasedName": erasedName, "label": label, "retainedFields": retainedAuditFields,
-			"namePattern": `(?<!\w)` + regexp.QuoteMeta(student.Name) + `(?!\w)`,
 		}
 		batch := &pgx.Batch{}
 		for _, statement := range erasureStatements {

@@ -38,9 +38,6 @@ func addFormerStudent(college *apitest.College) (studentPath string) {
 		ExpectStatus(http.StatusCreated)
 	admin.Post(studentPath+"/status-changes", apitest.Object{"status": "withdrawn", "date": "2026-06-10", "reason": "Worsening asthma"}).
 		ExpectStatus(http.StatusCreated)
-	college.Exec(`
-		INSERT INTO notifications (institution_id, id, staff_id, kind, title, body, route, created_at)
-		VALUES ($1, gen_random_uuid(), $2, 'task_assigned', 'New task', 'Call Diya Menon', '/work', now())`, college.ID, admin.ID)
 	return studentPath
 }
 
@@ -75,6 +72,50 @@ func TestErasureLeavesANamesakeUnchanged(t *testing.T) {
 	college.Management.Post(studentPath+"/erasure", nil).ExpectStatus(http.StatusNoContent)
 
 	assert.Equal(t, "Diya Menon", apitest.Decode[api.Student](college.Admin.Get("/students/"+namesakeID.String())).Name)
+}
+
+func TestErasureKeepsTheNotificationsAboutANamesake(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentPath := addFormerStudent(college)
+	leave := apitest.Object{"type": "casual", "fromDate": "2026-06-17", "toDate": "2026-06-17", "reason": "Family visit"}
+	college.AddMember("Diya Menon", api.RoleFaculty).Post("/leave-requests", leave).ExpectStatus(http.StatusCreated)
+
+	college.Management.Post(studentPath+"/erasure", nil).ExpectStatus(http.StatusNoContent)
+
+	assert.Equal(t, 1, college.CountRows(`notifications WHERE staff_id = $1 AND title LIKE 'Diya Menon%'`, college.HR.ID))
+}
+
+func addEnquiry(college *apitest.College, name, phone, email string) (enquiryPath string) {
+	body := apitest.Object{"name": name, "phone": phone, "email": email, "course": "B.Com", "source": "web", "notes": "Needs a hostel"}
+	return "/enquiries/" + apitest.Decode[api.Enquiry](college.Admin.Post("/enquiries", body)).ID.String()
+}
+
+func TestErasureClearsDuplicateEnquiries(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentPath := addFormerStudent(college)
+	addEnquiry(college, "Diya", "+91 90000 00901", "")
+	addEnquiry(college, "Diya S Menon", "9000000444", "Diya@example.com")
+	lostPath := addEnquiry(college, "Menon Diya", "9000000902", "")
+	college.Admin.Post(lostPath+"/follow-ups", apitest.Object{"date": "2026-06-10", "outcome": "Diya will visit"}).ExpectStatus(http.StatusCreated)
+	college.Admin.Patch(lostPath, apitest.Object{"status": "lost", "lostReason": "Diya enquired twice"}).ExpectStatus(http.StatusOK)
+
+	college.Management.Post(studentPath+"/erasure", nil).ExpectStatus(http.StatusNoContent)
+
+	assert.NotRegexp(t, `Diya|90000 00901|9000000444|hostel`, exportText(t, college))
+}
+
+func TestErasureKeepsTheEnquiriesOfASiblingAndANamesake(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentPath := addFormerStudent(college)
+	addEnquiry(college, "Rohan Menon", "9000000902", "")
+	addEnquiry(college, "Diya Menon", "9000000444", "")
+
+	college.Management.Post(studentPath+"/erasure", nil).ExpectStatus(http.StatusNoContent)
+
+	assert.Equal(t, 2, college.CountRows(`enquiries WHERE notes = 'Needs a hostel'`))
 }
 
 func TestRepeatedErasureIsLoggedOnce(t *testing.T) {
