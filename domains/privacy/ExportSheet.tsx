@@ -9,8 +9,8 @@ import { useToday } from '@/core/session/clock';
 import { useAppDispatch } from '@/core/store/hooks';
 import { PasswordSheet } from '@/domains/auth/PasswordSheet';
 
-/** The server's own limit for writing a response. */
-const EXPORT_TIMEOUT_MS = 180_000;
+/** The server's own limit for building and sending the archive. */
+const EXPORT_TIMEOUT_MS = 30 * 60_000;
 
 /** A binary request does not parse a refusal's body. The password is its only input, so a 400 concerns it. */
 function rethrowAsPasswordError(error: unknown): never {
@@ -42,7 +42,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }) {
   return (
     <PasswordSheet
       title="Export all data"
-      message="The file holds every student’s and colleague’s personal details, so keep it somewhere safe. A large college can take a minute."
+      message="The file holds every student’s and colleague’s personal details, so keep it somewhere safe. A large college can take a few minutes."
       submitLabel="Export"
       onConfirm={exportData}
       onClose={onClose}

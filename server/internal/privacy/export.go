@@ -2,22 +2,28 @@ package privacy
 
 import (
 	"archive/zip"
-	"compress/flate"
+	"bufio"
 	"context"
 	"errors"
 	"fmt"
 	"io"
 	"os"
 	"strings"
+	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/klauspost/compress/flate"
 
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/auth"
 	"rostra/internal/database"
+	"rostra/internal/httpapi"
 	"rostra/internal/session"
 )
+
+// exportTimeout covers building a large college's archive and downloading it over a slow connection.
+const exportTimeout = 30 * time.Minute
 
 // byteOrderMark makes spreadsheet programs read a CSV file as UTF-8.
 const byteOrderMark = "\uFEFF"
@@ -26,8 +32,14 @@ const byteOrderMark = "\uFEFF"
 // and so lose leading zeros or digits.
 const unsafeTextPattern = `^\s*[-=+@]|^[\t\r]|^0\d+$|^\d{12,}$`
 
+// escapeText formats a column and a pattern. Most values start with a Latin letter, and skip the slower pattern.
+const escapeText = `CASE WHEN ascii(%[1]s) NOT BETWEEN ascii('A') AND ascii('z') AND %[1]s ~ '%[2]s' THEN '''' || %[1]s ELSE %[1]s END AS %[1]s`
+
 // excludedTables hold device tokens, and rollups of the exported records.
-var excludedTables = []string{"push_tokens", "attendance_bitmaps", "attendance_day_totals", "outstanding_balances", "pending_balance_refreshes"}
+var excludedTables = []string{
+	"push_tokens", "attendance_bitmaps", "attendance_day_totals", "attendance_marked_periods", "attendance_months",
+	"collection_day_totals", "outstanding_balances", "pending_balance_refreshes",
+}
 
 type exportedTable struct {
 	Name        string
@@ -40,6 +52,9 @@ type exportedTable struct {
 func (h Handler) ExportInstitution(ctx context.Context, request api.ExportInstitutionRequestObject) (api.ExportInstitutionResponseObject, error) {
 	actor := session.GetActor(ctx)
 	if err := auth.VerifyPassword(ctx, h.DB, actor, "password", request.Body.Password); err != nil {
+		return nil, err
+	}
+	if err := httpapi.SetWriteTimeout(ctx, exportTimeout); err != nil {
 		return nil, err
 	}
 	file, err := os.CreateTemp("", "rostra-export-*.zip")
@@ -85,10 +100,7 @@ func writeArchive(ctx context.Context, tx pgx.Tx, actor session.Actor, output io
 		if err != nil {
 			return err
 		}
-		if _, err := io.WriteString(file, byteOrderMark); err != nil {
-			return err
-		}
-		if _, err := tx.Conn().PgConn().CopyTo(ctx, file, table.buildCopyStatement(actor)); err != nil {
+		if err := table.writeCSV(ctx, tx, actor, file); err != nil {
 			return fmt.Errorf("export %s: %w", table.Name, err)
 		}
 	}
@@ -108,6 +120,18 @@ func listExportedTables(ctx context.Context, tx pgx.Tx) ([]exportedTable, error)
 		ORDER BY relname`, excludedTables)
 }
 
+func (t exportedTable) writeCSV(ctx context.Context, tx pgx.Tx, actor session.Actor, file io.Writer) error {
+	// COPY delivers one row at a time, and the checksum is much faster on large blocks.
+	buffered := bufio.NewWriterSize(file, 64<<10)
+	if _, err := buffered.WriteString(byteOrderMark); err != nil {
+		return err
+	}
+	if _, err := tx.Conn().PgConn().CopyTo(ctx, buffered, t.buildCopyStatement(actor)); err != nil {
+		return err
+	}
+	return buffered.Flush()
+}
+
 // buildCopyStatement inlines the institution's id, because COPY takes no parameters.
 func (t exportedTable) buildCopyStatement(actor session.Actor) string {
 	ownerColumn := "id"
@@ -118,7 +142,7 @@ func (t exportedTable) buildCopyStatement(actor session.Actor) string {
 		case name == "institution_id":
 			ownerColumn = name
 		case t.ColumnTypes[index] == "text":
-			expressions = append(expressions, fmt.Sprintf(`CASE WHEN %[1]s ~ '%[2]s' THEN '''' || %[1]s ELSE %[1]s END AS %[1]s`, column, unsafeTextPattern))
+			expressions = append(expressions, fmt.Sprintf(escapeText, column, unsafeTextPattern))
 		default:
 			expressions = append(expressions, column)
 		}
