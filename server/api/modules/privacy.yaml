@@ -12,7 +12,7 @@ paths:
     post:
       operationId: deleteInstitution
       summary: Delete the institution with all of its records and accounts
-      description: Refused with `wrong_password` (400), or with `other_management_exists` (409) unless the caller is the last active Management.
+      description: The accounts are deleted at once, and a background job then purges the records. Refused with `wrong_password` (400), or with `other_management_exists` (409) unless the caller is the last active Management.
       x-roles: [management]
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordConfirmation' } } } }
       responses:

@@ -13,9 +13,9 @@ import (
 	"rostra/internal/database"
 )
 
-// ForEachInstitution calls run for each institution, with now in that institution's time zone.
+// ForEachInstitution calls run for each institution that is not deleted, with now in that institution's time zone.
 func ForEachInstitution(ctx context.Context, tx pgx.Tx, now time.Time, run func(institutionID uuid.UUID, localNow time.Time) error) error {
-	institutions, err := database.QueryAll[api.Institution](ctx, tx, `SELECT id, time_zone FROM institutions`)
+	institutions, err := database.QueryAll[api.Institution](ctx, tx, `SELECT id, time_zone FROM institutions WHERE deleted_at IS NULL`)
 	if err != nil {
 		return err
 	}

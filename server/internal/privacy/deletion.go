@@ -3,6 +3,7 @@ package privacy
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
@@ -52,7 +53,7 @@ func leaveInstitution(ctx context.Context, tx pgx.Tx, actor session.Actor) error
 	return audit.Record(ctx, tx, actor, audit.Entry{Topic: api.TopicStaff, Action: "account.closed", RecordID: actor.ID, RecordLabel: actor.Name})
 }
 
-// DeleteInstitution deletes the institution's records and its members' accounts.
+// DeleteInstitution deletes the members' accounts, which ends all access, and leaves the records to the purge job.
 func (h Handler) DeleteInstitution(ctx context.Context, request api.DeleteInstitutionRequestObject) (api.DeleteInstitutionResponseObject, error) {
 	actor := session.GetActor(ctx)
 	if err := auth.VerifyPassword(ctx, h.DB, actor, "password", request.Body.Password); err != nil {
@@ -67,14 +68,17 @@ func (h Handler) DeleteInstitution(ctx context.Context, request api.DeleteInstit
 			return problem.Conflict("other_management_exists", "only the last active Management account can delete the institution")
 		}
 		batch := &pgx.Batch{}
-		// Cascades reach the tables in no useful order, so references between them are checked at commit.
-		batch.Queue(`SET CONSTRAINTS ALL DEFERRED`)
-		batch.Queue(`DELETE FROM password_links WHERE account_id IN (SELECT id FROM staff WHERE institution_id = $1)`, actor.InstitutionID)
-		batch.Queue(`DELETE FROM accounts WHERE id IN (SELECT id FROM staff WHERE institution_id = $1)`, actor.InstitutionID)
-		batch.Queue(`DELETE FROM institutions WHERE id = $1`, actor.InstitutionID)
+		batch.Queue(`UPDATE institutions SET deleted_at = $2 WHERE id = $1`, actor.InstitutionID, actor.Now)
+		queueAccountDeletion(batch, actor.InstitutionID)
 		if err := tx.SendBatch(ctx, batch).Close(); err != nil {
 			return err
 		}
 		return events.PublishAccessChange(ctx, tx, actor.InstitutionID, actor.InstitutionID)
 	})
+}
+
+// queueAccountDeletion deletes the accounts, sessions and invitations of an institution's members.
+func queueAccountDeletion(batch *pgx.Batch, institutionID uuid.UUID) {
+	batch.Queue(`DELETE FROM password_links WHERE account_id IN (SELECT id FROM staff WHERE institution_id = $1)`, institutionID)
+	batch.Queue(`DELETE FROM accounts WHERE id IN (SELECT id FROM staff WHERE institution_id = $1)`, institutionID)
 }

@@ -12,6 +12,8 @@ import (
 	"rostra/dev/demo"
 	"rostra/internal/apitest"
 	"rostra/internal/database"
+	"rostra/internal/jobs"
+	"rostra/internal/privacy"
 )
 
 func TestClosedAccountCannotSignIn(t *testing.T) {
@@ -80,12 +82,65 @@ func TestDeletionEndsMembersStreams(t *testing.T) {
 	stream.ExpectEnd()
 }
 
+func TestDeletionEndsAccessBeforeThePurge(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	college.Management.Post("/institution/deletion", confirmation).ExpectStatus(http.StatusNoContent)
+
+	college.Admin.Get("/students").ExpectStatus(http.StatusUnauthorized)
+}
+
+func TestMemberOfADeletedInstitutionCanBeInvitedBeforeThePurge(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	college.Management.Post("/institution/deletion", confirmation).ExpectStatus(http.StatusNoContent)
+
+	assert.Zero(t, college.CountRows(`accounts WHERE email = $1`, college.Faculty.Email))
+	college.AddCollege().Management.Post("/staff", apitest.Object{"name": "Nikhil Das", "email": college.Faculty.Email, "role": "faculty"}).
+		ExpectStatus(http.StatusCreated)
+}
+
+func TestMemberWhoJoinsDuringTheDeletionHasNoAccess(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	college.Management.Post("/institution/deletion", confirmation).ExpectStatus(http.StatusNoContent)
+
+	college.AddMember("Ravi Iyer", api.RoleAdmin).Get("/students").ExpectProblem(http.StatusForbidden, "account_disabled")
+}
+
+func runPurge(t *testing.T, env *apitest.Environment) {
+	t.Helper()
+	require.NoError(t, jobs.Execute(t.Context(), env.DB, privacy.ListJobs()[0], env.Now()))
+}
+
+func TestPurgeResumesAfterItsSessionLimit(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	college.Exec(`
+		INSERT INTO attendance_sessions (institution_id, id, section_id, date, period, marked_by, present_count, absent_count, late_count, submitted_at)
+		SELECT $1, gen_random_uuid(), $2, '2026-06-09', period, $3, 0, 0, 0, now() FROM generate_series(1, 3) AS period`,
+		college.ID, college.SectionID, college.Faculty.ID)
+	college.Management.Post("/institution/deletion", confirmation).ExpectStatus(http.StatusNoContent)
+	var institutionCounts []int
+
+	for range 2 {
+		require.NoError(t, jobs.Execute(t.Context(), college.DB, privacy.NewPurgeJob(2), college.Now()))
+		institutionCounts = append(institutionCounts, college.CountRows(`institutions`))
+	}
+
+	assert.Equal(t, []int{1, 0}, institutionCounts)
+}
+
 func TestDeletionLeavesOtherInstitutionsUnchanged(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
 	other := college.AddCollege()
 
 	college.Management.Post("/institution/deletion", confirmation).ExpectStatus(http.StatusNoContent)
+	runPurge(t, college.Environment)
 
 	other.Faculty.Get("/me").ExpectStatus(http.StatusOK)
 }
@@ -100,6 +155,7 @@ func TestDeletionLeavesNoRowOfAFullInstitution(t *testing.T) {
 	management := env.NewClient(apitest.Decode[api.SignInResult](signIn).Token)
 
 	management.Post("/institution/deletion", apitest.Object{"password": demo.Password}).ExpectStatus(http.StatusNoContent)
+	runPurge(t, env)
 
 	tables, err := database.QueryValues[string](t.Context(), env.DB,
 		`SELECT table_name::text FROM information_schema.columns WHERE column_name = 'institution_id'`)

@@ -70,7 +70,8 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 	var createdAt, expiresAt time.Time
 	err := m.DB.QueryRow(ctx, `
 		SELECT sessions.account_id, staff.institution_id, coalesce(staff.role, ''), coalesce(staff.name, ''),
-			coalesce(staff.active, true), coalesce(institutions.academic_year, ''), coalesce(institutions.time_zone, 'UTC'),
+			coalesce(staff.active AND institutions.deleted_at IS NULL, true),
+			coalesce(institutions.academic_year, ''), coalesce(institutions.time_zone, 'UTC'),
 			sessions.created_at, sessions.expires_at,
 			institutions.two_step_required IS true
 				AND (SELECT true FROM authenticators WHERE authenticators.account_id = sessions.account_id) IS NULL
