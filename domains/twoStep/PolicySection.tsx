@@ -10,7 +10,6 @@ import { ListRow } from '@/components/lists/ListRow';
 import { useToast } from '@/components/overlays/Toast';
 import type { Reauthentication, TwoStepStatus } from '@/core/api/generated/endpoints';
 import { sendMutation } from '@/core/api/requests';
-import { pluralize } from '@/core/format/text';
 import { useAppDispatch } from '@/core/store/hooks';
 
 import { ReauthenticationSheet } from './ReauthenticationSheet';
@@ -26,11 +25,6 @@ const makeOptionalWording = {
   message: 'Everyone keeps it on until they turn it off themselves.',
   submitLabel: 'Make it optional',
 };
-
-function describeAdoption({ unenrolledMemberCount }: TwoStepStatus) {
-  if (!unenrolledMemberCount) return 'Everyone has set it up';
-  return `${pluralize(unenrolledMemberCount, 'member')} still to set it up`;
-}
 
 /** Management's switch that requires two-step sign-in of the whole institution. */
 export function PolicySection({ status }: { status: TwoStepStatus }) {
@@ -54,7 +48,7 @@ export function PolicySection({ status }: { status: TwoStepStatus }) {
             <Column grow>
               <SwitchRow
                 label="Require for everyone"
-                detail={describeAdoption(status)}
+                detail={status.isRequired ? 'Nobody can skip it' : 'Each member chooses'}
                 value={status.isRequired}
                 onChange={(isRequired) => setRequested({ isRequired })}
               />

@@ -5445,10 +5445,6 @@ components:
           description: The unused codes.
           example: 0
           type: integer
-        unenrolledMemberCount:
-          description: Members who can sign in and have no authenticator. Sent to Management.
-          example: 38
-          type: integer
       required:
         - isEnabled
         - isRequired

@@ -105,7 +105,6 @@ components:
         isEnabled: { type: boolean, example: false }
         isRequired: { type: boolean, description: Whether the institution requires it of every member., example: false }
         recoveryCodeCount: { type: integer, description: The unused codes., example: 0 }
-        unenrolledMemberCount: { type: integer, description: Members who can sign in and have no authenticator. Sent to Management., example: 38 }
     AuthenticatorKey:
       type: object
       required: [key, url]

@@ -20,12 +20,8 @@ func (h Handler) GetTwoStepStatus(ctx context.Context, _ api.GetTwoStepStatusReq
 	status, err := database.QueryOne[api.TwoStepStatus](ctx, h.DB, `
 		SELECT two_step_required AS is_required,
 			EXISTS (SELECT FROM authenticators WHERE account_id = $2) AS is_enabled,
-			(SELECT count(*) FROM recovery_codes WHERE account_id = $2) AS recovery_code_count,
-			CASE WHEN $3 THEN (
-				SELECT count(*) FROM staff WHERE institution_id = $1 AND active AND NOT invitation_pending
-					AND NOT EXISTS (SELECT FROM authenticators WHERE account_id = staff.id)
-			) END AS unenrolled_member_count
-		FROM institutions WHERE id = $1`, actor.InstitutionID, actor.ID, actor.HasRole(api.RoleManagement))
+			(SELECT count(*) FROM recovery_codes WHERE account_id = $2) AS recovery_code_count
+		FROM institutions WHERE id = $1`, actor.InstitutionID, actor.ID)
 	return api.GetTwoStepStatus200JSONResponse(status), err
 }
 
