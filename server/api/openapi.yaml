@@ -6906,7 +6906,7 @@ paths:
         - management
   /institution/deletion:
     post:
-      description: Refused with `wrong_password` (400), or with `other_management_exists` (409) unless the caller is the last active Management.
+      description: The accounts are deleted at once, and a background job then purges the records. Refused with `wrong_password` (400), or with `other_management_exists` (409) unless the caller is the last active Management.
       operationId: deleteInstitution
       requestBody:
         content:
