@@ -44,7 +44,7 @@ export function BalanceNotice({ review }: { review: LeaveReview }) {
 export function ReviewCard({ review, onDecide }: { review: LeaveReview; onDecide: (status: DecisionStatus) => void }) {
   const today = useToday();
   const { request } = review;
-  const colleaguesText = describeColleagues(review.colleaguesAway, today);
+  const colleaguesText = describeColleagues(review, today);
   return (
     <Card>
       <Touchable style={{ gap: spacing.gap }} onPress={() => router.push(`/leave/${request.id}`)}>

@@ -1,12 +1,5 @@
 import type { ErrorMessages } from '@/core/api/errors';
-import type {
-  ColleagueLeave,
-  LeaveCharge,
-  LeaveRequest,
-  LeaveReview,
-  LeaveStatus,
-  LeaveType,
-} from '@/core/api/generated/endpoints';
+import type { LeaveCharge, LeaveRequest, LeaveReview, LeaveStatus, LeaveType } from '@/core/api/generated/endpoints';
 import { formatDateRange } from '@/core/format/dates';
 import { joinDetails, pluralize } from '@/core/format/text';
 import type { Tone } from '@/tokens/colors';
@@ -64,10 +57,10 @@ export function describeAffectedClasses({ affectedSlots }: LeaveReview) {
   return classCount > 0 && `${pluralize(classCount, 'class', 'classes')} affected`;
 }
 
-export function describeColleagues(colleagues: ColleagueLeave[], today: string) {
-  const [first] = colleagues;
+export function describeColleagues({ colleaguesAway, colleagueCount }: LeaveReview, today: string) {
+  const [first] = colleaguesAway;
   if (!first) return undefined;
-  const otherCount = new Set(colleagues.map((colleague) => colleague.staffName)).size - 1;
+  const otherCount = (colleagueCount ?? colleaguesAway.length) - 1;
   if (otherCount > 0) return `${first.staffName} and ${pluralize(otherCount, 'other')} are away or have asked to be`;
   return `${first.staffName} ${first.status === 'approved' ? 'is away' : 'has asked for'} ${formatLeaveDates(first, today)}`;
 }

@@ -46,7 +46,7 @@ components:
       type: object
       required: [pendingLeaveCount, earliestLeaveDate, awayCount, memberCount, worksheetCount]
       properties:
-        pendingLeaveCount: { type: integer, example: 3 }
+        pendingLeaveCount: { type: integer, description: The requests that the caller may decide., example: 3 }
         earliestLeaveDate: { type: string, format: date, nullable: true, example: '2026-10-19' }
         awayCount: { type: integer, example: 2 }
         memberCount: { type: integer, description: Active members who have accepted their invitation., example: 34 }

@@ -177,7 +177,8 @@ components:
       properties:
         request: { $ref: '#/components/schemas/LeaveRequest' }
         charges: { type: array, items: { $ref: '#/components/schemas/LeaveCharge' } }
-        colleaguesAway: { type: array, description: Overlapping leave in the same department., items: { $ref: '#/components/schemas/ColleagueLeave' } }
+        colleaguesAway: { type: array, description: 'Overlapping leave in the same department, approved first. The queue has only the first three.', items: { $ref: '#/components/schemas/ColleagueLeave' } }
+        colleagueCount: { type: integer, description: The members of the department who have overlapping leave., example: 1 }
         affectedSlots: { type: array, items: { $ref: '#/components/schemas/AffectedSlot' } }
         canDecide: { type: boolean, description: False for the caller's own request while another reviewer exists., example: true }
     LeaveQueue:

@@ -17,13 +17,12 @@ const (
 	requestColumns = `
 		request.id, staff_id, requester.name AS staff_name, requester.role, departments.name AS department_name, type, from_date, to_date,
 		half_day, days, reason, status, reviewer_id, reviewer.name AS reviewer_name, comment, decided_at, request.created_at`
-	requestTables = `
-		FROM leave_requests request
+	joinMembers = `
 		JOIN staff requester ON (requester.institution_id, requester.id) = (@institution, staff_id)
 		LEFT JOIN departments ON (departments.institution_id, departments.id) = (@institution, requester.department_id)
-		LEFT JOIN staff reviewer ON (reviewer.institution_id, reviewer.id) = (@institution, reviewer_id)
+		LEFT JOIN staff reviewer ON (reviewer.institution_id, reviewer.id) = (@institution, reviewer_id)`
+	selectRequests = `SELECT` + requestColumns + ` FROM leave_requests request` + joinMembers + `
 		WHERE request.institution_id = @institution AND (@readsAll OR staff_id = @actor)`
-	selectRequests = `SELECT` + requestColumns + requestTables
 )
 
 type pageKey struct {

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
 	"rostra/internal/database"
@@ -11,45 +12,55 @@ import (
 	"rostra/internal/session"
 )
 
-// Members without a department count as one group, the office.
-const selectReviews = `SELECT` + requestColumns + `,
-	(
-		SELECT coalesce(json_agg(json_build_object(
-			'year', year, 'days', share.days, 'balance', get_leave_balance(@institution, request.staff_id, year)
-		) ORDER BY year), '[]')
-		FROM split_leave_days(from_date, to_date, half_day) AS share WHERE type <> 'unpaid' AND status = 'pending'
-	) AS charges,
-	(
-		SELECT coalesce(json_agg(json_build_object(
-			'id', other.id, 'staffName', colleague.name, 'status', other.status,
-			'fromDate', other.from_date, 'toDate', other.to_date, 'halfDay', other.half_day
-		) ORDER BY other.status, other.from_date, other.id), '[]')
-		FROM leave_requests other
-		JOIN staff colleague ON (colleague.institution_id, colleague.id) = (@institution, other.staff_id)
-		WHERE other.institution_id = @institution AND other.staff_id <> request.staff_id AND other.status IN ('pending', 'approved')
-			AND other.from_date <= request.to_date AND other.to_date >= request.from_date
-			AND colleague.active AND colleague.department_id IS NOT DISTINCT FROM requester.department_id
-	) AS colleagues_away,
-	(
-		SELECT coalesce(json_agg(json_build_object(
-			'weekday', weekday, 'period', period, 'subject', subject, 'sectionLabel', label, 'classCount', class_count
-		) ORDER BY first_date, period), '[]')
-		FROM (
-			SELECT weekday, period, subject, label, count(*) AS class_count, min(day) AS first_date
-			FROM (SELECT request.from_date + generate_series(0, request.to_date - request.from_date)) AS dates (day)
-			JOIN timetable_slots slot ON (slot.institution_id, faculty_id, weekday) = (@institution, request.staff_id, extract(isodow FROM day)::integer)
-			JOIN sections ON (sections.institution_id, sections.id) = (@institution, section_id)
-			WHERE valid_from <= day
-				AND NOT EXISTS (SELECT FROM holidays WHERE institution_id = @institution AND day BETWEEN holidays.from_date AND holidays.to_date)
-			GROUP BY weekday, period, subject, label
-		) slots
-	) AS affected_slots` + requestTables
+// maxQueuedColleagueCount bounds colleaguesAway in the queue, whose size would otherwise grow with the
+// square of a department's requests.
+const maxQueuedColleagueCount = 3
+
+// SelectReviewerIDs is the query of the members of institution $1 who can decide leave.
+const SelectReviewerIDs = `SELECT id FROM staff WHERE institution_id = $1 AND role IN ('hr', 'management') AND active AND NOT invitation_pending`
+
+// SelectAwayCount is the query of how many active members of institution $1 have approved leave on date $2.
+const SelectAwayCount = `
+	SELECT count(*) FROM leave_requests
+	WHERE institution_id = $1 AND status = 'approved' AND $2 BETWEEN from_date AND to_date
+		AND staff_id NOT IN (SELECT id FROM staff WHERE institution_id = $1 AND NOT active)`
+
+// buildReviewQuery adds what each request affects to the rows that selection keeps. selection continues
+// a WHERE clause on leave_requests; the added columns are computed after its LIMIT.
+func buildReviewQuery(selection string) string {
+	return `
+		SELECT ` + requestColumns + `, requester.department_id,
+			(
+				SELECT coalesce(json_agg(json_build_object(
+					'year', year, 'days', share.days, 'balance', get_leave_balance(@institution, request.staff_id, year)
+				) ORDER BY year), '[]')
+				FROM split_leave_days(from_date, to_date, half_day) AS share WHERE type <> 'unpaid' AND status = 'pending'
+			) AS charges,
+			(
+				SELECT coalesce(json_agg(json_build_object(
+					'weekday', weekday, 'period', period, 'subject', subject, 'classCount', class_count,
+					'sectionLabel', (SELECT label FROM sections WHERE institution_id = @institution AND id = section_id)
+				) ORDER BY first_date, period), '[]')
+				FROM timetable_slots CROSS JOIN LATERAL (
+					SELECT count(*) AS class_count, min(day) AS first_date
+					FROM (
+						SELECT from_date + generate_series((weekday - extract(isodow FROM from_date)::integer + 7) % 7, to_date - from_date, 7)
+					) AS dates (day)
+					WHERE valid_from <= day AND NOT day <@ (
+						SELECT coalesce(range_agg(daterange(holidays.from_date, holidays.to_date, '[]')), '{}') FROM holidays WHERE institution_id = @institution)
+				) AS classes
+				WHERE institution_id = @institution AND faculty_id = request.staff_id AND class_count > 0
+			) AS affected_slots
+		FROM (SELECT * FROM leave_requests WHERE institution_id = @institution` + selection + `) AS request` + joinMembers + `
+		ORDER BY from_date, request.id`
+}
 
 type reviewRow struct {
 	api.LeaveRequest
-	Charges        []api.LeaveCharge
-	ColleaguesAway []api.ColleagueLeave
-	AffectedSlots  []api.AffectedSlot
+	// DepartmentID is uuid.Nil for a requester without a department.
+	DepartmentID  uuid.UUID
+	Charges       []api.LeaveCharge
+	AffectedSlots []api.AffectedSlot
 }
 
 // ListLeaveQueue returns one page of the pending requests, earliest start date first.
@@ -59,52 +70,65 @@ func (h Handler) ListLeaveQueue(ctx context.Context, request api.ListLeaveQueueR
 	if err != nil {
 		return nil, err
 	}
-	args := newReadArgs(actor)
-	args["today"], args["limit"] = actor.Today(), page.QueryLimit()
-	filter := ` AND status = 'pending'`
+	args := pgx.NamedArgs{"institution": actor.InstitutionID, "limit": page.QueryLimit()}
+	selection := ` AND status = 'pending'`
 	if page.After != nil {
-		filter += ` AND (from_date, request.id) > (@afterDate, @afterID)`
+		selection += ` AND (from_date, id) > (@afterDate, @afterID)`
 		args["afterDate"], args["afterID"] = page.After.FromDate, page.After.ID
 	}
-	rows, err := database.QueryAll[reviewRow](ctx, h.DB, selectReviews+filter+` ORDER BY from_date, request.id LIMIT @limit`, args)
-	if err != nil {
-		return nil, err
-	}
-	queue, err := database.QueryOne[api.LeaveQueue](ctx, h.DB, `
-		SELECT count(*) FILTER (WHERE status = 'pending') AS pending_count,
-			count(*) FILTER (WHERE status = 'approved' AND requester.active) AS away_today_count`+requestTables+`
-			AND (status = 'pending' OR (status = 'approved' AND @today BETWEEN from_date AND to_date))`, args)
-	if err != nil {
+	var rows []reviewRow
+	var queue api.LeaveQueue
+	batch := database.NewGenericPlanBatch()
+	batch.Queue(buildReviewQuery(selection+` ORDER BY from_date, id LIMIT @limit`), args).Query(database.ScanAllInto(&rows))
+	batch.Queue(`
+		SELECT count(*) AS pending_count, (`+SelectAwayCount+`) AS away_today_count
+		FROM leave_requests WHERE institution_id = $1 AND status = 'pending'`, actor.InstitutionID, actor.Today()).Query(database.ScanOneInto(&queue))
+	if err := h.DB.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, err
 	}
 	rows, queue.NextCursor = paging.Trim(page, rows, func(row reviewRow) pageKey { return getPageKey(row.LeaveRequest) })
-	queue.Items = make([]api.LeaveReview, len(rows))
-	for index, row := range rows {
-		if queue.Items[index], err = buildReview(ctx, h.DB, actor, row); err != nil {
-			return nil, err
-		}
+	queue.Items, err = buildReviews(ctx, h.DB, actor, rows)
+	for index, review := range queue.Items {
+		queue.Items[index].ColleaguesAway = review.ColleaguesAway[:min(len(review.ColleaguesAway), maxQueuedColleagueCount)]
 	}
-	return api.ListLeaveQueue200JSONResponse(queue), nil
+	return api.ListLeaveQueue200JSONResponse(queue), err
 }
 
 // GetLeaveReview returns one request with what it affects.
 func (h Handler) GetLeaveReview(ctx context.Context, request api.GetLeaveReviewRequestObject) (api.GetLeaveReviewResponseObject, error) {
 	actor := session.GetActor(ctx)
-	args := newReadArgs(actor)
-	args["id"] = request.ID
-	row, err := database.QueryOne[reviewRow](ctx, h.DB, selectReviews+` AND request.id = @id`, args)
+	row, err := database.QueryOne[reviewRow](ctx, h.DB, buildReviewQuery(` AND id = @id`), pgx.NamedArgs{"institution": actor.InstitutionID, "id": request.ID})
 	if err != nil {
 		return nil, err
 	}
-	review, err := buildReview(ctx, h.DB, actor, row)
-	return api.GetLeaveReview200JSONResponse(review), err
+	reviews, err := buildReviews(ctx, h.DB, actor, []reviewRow{row})
+	if err != nil {
+		return nil, err
+	}
+	return api.GetLeaveReview200JSONResponse(reviews[0]), nil
 }
 
-func buildReview(ctx context.Context, db database.Querier, actor session.Actor, row reviewRow) (api.LeaveReview, error) {
-	allowed, err := canDecide(ctx, db, actor, row.LeaveRequest)
-	return api.LeaveReview{
-		Request: row.LeaveRequest, Charges: row.Charges, ColleaguesAway: row.ColleaguesAway, AffectedSlots: row.AffectedSlots, CanDecide: allowed,
-	}, err
+func buildReviews(ctx context.Context, db database.Querier, actor session.Actor, rows []reviewRow) ([]api.LeaveReview, error) {
+	reviews := make([]api.LeaveReview, len(rows))
+	if len(rows) == 0 {
+		return reviews, nil
+	}
+	candidates, err := listColleagueLeave(ctx, db, actor, rows)
+	if err != nil {
+		return nil, err
+	}
+	for index, row := range rows {
+		allowed, err := canDecide(ctx, db, actor, row.LeaveRequest)
+		if err != nil {
+			return nil, err
+		}
+		colleaguesAway, colleagueCount := findColleaguesAway(row, candidates)
+		reviews[index] = api.LeaveReview{
+			Request: row.LeaveRequest, Charges: row.Charges, AffectedSlots: row.AffectedSlots,
+			ColleaguesAway: colleaguesAway, ColleagueCount: &colleagueCount, CanDecide: allowed,
+		}
+	}
+	return reviews, nil
 }
 
 // canDecide reports whether a reviewer may decide request: their own only while no other reviewer exists.
@@ -117,7 +141,5 @@ func canDecide(ctx context.Context, db database.Querier, actor session.Actor, re
 }
 
 func listOtherReviewerIDs(ctx context.Context, db database.Querier, actor session.Actor) ([]uuid.UUID, error) {
-	return database.QueryValues[uuid.UUID](ctx, db, `
-		SELECT id FROM staff WHERE institution_id = $1 AND id <> $2 AND role IN ('hr', 'management') AND active AND NOT invitation_pending`,
-		actor.InstitutionID, actor.ID)
+	return database.QueryValues[uuid.UUID](ctx, db, SelectReviewerIDs+` AND id <> $2`, actor.InstitutionID, actor.ID)
 }

@@ -57,6 +57,32 @@ func TestReviewListsOverlappingLeaveOfTheSameDepartment(t *testing.T) {
 	assert.Equal(t, "Leela Pillai", colleagues[0].StaffName)
 }
 
+func TestReviewTreatsMembersWithoutADepartmentAsColleagues(t *testing.T) {
+	college := newCollege(t)
+	college.Exec(`UPDATE staff SET department_id = NULL WHERE id IN ($1, $2)`, college.Admin.ID, college.Management.ID)
+	requestCasual(college.Faculty, "2026-06-15", "2026-06-15")
+	expected := requestCasual(college.Management, "2026-06-15", "2026-06-15")
+
+	colleagues := getReview(college.HR, requestCasual(college.Admin, "2026-06-15", "2026-06-15")).ColleaguesAway
+
+	require.Len(t, colleagues, 1)
+	assert.Equal(t, expected.ID, colleagues[0].ID)
+}
+
+func TestQueueListsThreeOverlappingRequestsAndCountsAllColleagues(t *testing.T) {
+	college := newCollege(t)
+	requestCasual(college.Faculty, "2026-06-15", "2026-06-19")
+	requestCasual(college.Admin, "2026-06-16", "2026-06-16")
+	requestCasual(college.Admin, "2026-06-17", "2026-06-17")
+	requestCasual(college.Admin, "2026-06-18", "2026-06-18")
+	requestCasual(college.Management, "2026-06-19", "2026-06-19")
+
+	review := apitest.Decode[api.LeaveQueue](college.HR.Get("/leave-queue")).Items[0]
+
+	assert.Len(t, review.ColleaguesAway, 3)
+	assert.Equal(t, new(2), review.ColleagueCount)
+}
+
 func TestReviewCountsClassesOutsideHolidays(t *testing.T) {
 	college := newCollege(t)
 	college.Exec(`
