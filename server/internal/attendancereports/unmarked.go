@@ -1,55 +1,21 @@
 package attendancereports
 
 import (
+	"bytes"
+	"cmp"
 	"context"
-	"time"
+	"slices"
+	"strings"
+
+	"github.com/google/uuid"
 
 	"rostra/api"
+	"rostra/internal/calendar"
 	"rostra/internal/database"
+	"rostra/internal/paging"
 	"rostra/internal/reportquery"
 	"rostra/internal/session"
 )
-
-// selectEndedClasses returns a query of the timetable's classes in scope whose period has ended, each
-// with is_marked. It leaves out holidays, dates before a slot's valid_from, and dates on which the
-// section had no students. A period with no times ends at midnight.
-func selectEndedClasses(ctx context.Context, scope reportquery.Scope) string {
-	actor := session.GetActor(ctx)
-	scope.Args["today"], scope.Args["time_of_day"] = actor.Today(), actor.Now.Format(time.TimeOnly)
-	sectionFilter := scope.FilterSections("section_id")
-	// One membership that covers the whole range spares merging all of a section's memberships.
-	// The slots are materialized because the planner would otherwise probe their index once per section and day.
-	return `
-		WITH teaching_days AS (
-			SELECT date, extract(isodow FROM date)::integer AS weekday FROM ` + reportquery.RangeDates + `
-			WHERE date <= @today AND NOT EXISTS (
-				SELECT FROM holidays WHERE institution_id = @institution_id AND date BETWEEN from_date AND to_date
-			)
-		), occupancy AS MATERIALIZED (
-			SELECT id AS section_id, coalesce(
-				(
-					SELECT '{(,)}'::datemultirange FROM list_roster(@institution_id, sections.id, @from)
-					WHERE until_date IS NULL OR until_date > @to LIMIT 1
-				), (
-					SELECT range_agg(daterange(from_date, until_date)) FROM section_memberships
-					WHERE institution_id = @institution_id AND section_id = sections.id
-				)) AS occupied_dates
-			FROM sections WHERE institution_id = @institution_id` + scope.FilterSections("id") + `
-		), marked AS (
-			SELECT section_id, date, bit_or(1 << period) AS marked_periods FROM attendance_sessions
-			WHERE institution_id = @institution_id AND date BETWEEN @from AND @to` + sectionFilter + ` GROUP BY section_id, date
-		), section_days AS MATERIALIZED (
-			SELECT section_id, date, weekday, coalesce(marked_periods, 0) AS marked_periods
-			FROM teaching_days JOIN occupancy ON occupied_dates @> date LEFT JOIN marked USING (section_id, date)
-		), slots AS MATERIALIZED (
-			SELECT * FROM timetable_slots WHERE institution_id = @institution_id` + sectionFilter + `
-		)
-		SELECT section_id, date, period, subject, faculty_id, marked_periods & (1 << period) <> 0 AS is_marked
-		FROM section_days JOIN slots USING (section_id, weekday)
-		WHERE date >= valid_from AND (
-			date < @today OR period IN (SELECT period FROM period_times WHERE institution_id = @institution_id AND end_time <= @time_of_day::time)
-		)`
-}
 
 // ListUnmarkedByFaculty returns, in one page, each faculty member who has an unmarked class.
 func (h Handler) ListUnmarkedByFaculty(ctx context.Context, request api.ListUnmarkedByFacultyRequestObject) (api.ListUnmarkedByFacultyResponseObject, error) {
@@ -58,20 +24,39 @@ func (h Handler) ListUnmarkedByFaculty(ctx context.Context, request api.ListUnma
 	if err != nil {
 		return nil, err
 	}
-	items, err := database.QueryAll[api.FacultyUnmarked](ctx, h.DB, `
-		SELECT counts.*, name
-		FROM (
-			SELECT faculty_id, count(*) AS scheduled_count, count(*) FILTER (WHERE NOT is_marked) AS unmarked_count
-			FROM (`+selectEndedClasses(ctx, scope)+`) AS classes GROUP BY faculty_id
-		) AS counts
-		JOIN staff ON (staff.institution_id, staff.id) = (@institution_id, faculty_id)
-		WHERE unmarked_count > 0 ORDER BY unmarked_count DESC, name, faculty_id`, scope.Args)
-	return api.ListUnmarkedByFaculty200JSONResponse{Items: items}, err
+	type classCounts struct{ scheduled, unmarked int }
+	countsByFaculty := map[uuid.UUID]classCounts{}
+	batch := database.NewGenericPlanBatch()
+	queueSlotHistories(ctx, batch, scope, nil, func(slot slotHistory) {
+		counts := countsByFaculty[slot.facultyID]
+		countsByFaculty[slot.facultyID] = classCounts{counts.scheduled + slot.scheduledCount, counts.unmarked + len(slot.unmarkedDayIndexes)}
+	})
+	var items []api.FacultyUnmarked
+	batch.Queue(`SELECT id AS faculty_id, name FROM staff WHERE institution_id = @institution_id`, scope.Args).Query(database.ScanAllInto(&items))
+	if err := h.DB.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, err
+	}
+
+	for index, member := range items {
+		counts := countsByFaculty[member.FacultyID]
+		items[index].ScheduledCount, items[index].UnmarkedCount = counts.scheduled, counts.unmarked
+	}
+	items = slices.DeleteFunc(items, func(member api.FacultyUnmarked) bool { return member.UnmarkedCount == 0 })
+	slices.SortFunc(items, func(a, b api.FacultyUnmarked) int {
+		return cmp.Or(cmp.Compare(b.UnmarkedCount, a.UnmarkedCount), strings.Compare(a.Name, b.Name), bytes.Compare(a.FacultyID[:], b.FacultyID[:]))
+	})
+	return api.ListUnmarkedByFaculty200JSONResponse{Items: items}, nil
 }
 
-type countedUnmarkedClass struct {
-	api.UnmarkedClass
-	TotalCount int
+// classKey identifies a class. The list is in descending order of its fields.
+type classKey struct {
+	Date      calendar.Date `json:"date"`
+	Period    int           `json:"period"`
+	SectionID uuid.UUID     `json:"section_id"`
+}
+
+func (k classKey) compare(other classKey) int {
+	return cmp.Or(k.Date.Compare(other.Date), cmp.Compare(k.Period, other.Period), bytes.Compare(k.SectionID[:], other.SectionID[:]))
 }
 
 // ListUnmarkedClasses returns a page of the classes that ListUnmarkedByFaculty counts.
@@ -81,27 +66,49 @@ func (h Handler) ListUnmarkedClasses(ctx context.Context, request api.ListUnmark
 	if err != nil {
 		return nil, err
 	}
-	rows, nextCursor, err := reportquery.PageQuery[countedUnmarkedClass]{
-		SQL: `
-			WITH unmarked AS (
-				SELECT * FROM (` + selectEndedClasses(ctx, scope) + `) AS classes
-				WHERE NOT is_marked` + reportquery.FilterEqual(scope, "faculty_id", "faculty_id", params.FacultyID) + `
-			)
-			SELECT section_id, sections.label AS section_label, date, period, subject, staff.name AS faculty_name,
-				(SELECT count(*) FROM unmarked) AS total_count
-			FROM unmarked
-			JOIN sections ON (sections.institution_id, sections.id) = (@institution_id, section_id)
-			JOIN staff ON (staff.institution_id, staff.id) = (@institution_id, faculty_id)
-			WHERE @after_id::uuid IS NULL OR (date, period, section_id) < (@after_date, @after_number::float8, @after_id)
-			ORDER BY date DESC, period DESC, section_id DESC LIMIT @limit`,
-		Limit: params.Limit, Cursor: params.Cursor,
-		GetSortKey: func(row countedUnmarkedClass) reportquery.SortKey {
-			return reportquery.SortKey{Date: &row.Date, Number: float64(row.Period), ID: row.SectionID}
-		},
-	}.Run(ctx, h.DB, scope)
-	page := api.ListUnmarkedClasses200JSONResponse{Items: make([]api.UnmarkedClass, len(rows)), NextCursor: nextCursor}
-	for index, row := range rows {
-		page.Items[index], page.TotalCount = row.UnmarkedClass, row.TotalCount
+	page, err := paging.Parse[classKey](params.Limit, params.Cursor)
+	if err != nil {
+		return nil, err
 	}
-	return page, err
+	keys, totalCount, err := findUnmarkedClasses(ctx, h.DB, scope, params.FacultyID, page)
+	if err != nil {
+		return nil, err
+	}
+	keys, nextCursor := paging.Trim(page, keys, func(key classKey) classKey { return key })
+	items, err := database.QueryAll[api.UnmarkedClass](ctx, h.DB, `
+		SELECT page.*, subject,
+			(SELECT label FROM sections WHERE institution_id = $1 AND id = page.section_id) AS section_label,
+			(SELECT name FROM staff WHERE institution_id = $1 AND id = faculty_id) AS faculty_name
+		FROM json_to_recordset($2) AS page (date date, period integer, section_id uuid)
+		CROSS JOIN LATERAL (
+			SELECT subject, faculty_id FROM timetable_slots
+			WHERE (institution_id, weekday, period, section_id) = ($1, extract(isodow FROM date)::integer, page.period, page.section_id) OFFSET 0
+		) AS slot
+		ORDER BY date DESC, period DESC, section_id DESC`, session.GetActor(ctx).InstitutionID, keys)
+	return api.ListUnmarkedClasses200JSONResponse{Items: items, NextCursor: nextCursor, TotalCount: totalCount}, err
+}
+
+// findUnmarkedClasses returns the ordered keys after page's cursor, up to page.QueryLimit() of each
+// date and period, and the number of unmarked classes on all pages.
+func findUnmarkedClasses(
+	ctx context.Context, db database.Querier, scope reportquery.Scope, facultyID *uuid.UUID, page paging.Page[classKey],
+) (keys []classKey, totalCount int, err error) {
+	keysByTime := make([][]classKey, scope.Dates.DayCount()*periodsPerDay)
+	batch := database.NewGenericPlanBatch()
+	queueSlotHistories(ctx, batch, scope, facultyID, func(slot slotHistory) {
+		totalCount += len(slot.unmarkedDayIndexes)
+		for _, dayIndex := range slot.unmarkedDayIndexes {
+			timeIndex := dayIndex*periodsPerDay + slot.period - 1
+			if len(keysByTime[timeIndex]) == page.QueryLimit() {
+				continue
+			}
+			key := classKey{scope.Dates.From.AddDays(dayIndex), slot.period, slot.sectionID}
+			if page.After == nil || key.compare(*page.After) < 0 {
+				keysByTime[timeIndex] = append(keysByTime[timeIndex], key)
+			}
+		}
+	})
+	err = db.SendBatch(ctx, batch).Close()
+	slices.Reverse(keysByTime)
+	return slices.Concat(keysByTime...), totalCount, err
 }
