@@ -1,6 +1,7 @@
 package attendance_test
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -97,6 +98,18 @@ func TestAbsenteesArePagedWithMostPeriodsMissedFirst(t *testing.T) {
 
 	names := mapItems(append(first.Items, second.Items...), func(absentee api.Absentee) string { return absentee.Name })
 	assert.Equal(t, []string{"Diya Menon", "Aarav Shah", "Bhavna Iyer"}, names)
+}
+
+func TestAbsenteePagesContinueFromEqualCountsToLowerOnes(t *testing.T) {
+	college := newFixture(t)
+	college.submitSession(today, 1, "absent", "absent", "absent")
+	college.submitSession(today, 8, "present", "absent", "absent")
+
+	first := apitest.Decode[api.AbsenteeList](college.Admin.Get("/attendance/absentees?limit=1"))
+	second := apitest.Decode[api.AbsenteeList](college.Admin.Get("/attendance/absentees?cursor=" + *first.NextCursor))
+
+	rows := mapItems(append(first.Items, second.Items...), func(absentee api.Absentee) string { return fmt.Sprint(absentee.Name, absentee.AbsentPeriods) })
+	assert.Equal(t, []string{"Bhavna Iyer[1 8]", "Diya Menon[1 8]", "Aarav Shah[1]"}, rows)
 }
 
 func TestPrefetchHasTheCallersSectionsWithDatedMembers(t *testing.T) {

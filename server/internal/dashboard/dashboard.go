@@ -3,11 +3,10 @@ package dashboard
 import (
 	"context"
 
-	"github.com/jackc/pgx/v5"
-
 	"rostra/api"
 	"rostra/internal/attendance"
 	"rostra/internal/database"
+	"rostra/internal/leave"
 	"rostra/internal/session"
 )
 
@@ -20,8 +19,8 @@ const selectOwnFigures = `
 
 const selectOfficeFigures = `
 	SELECT * FROM (
-		SELECT coalesce(sum(amount), 0) AS collected_total, count(*) AS receipt_count
-		FROM fee_collections WHERE institution_id = $1 AND date = $2 AND voided_at IS NULL
+		SELECT coalesce(sum(amount), 0) AS collected_total, coalesce(sum(receipt_count), 0) AS receipt_count
+		FROM collection_day_totals WHERE institution_id = $1 AND date = $2
 	) AS collections, (
 		SELECT count(*) FILTER (WHERE next_follow_up = $2) AS due_follow_up_count,
 			count(*) FILTER (WHERE next_follow_up < $2) AS overdue_follow_up_count
@@ -34,20 +33,16 @@ const selectOfficeFigures = `
 		SELECT count(*) AS pending_correction_count FROM attendance_corrections WHERE institution_id = $1 AND status = 'pending'
 	) AS corrections`
 
+// selectTeamFigures counts only the pending leave that reviewer $3 may decide.
 const selectTeamFigures = `
+	WITH deactivated AS (SELECT id FROM staff WHERE institution_id = $1 AND NOT active)
 	SELECT count(*) AS pending_leave_count, min(from_date) AS earliest_leave_date,
-		(
-			SELECT count(*) FROM leave_requests
-			JOIN staff ON (staff.institution_id, staff.id) = (leave_requests.institution_id, staff_id)
-			WHERE leave_requests.institution_id = $1 AND status = 'approved' AND $2 BETWEEN from_date AND to_date AND active
-		) AS away_count,
+		(` + leave.SelectAwayCount + `) AS away_count,
 		(SELECT count(*) FROM staff WHERE institution_id = $1 AND active AND NOT invitation_pending) AS member_count,
-		(
-		    SELECT count(*) FROM worksheets
-		    JOIN staff ON (staff.institution_id, staff.id) = (worksheets.institution_id, staff_id)
-		    WHERE worksheets.institution_id = $1 AND date = $2 AND active
-		) AS worksheet_count
-	FROM leave_requests WHERE institution_id = $1 AND status = 'pending'`
+		(SELECT count(*) FROM worksheets WHERE institution_id = $1 AND date = $2 AND staff_id NOT IN (TABLE deactivated)) AS worksheet_count
+	FROM leave_requests
+	WHERE institution_id = $1 AND status = 'pending'
+		AND (staff_id <> $3 OR NOT EXISTS (SELECT FROM (` + leave.SelectReviewerIDs + `) AS reviewers WHERE id <> $3))`
 
 const selectSetup = `
 	SELECT (SELECT count(*) FROM departments WHERE institution_id = $1) AS department_count,
@@ -58,33 +53,24 @@ const selectSetup = `
 // GetDashboard returns the parts that the caller's role may read.
 func (h Handler) GetDashboard(ctx context.Context, _ api.GetDashboardRequestObject) (api.GetDashboardResponseObject, error) {
 	actor := session.GetActor(ctx)
-	dashboard := api.GetDashboard200JSONResponse{Date: actor.Today()}
+	dashboard := api.GetDashboard200JSONResponse{Date: actor.Today(), Classes: []api.AttendanceClass{}}
 
-	batch := &pgx.Batch{}
+	batch := database.NewGenericPlanBatch()
 	batch.Queue(selectOwnFigures, actor.InstitutionID, dashboard.Date, actor.ID).Query(database.ScanOneInto(&dashboard.Own))
 	if actor.HasRole(api.RoleAdmin, api.RoleManagement) {
-		summary, err := attendance.GetTodaySummary(ctx, h.DB, actor)
-		if err != nil {
-			return nil, err
-		}
-		dashboard.Attendance, dashboard.Office, dashboard.Setup = &summary, &api.DashboardOfficeFigures{}, &api.DashboardSetup{}
+		dashboard.Attendance, dashboard.Office, dashboard.Setup = &api.AttendanceDaySummary{}, &api.DashboardOfficeFigures{}, &api.DashboardSetup{}
+		attendance.QueueTodaySummary(batch, actor, dashboard.Attendance)
 		batch.Queue(selectOfficeFigures, actor.InstitutionID, dashboard.Date).Query(database.ScanOneInto(dashboard.Office))
 		batch.Queue(selectSetup, actor.InstitutionID, actor.ID).Query(database.ScanOneInto(dashboard.Setup))
 	}
 	if actor.CanReadAll(api.TopicLeave) {
 		dashboard.Team = &api.DashboardTeamFigures{}
-		batch.Queue(selectTeamFigures, actor.InstitutionID, dashboard.Date).Query(database.ScanOneInto(dashboard.Team))
+		batch.Queue(selectTeamFigures, actor.InstitutionID, dashboard.Date, actor.ID).Query(database.ScanOneInto(dashboard.Team))
 	}
-	if err := h.DB.SendBatch(ctx, batch).Close(); err != nil {
-		return nil, err
-	}
-
 	// A member who moves to HR keeps their sections until the office hands them over.
-	if !actor.CanReadAll(api.TopicAttendance) {
-		dashboard.Classes = []api.AttendanceClass{}
-		return dashboard, nil
+	if actor.CanReadAll(api.TopicAttendance) {
+		attendance.QueueClasses(batch, actor, dashboard.Date, &dashboard.Classes)
 	}
-	var err error
-	dashboard.Classes, err = attendance.ListTodayClasses(ctx, h.DB, actor)
+	err := h.DB.SendBatch(ctx, batch).Close()
 	return dashboard, err
 }

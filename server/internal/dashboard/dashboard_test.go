@@ -73,13 +73,39 @@ func TestAdmissionsAreComparedWithThePreviousSevenDays(t *testing.T) {
 func TestPendingLeaveReportsItsEarliestDate(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	college.Faculty.Post("/leave-requests", apitest.Object{"type": "casual", "fromDate": "2026-06-15", "toDate": "2026-06-16", "reason": "Wedding"}).
-		ExpectStatus(http.StatusCreated)
+	requestLeave(college.Faculty)
 
 	team := getDashboard(college.HR).Team
 
 	assert.Equal(t, 1, team.PendingLeaveCount)
 	assert.Equal(t, "2026-06-15", team.EarliestLeaveDate.String())
+}
+
+func requestLeave(client *apitest.Client) {
+	client.Post("/leave-requests", apitest.Object{"type": "casual", "fromDate": "2026-06-15", "toDate": "2026-06-16", "reason": "Wedding"}).
+		ExpectStatus(http.StatusCreated)
+}
+
+func TestOwnPendingLeaveWaitsOnlyForOtherReviewers(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	requestLeave(college.HR)
+
+	own := getDashboard(college.HR).Team
+
+	assert.Zero(t, own.PendingLeaveCount)
+	assert.Nil(t, own.EarliestLeaveDate)
+	assert.Equal(t, 1, getDashboard(college.Management).Team.PendingLeaveCount)
+}
+
+func TestOwnPendingLeaveWaitsForTheOnlyReviewer(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	requestLeave(college.Management)
+
+	college.Management.Patch("/staff/"+college.HR.ID.String(), apitest.Object{"active": false}).ExpectStatus(http.StatusOK)
+
+	assert.Equal(t, 1, getDashboard(college.Management).Team.PendingLeaveCount)
 }
 
 func TestTeacherWhoMovedToHRGetsNoClasses(t *testing.T) {
