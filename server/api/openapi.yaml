@@ -1399,6 +1399,7 @@ components:
           example: 34
           type: integer
         pendingLeaveCount:
+          description: The requests that the caller may decide.
           example: 3
           type: integer
         worksheetCount:
@@ -2707,8 +2708,12 @@ components:
           items:
             $ref: '#/components/schemas/LeaveCharge'
           type: array
+        colleagueCount:
+          description: The members of the department who have overlapping leave.
+          example: 1
+          type: integer
         colleaguesAway:
-          description: Overlapping leave in the same department.
+          description: Overlapping leave in the same department, approved first. The queue has only the first three.
           items:
             $ref: '#/components/schemas/ColleagueLeave'
           type: array
