@@ -1,4 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
@@ -42,6 +44,7 @@ export function PickerSheet<Value>({
 }: Props<Value>) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
+  const isSearchable = options.length >= MIN_SEARCHABLE_COUNT;
   const matches = options.filter(({ label, detail = '' }) => matchesQuery(`${label} ${detail}`, query));
 
   function selectValue(value: Value) {
@@ -68,7 +71,8 @@ export function PickerSheet<Value>({
             </AppText>
           )}
         </Column>
-        {isSelected && <Icon icon={Check} color="primary" />}
+        {isSelected && <Icon icon={multiple ? CircleCheck : Check} color="primary" />}
+        {!isSelected && multiple && <Icon icon={Circle} color="muted" />}
       </Touchable>
     );
   }
@@ -78,18 +82,20 @@ export function PickerSheet<Value>({
       title={title}
       onClose={onClose}
       scrolls={false}
+      isFullHeight={isSearchable}
       footer={multiple && <Button label="Done" onPress={onClose} />}
     >
-      {options.length >= MIN_SEARCHABLE_COUNT && <SearchField placeholder="Search" value={query} onChange={setQuery} />}
+      {isSearchable && <SearchField placeholder="Search" value={query} onChange={setQuery} />}
       <FlatList
         data={matches}
         extraData={selectedValues}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
-        ListEmptyComponent={<>{options.length === 0 ? placeholder : <NoResults />}</>}
+        ListEmptyComponent={<>{options.length === 0 ? placeholder : <NoResults criteria="search" />}</>}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         style={styles.list}
+        contentContainerStyle={styles.listContent}
       />
     </Sheet>
   );
@@ -97,6 +103,7 @@ export function PickerSheet<Value>({
 
 const useStyles = createStyles((colors) => ({
   list: { flexGrow: 0, flexShrink: 1, marginHorizontal: -spacing.sm },
+  listContent: { paddingBottom: spacing.screen },
   option: {
     minHeight: 48,
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Refusal } from '@/testing/fakeServer';
 import { renderApp } from '@/testing/renderApp';
@@ -25,6 +26,18 @@ test('the create sheet omits actions that the role may not take', async () => {
 
   expect(screen.getByText('Apply for leave')).toBeOnTheScreen();
   expect(screen.queryByText('Collect fee')).toBeNull();
+});
+
+test.each([
+  [30, true],
+  [120, false],
+])('after a drag of %i points down, whether the create sheet is open is %s', async (translationY, expected) => {
+  await renderApp('/');
+  await userEvent.press(await screen.findByRole('button', { name: 'Create' }));
+
+  act(() => fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY, velocityY: 0 }]));
+
+  expect(screen.queryByText('Apply for leave') !== null).toBe(expected);
 });
 
 test('a signed-out user sees Sign-in', async () => {
