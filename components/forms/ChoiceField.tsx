@@ -18,8 +18,9 @@ export function ChoiceField<Input extends FieldValues, Output>({
   options,
 }: Props<Input, Output>) {
   const { field, fieldState } = useController({ control: form.control, name });
+  const { ref: focusRef } = field;
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} focusRef={focusRef}>
       <Row role="radiogroup" aria-label={label} wrap gap="none" style={{ columnGap: 6, marginVertical: -spacing.xs }}>
         {options.map((option) => (
           <Chip

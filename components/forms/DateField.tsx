@@ -23,11 +23,12 @@ type Props<Input extends FieldValues, Output> = FieldProps<Input, Output> & {
 export function DateField<Input extends FieldValues, Output>(props: Props<Input, Output>) {
   const { form, name, label, hint, mode = 'date', initialValue, clearable, ...limits } = props;
   const { field, fieldState } = useController({ control: form.control, name });
+  const { ref: focusRef } = field;
   const [isOpen, setIsOpen] = useState(false);
   const today = useToday();
   const isDate = mode === 'date';
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} focusRef={focusRef}>
       <PickerBox
         label={label}
         text={isDate && field.value ? formatDate(field.value, 'd MMMM yyyy') : field.value}

@@ -1,10 +1,13 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
-import { Column, Row } from '../base/Stack';
+import { Row } from '../base/Stack';
+
+import { useScrollToField } from './FieldList';
 
 /** The props that every field takes. */
 export type FieldProps<Input extends FieldValues, Output> = {
@@ -18,12 +21,22 @@ export type FieldProps<Input extends FieldValues, Output> = {
   hint?: string;
 };
 
-type Props = { label: string; hint?: string; error?: string; children: ReactNode };
+type Props = {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** The form's ref for a control without a text input. Focusing it scrolls the field into view. */
+  focusRef?: Ref<{ focus: () => void }>;
+  children: ReactNode;
+};
 
 /** A field's label above its control, with its error or hint below. */
-export function FieldFrame({ label, hint, error, children }: Props) {
+export function FieldFrame({ label, hint, error, focusRef, children }: Props) {
+  const frameRef = useRef<View>(null);
+  const scrollToField = useScrollToField();
+  useImperativeHandle(focusRef, () => ({ focus: () => frameRef.current && scrollToField(frameRef.current) }));
   return (
-    <Column style={{ gap: 6 }}>
+    <View ref={frameRef} collapsable={false} style={{ gap: 6 }}>
       <AppText variant="label" color="muted">
         {label}
       </AppText>
@@ -42,6 +55,6 @@ export function FieldFrame({ label, hint, error, children }: Props) {
           </AppText>
         )
       )}
-    </Column>
+    </View>
   );
 }

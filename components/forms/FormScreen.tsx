@@ -1,16 +1,16 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useState } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { type ReactNode, useRef, useState } from 'react';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
 import { NavigationHeader } from '../layout/Header';
 import { Screen, useContentInsets } from '../layout/Screen';
 import type { FormStatus } from '@/core/forms/useAppForm';
-import { spacing } from '@/tokens/layout';
 
 import { DraftNotice } from './DraftNotice';
+import { FieldList } from './FieldList';
 import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 /** The footer's height, and room for the focused field's error. */
@@ -18,13 +18,15 @@ const KEYBOARD_CLEARANCE = 130;
 
 /** Scrolls the focused field above the keyboard and the footer. */
 export function FormScrollView({ children }: { children: ReactNode }) {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[useContentInsets(), { gap: spacing.card, flexGrow: 1 }]}
+      contentContainerStyle={[useContentInsets(), { flexGrow: 1 }]}
     >
-      {children}
+      <FieldList scrollViewRef={scrollViewRef}>{children}</FieldList>
     </KeyboardAwareScrollView>
   );
 }

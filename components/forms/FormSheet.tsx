@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '../controls/Button';
 import { Notice } from '../feedback/Notice';
@@ -6,6 +7,7 @@ import { Sheet } from '../overlays/Sheet';
 import type { FormStatus } from '@/core/forms/useAppForm';
 
 import { DraftNotice } from './DraftNotice';
+import { FieldList } from './FieldList';
 import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 type Props = {
@@ -20,6 +22,7 @@ type Props = {
 /** A form of a few fields in a sheet. The form's `onSubmit` closes it. */
 export function FormSheet({ form, title, submitLabel, isDestructive, onClose, children }: Props) {
   const [isLeaving, setIsLeaving] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
 
   function requestClose() {
     if (!form.hasChanges) onClose();
@@ -30,6 +33,7 @@ export function FormSheet({ form, title, submitLabel, isDestructive, onClose, ch
     <Sheet
       title={title}
       onClose={requestClose}
+      scrollViewRef={scrollViewRef}
       footer={
         <>
           {form.submitError && <Notice tone="danger" message={form.submitError} />}
@@ -42,8 +46,10 @@ export function FormSheet({ form, title, submitLabel, isDestructive, onClose, ch
         </>
       }
     >
-      <DraftNotice form={form} />
-      {children}
+      <FieldList scrollViewRef={scrollViewRef}>
+        <DraftNotice form={form} />
+        {children}
+      </FieldList>
       {isLeaving && <UnsavedChangesSheet form={form} onLeave={onClose} onClose={() => setIsLeaving(false)} />}
     </Sheet>
   );

@@ -24,6 +24,7 @@ type Props<Input extends FieldValues, Output> = FieldProps<Input, Output> & {
 export function SelectField<Input extends FieldValues, Output>(props: Props<Input, Output>) {
   const { form, name, label, hint, options, placeholder = 'Choose', emptyContent, multiple, clearable } = props;
   const { field, fieldState } = useController({ control: form.control, name });
+  const { ref: focusRef } = field;
   const [isOpen, setIsOpen] = useState(false);
   const selectedValues: Value[] = multiple ? field.value : [field.value];
   const selectedLabels = options
@@ -37,7 +38,7 @@ export function SelectField<Input extends FieldValues, Output>(props: Props<Inpu
   }
 
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} focusRef={focusRef}>
       <PickerBox
         label={label}
         text={selectedLabels.join(', ')}

@@ -2,7 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -59,10 +60,14 @@ function ToastView({
   onDismiss: () => void;
 }) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const insets = useSafeAreaInsets();
+  const entranceStyle = useEntranceStyle(16);
   return (
-    <Animated.View style={[styles.position, { bottom }, useEntranceStyle(16)]}>
-      <View role="status" style={[styles.toast, !action && styles.passive]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <Animated.View role="status" style={[styles.toast, !action && styles.passive, entranceStyle]}>
         <Icon icon={iconsByTone[tone]} color="background" size={18} />
         <AppText variant="captionStrong" color="background" style={styles.message}>
           {message}
@@ -80,8 +85,8 @@ function ToastView({
             </AppText>
           </Touchable>
         )}
-      </View>
-    </Animated.View>
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 

@@ -37,6 +37,18 @@ test('the form warns about a likely duplicate', async ({ college, openApp }) => 
   await expect(page.getByRole('button', { name: 'Zoë Núñez' })).toBeVisible();
 });
 
+test('a missing date above the visible fields is scrolled into view', async ({ college, openApp }) => {
+  const page = await openApp(college.admin, '/students/new');
+  await page.setViewportSize({ width: 320, height: 400 });
+  await page.getByRole('textbox', { name: 'Full name' }).fill('Diya Menon');
+  await page.getByRole('textbox', { name: 'Address' }).click();
+  await expect(page.getByRole('button', { name: 'Date of birth:' })).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Next: guardian' }).click();
+
+  await expect(page.getByText('Choose the date of birth')).toBeInViewport();
+});
+
 test('an admission draft survives a restart', async ({ college, openApp }) => {
   const page = await openApp(college.admin, '/students/new');
   await completePersonalStep(page, { name: 'Diya Menon', phone: '9000000555' });
