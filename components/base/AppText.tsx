@@ -7,14 +7,15 @@ import { type TextVariant, typography } from '@/tokens/typography';
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName; align?: 'center' | 'right' };
 
-/** Large type is already legible, so it grows less with the system text size. */
-const maxScalesByVariant: Partial<Record<TextVariant, number>> = { largeTitle: 1.3, figure: 1.5, title: 1.6 };
+const MAX_FONT_SCALE = 2;
+/** As on iOS, a large title grows less than other text with the system text size. */
+const LARGE_TITLE_MAX_FONT_SCALE = 1.5;
 
 export function AppText({ variant = 'body', color = 'text', align, style, ...textProps }: Props) {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={maxScalesByVariant[variant] ?? 2}
+      maxFontSizeMultiplier={variant === 'largeTitle' ? LARGE_TITLE_MAX_FONT_SCALE : MAX_FONT_SCALE}
       style={[typography[variant], { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
       {...textProps}
     />

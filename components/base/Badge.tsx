@@ -15,10 +15,10 @@ export function Badge({ label, tone = 'neutral', icon }: Props) {
   const backgroundColor = tone === 'onPrimary' ? colors.onPrimaryTrack : colors[`${tone}Tint`];
   return (
     // The outer row keeps the pill at its content's width in both a row and a column.
-    <View style={{ flexDirection: 'row' }}>
+    <View style={{ flexDirection: 'row', maxWidth: '100%' }}>
       <View style={[pillStyle, { backgroundColor }]}>
         {icon && <Icon icon={icon} color={tone} size={13} />}
-        <AppText variant="badge" color={tone} maxFontSizeMultiplier={1.5}>
+        <AppText variant="badge" color={tone}>
           {label}
         </AppText>
       </View>

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import type { Tone } from '@/tokens/colors';
+import { spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
 import { AppText } from './AppText';
@@ -15,8 +16,8 @@ export function IconTile({ icon, text, tone = 'primary', size = 40 }: Props) {
   return (
     <View
       style={{
-        width: size,
-        height: size,
+        // A text can outgrow the tile at a large system text size.
+        ...(icon ? { width: size, height: size } : { minWidth: size, minHeight: size, padding: spacing.xs }),
         borderRadius: size * 0.32,
         backgroundColor,
         alignItems: 'center',
@@ -26,7 +27,7 @@ export function IconTile({ icon, text, tone = 'primary', size = 40 }: Props) {
       {icon ? (
         <Icon icon={icon} color={tone} size={Math.round(size * 0.46)} />
       ) : (
-        <AppText variant="captionStrong" color={tone} maxFontSizeMultiplier={1.2}>
+        <AppText variant="captionStrong" color={tone}>
           {text}
         </AppText>
       )}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
 
+import { useHasLargeText } from './useHasLargeText';
 import { type Refreshable, useRefreshControl } from './useRefreshControl';
 
 const BOTTOM_PADDING = 40;
@@ -23,6 +24,22 @@ type Props = {
   children: ReactNode;
 };
 
+/** With large text, a header and toolbar can be taller than the screen, so they scroll within a share of it. */
+function TopArea({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  if (!useHasLargeText()) return <View style={styles.top}>{children}</View>;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.topScroll}
+      contentContainerStyle={styles.top}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** The frame of every screen. Its child fills the middle and scrolls by itself. */
 export function Screen({ header, toolbar, footer, children }: Props) {
   const styles = useStyles();
@@ -30,10 +47,10 @@ export function Screen({ header, toolbar, footer, children }: Props) {
   const hasTabBar = use(BottomBarContext);
   return (
     <View style={[styles.screen, { paddingTop: insets.top + spacing.gap }]}>
-      <View style={styles.top}>
+      <TopArea>
         {header}
         {toolbar}
-      </View>
+      </TopArea>
       <BottomBarContext value={hasTabBar || !!footer}>
         <View style={styles.body}>{children}</View>
       </BottomBarContext>
@@ -82,6 +99,7 @@ export function ScrollScreen({ children, refreshes, ...screenProps }: Props & Sc
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   top: { gap: spacing.gap, paddingHorizontal: spacing.screen, paddingBottom: spacing.gap },
+  topScroll: { flexGrow: 0, maxHeight: '45%' },
   body: { flex: 1 },
   footer: {
     gap: spacing.sm,

@@ -7,6 +7,7 @@ import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { Column, Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { ProgressRing } from '@/components/meters/ProgressRing';
 import type { AttendanceDaySummary, DashboardTeamFigures } from '@/core/api/generated/endpoints';
 import { formatPercentage, pluralize } from '@/core/format/text';
@@ -18,18 +19,19 @@ import { dashboardRoutes } from './routes';
 
 export function AttendanceHero({ summary }: { summary: AttendanceDaySummary }) {
   const isLive = useAppSelector((state) => state.live.isConnected);
+  const hasLargeText = useHasLargeText();
   return (
     <Card variant="hero" onPress={() => router.push(dashboardRoutes.board)}>
-      <Row gap="card">
+      <Row gap="card" wrap>
         <ProgressRing
           percentage={summary.percentage}
           label={formatPercentage(summary.percentage)}
           color="onPrimary"
           size={108}
         />
-        <Column gap="xs" grow>
+        <Column gap="xs" grow={!hasLargeText} style={hasLargeText && { width: '100%' }}>
           {isLive && <Badge tone="onPrimary" icon={Radio} label="Live" />}
-          <AppText variant="heading" color="onPrimary" maxFontSizeMultiplier={1.6}>
+          <AppText variant="heading" color="onPrimary">
             Attendance today
           </AppText>
           <AppText variant="caption" color="onPrimaryMuted">

@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { IconTile } from '@/components/base/IconTile';
 import { Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
+import { ListGroup } from '@/components/lists/ListGroup';
+import { ListRow } from '@/components/lists/ListRow';
 import type { Role } from '@/core/api/generated/endpoints';
 import { useMe } from '@/core/session/MeContext';
 import type { Destination } from '@/domains/shell/destinations';
@@ -24,7 +28,7 @@ const shortcutsByRole: Record<Role, Destination[]> = {
   hr: [
     modules.teamWorksheets,
     { ...modules.staffReport, label: 'Report' },
-    modules.sections,
+    { ...modules.sections, tone: 'warning' },
     modules.holidays,
     modules.more,
   ],
@@ -33,25 +37,39 @@ const shortcutsByRole: Record<Role, Destination[]> = {
 export function Shortcuts() {
   const shortcuts = shortcutsByRole[useMe().staff.role];
   const isNarrow = useIsNarrow();
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText)
+    return (
+      <ListGroup>
+        {shortcuts.map(({ label, icon, tone, route }) => (
+          <ListRow
+            key={route}
+            title={label}
+            leading={<IconTile icon={icon} tone={tone} />}
+            onPress={() => router.push(route)}
+          />
+        ))}
+      </ListGroup>
+    );
   return (
-    <Row gap="none" spread align="flex-start" style={{ marginVertical: spacing.xs, marginHorizontal: -spacing.xs }}>
+    <Row gap="none" align="flex-start" style={styles.row}>
       {shortcuts.map(({ label, icon, tone, route }) => (
-        <Touchable
-          key={route}
-          onPress={() => router.push(route)}
-          style={{ flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 6 }}
-        >
+        <Touchable key={route} onPress={() => router.push(route)} style={styles.shortcut}>
           <IconTile icon={icon} tone={tone} size={isNarrow ? 44 : 52} />
-          <AppText
-            variant={isNarrow ? 'small' : 'badge'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.2}
-          >
-            {label}
-          </AppText>
+          <View style={styles.label}>
+            <AppText variant={isNarrow ? 'small' : 'badge'} numberOfLines={1} align="center">
+              {label}
+            </AppText>
+          </View>
         </Touchable>
       ))}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginVertical: spacing.xs, marginHorizontal: -10 },
+  shortcut: { flex: 1, alignItems: 'center', gap: 6 },
+  // The columns are equal, so a long label extends into its neighbours' margins.
+  label: { alignSelf: 'stretch', marginHorizontal: -spacing.sm },
+});

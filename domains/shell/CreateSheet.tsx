@@ -12,6 +12,7 @@ import { AppText } from '@/components/base/AppText';
 import { IconTile } from '@/components/base/IconTile';
 import { Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { Sheet } from '@/components/overlays/Sheet';
 import { useMe } from '@/core/session/MeContext';
 import { radii, spacing } from '@/tokens/layout';
@@ -33,7 +34,8 @@ const createActions: Destination[] = [
 export function CreateSheet({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const actions = filterByRole(createActions, useMe().staff.role);
-  const flexBasis = actions.length % 3 === 0 ? '30%' : '45%';
+  const hasLargeText = useHasLargeText();
+  const flexBasis = actions.length % 3 === 0 && !hasLargeText ? '30%' : '45%';
   return (
     <Sheet title="Create" onClose={onClose}>
       <Row wrap gap="sm" align="stretch">
@@ -47,7 +49,7 @@ export function CreateSheet({ onClose }: { onClose: () => void }) {
             }}
           >
             <IconTile icon={icon} tone={tone} size={52} />
-            <AppText variant="captionStrong" align="center" maxFontSizeMultiplier={1.4}>
+            <AppText variant="captionStrong" align="center">
               {label}
             </AppText>
           </Touchable>
