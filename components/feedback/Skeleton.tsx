@@ -12,12 +12,12 @@ const labelWidths = ['24%', '18%', '34%', '28%', '22%'] as const;
 
 type PlaceholderProps = { width: DimensionValue; height: number; radius?: number };
 
-function Placeholder({ width, height, radius = height / 2 }: PlaceholderProps) {
+export function Placeholder({ width, height, radius = height / 2 }: PlaceholderProps) {
   return <View style={{ width, height, borderRadius: radius, backgroundColor: useColors().border }} />;
 }
 
 /** Makes a skeleton one element for a screen reader. */
-function LoadingRegion({ children }: { children: ReactNode }) {
+export function LoadingRegion({ children }: { children: ReactNode }) {
   return (
     <Column accessible role="progressbar" aria-label="Loading">
       {children}

@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/components/layout/Screen';
 import { useResource } from '@/core/api/useResource';
 import { joinDetails, pluralize } from '@/core/format/text';
 import { SectionTimetableView } from '@/domains/timetable/SectionTimetableView';
+import { WeekSkeleton } from '@/domains/timetable/WeekSkeleton';
 
 import { SectionFaculty } from './SectionFaculty';
 import { SectionMenu } from './SectionMenu';
@@ -30,20 +31,20 @@ export function SectionScreen() {
     <ScrollScreen
       header={
         <NavigationHeader
-          title={section.data?.label}
+          title={section.data?.label ?? 'Section'}
           subtitle={
             section.data && joinDetails(section.data.departmentName, pluralize(section.data.studentCount, 'student'))
           }
           actions={section.data && <SectionMenu section={section.data} />}
         />
       }
-      toolbar={section.data && <SegmentedControl options={listOptions(tabLabels)} value={tab} onChange={setTab} />}
+      toolbar={<SegmentedControl options={listOptions(tabLabels)} value={tab} onChange={setTab} />}
       refreshes={{ isRefreshing: section.isRefreshing, refresh: refreshAll }}
     >
-      <ResourceView resource={section} subject="this section">
+      <ResourceView resource={section} subject="this section" skeleton={<WeekSkeleton />}>
         {() =>
           tab === 'timetable' ? (
-            <ResourceView resource={timetable} subject="the timetable" hideOfflineNotice>
+            <ResourceView resource={timetable} subject="the timetable" skeleton={<WeekSkeleton />} hideOfflineNotice>
               {(week) => <SectionTimetableView sectionId={id} timetable={week} faculty={faculty} />}
             </ResourceView>
           ) : (

@@ -7,6 +7,8 @@ import { Badge } from '@/components/base/Badge';
 import { Icon } from '@/components/base/Icon';
 import { Column, Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import type { PeriodTime, TimetableSlot } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 import type { ColorName } from '@/tokens/colors';
@@ -15,9 +17,6 @@ import { createStyles, useColors } from '@/tokens/theme';
 
 import type { GetSlotColor } from './slotColors';
 import { findSlot } from './week';
-
-/** Leaves the subject room beside the times. */
-const TIME_MAX_FONT_SCALE = 1.3;
 
 type Props = {
   weekday: number;
@@ -42,21 +41,25 @@ export function DayTimeline({
   onPressSlot,
   onPressFreePeriod,
 }: Props) {
+  // With large text the times are above their period, which then has the full width.
+  const hasLargeText = useHasLargeText();
+  const Period = hasLargeText ? Column : Row;
+  const Times = hasLargeText ? Row : Column;
   return (
     <Column gap="sm">
       {periods.map(({ period, startTime, endTime }) => {
         const slot = findSlot(slots, weekday, period);
         const isNow = currentTime !== undefined && startTime <= currentTime && currentTime < endTime;
         return (
-          <Row key={period} gap="gap">
-            <Column gap="none" accessible aria-label={`${startTime} to ${endTime}`}>
-              <AppText variant="mono" maxFontSizeMultiplier={TIME_MAX_FONT_SCALE} color={isNow ? 'primary' : 'text'}>
+          <Period key={period} gap={hasLargeText ? 'xs' : 'gap'}>
+            <Times gap={hasLargeText ? 'gap' : 'none'} accessible aria-label={`${startTime} to ${endTime}`}>
+              <AppText variant="mono" color={isNow ? 'primary' : 'text'}>
                 {startTime}
               </AppText>
-              <AppText variant="mono" maxFontSizeMultiplier={TIME_MAX_FONT_SCALE} color="muted">
+              <AppText variant="mono" color="muted">
                 {endTime}
               </AppText>
-            </Column>
+            </Times>
             {slot ? (
               <ClassBlock
                 slot={slot}
@@ -68,7 +71,7 @@ export function DayTimeline({
             ) : (
               <FreeBlock period={period} onPress={onPressFreePeriod && (() => onPressFreePeriod(period))} />
             )}
-          </Row>
+          </Period>
         );
       })}
     </Column>
@@ -80,6 +83,8 @@ type ClassProps = { slot: TimetableSlot; detail: string; color: ColorName; isNow
 function ClassBlock({ slot, detail, color, isNow, onPress }: ClassProps) {
   const styles = useStyles();
   const fillColor = useColors()[color];
+  const isNarrow = useIsNarrow();
+  const nowBadge = isNow && <Badge tone="primary" label="Now" />;
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -96,8 +101,9 @@ function ClassBlock({ slot, detail, color, isNow, onPress }: ClassProps) {
           {joinDetails(`Period ${slot.period}`, detail)}
         </AppText>
         {!slot.facultyCanTeach && <Badge tone="warning" icon={TriangleAlert} label="Needs a teacher" />}
+        {isNarrow && nowBadge}
       </Column>
-      {isNow && <Badge tone="primary" label="Now" />}
+      {!isNarrow && nowBadge}
     </Container>
   );
 }
@@ -124,7 +130,8 @@ function FreeBlock({ period, onPress }: { period: number; onPress?: () => void }
 
 const useStyles = createStyles((colors) => ({
   block: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,7 @@ import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
 import type { Holiday } from '@/core/api/generated/endpoints';
@@ -73,6 +74,7 @@ function HolidayRow({
   today: string;
   onPress?: () => void;
 }) {
+  const isNarrow = useIsNarrow();
   const dayCount = countDaysBetween(fromDate, toDate) + 1;
   const daysUntilStart = countDaysBetween(today, fromDate);
   const isPast = toDate < today;
@@ -83,7 +85,7 @@ function HolidayRow({
         formatDateRange({ from: fromDate, to: toDate }, today),
         dayCount === 1 ? formatDate(fromDate, 'EEEE') : pluralize(dayCount, 'day'),
       )}
-      leading={<IconTile icon={PartyPopper} tone={isPast ? 'neutral' : 'warning'} />}
+      leading={!isNarrow && <IconTile icon={PartyPopper} tone={isPast ? 'neutral' : 'warning'} />}
       trailing={
         isPast ? undefined : daysUntilStart > 0 ? (
           <Badge label={`In ${pluralize(daysUntilStart, 'day')}`} />

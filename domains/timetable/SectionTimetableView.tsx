@@ -19,6 +19,7 @@ import { CopyDaySheet } from './CopyDaySheet';
 import { DayTimeline } from './DayTimeline';
 import { SlotSheet } from './SlotSheet';
 import { WeekOverview } from './WeekOverview';
+import { WeekSkeleton } from './WeekSkeleton';
 import { assignSlotColors } from './slotColors';
 import { describeClassCount, describeWeeklyPeriods, findHoliday, getWeekdayName, weekdays } from './week';
 
@@ -45,7 +46,7 @@ export function SectionTimetableView(props: Props) {
       />
     );
   return (
-    <ResourceView resource={periodTimes} subject="the period times" hideOfflineNotice>
+    <ResourceView resource={periodTimes} subject="the period times" skeleton={<WeekSkeleton />} hideOfflineNotice>
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState

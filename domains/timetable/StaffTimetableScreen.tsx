@@ -25,6 +25,7 @@ import { spacing } from '@/tokens/layout';
 
 import { DayTimeline } from './DayTimeline';
 import { WeekOverview } from './WeekOverview';
+import { WeekSkeleton } from './WeekSkeleton';
 import { assignSlotColors } from './slotColors';
 import { describeClassCount, describeWeeklyPeriods, findHoliday, weekdays } from './week';
 
@@ -75,7 +76,7 @@ export function StaffTimetableScreen() {
       }
       refreshes={timetable}
     >
-      <ResourceView resource={timetable} subject="the timetable">
+      <ResourceView resource={timetable} subject="the timetable" skeleton={<WeekSkeleton />}>
         {({ slots }) =>
           slots.length === 0 ? (
             <EmptyState
@@ -85,7 +86,12 @@ export function StaffTimetableScreen() {
               action={{ label: 'See sections', onPress: () => router.push('/sections') }}
             />
           ) : (
-            <ResourceView resource={periodTimes} subject="the period times" hideOfflineNotice>
+            <ResourceView
+              resource={periodTimes}
+              subject="the period times"
+              skeleton={<WeekSkeleton />}
+              hideOfflineNotice
+            >
               {({ items }) => (
                 <StaffWeek slots={slots} periods={items} monday={monday} date={date} onSelectDate={setDate} />
               )}

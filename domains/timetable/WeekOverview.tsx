@@ -1,17 +1,21 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import type { PeriodTime, TimetableSlot } from '@/core/api/generated/endpoints';
-import { radii, spacing } from '@/tokens/layout';
+import { radii, sizes, spacing } from '@/tokens/layout';
 import { createStyles, useColors } from '@/tokens/theme';
 
 import type { GetSlotColor } from './slotColors';
 import { describeClassCount, findSlot, getWeekdayName } from './week';
+
+/** The screen width at which seven touch targets fit a card with its padding and border. */
+const MIN_INSET_WIDTH = 7 * sizes.touchTarget + 2 * (spacing.screen + spacing.xs + 1);
 
 /** `dayOfMonth` and `holidayName` belong to a dated week. */
 type WeekDay = { weekday: number; isToday: boolean; dayOfMonth?: string; holidayName?: string };
@@ -29,9 +33,11 @@ type Props = {
 export function WeekOverview({ days, periods, slots, getSlotColor, selectedWeekday, onSelectWeekday }: Props) {
   const styles = useStyles();
   const colors = useColors();
+  const isEdgeToEdge = useWindowDimensions().width < MIN_INSET_WIDTH;
+  const hasLargeText = useHasLargeText();
   return (
-    <Card style={styles.card}>
-      <Row testID="weekday-columns" role="tablist" gap="none" align="stretch">
+    <Card style={[styles.card, isEdgeToEdge && styles.edgeToEdge]}>
+      <Row role="tablist" gap="none" align="stretch">
         {days.map(({ weekday, isToday, dayOfMonth, holidayName }) => {
           const isSelected = weekday === selectedWeekday;
           const classCount = slots.filter((slot) => slot.weekday === weekday).length;
@@ -48,18 +54,16 @@ export function WeekOverview({ days, periods, slots, getSlotColor, selectedWeekd
                 variant="badge"
                 color={isSelected || isToday ? 'primary' : 'muted'}
                 align="center"
-                maxFontSizeMultiplier={1.1}
                 numberOfLines={1}
                 style={styles.name}
               >
-                {getWeekdayName(weekday).slice(0, 3)}
+                {getWeekdayName(weekday).slice(0, hasLargeText ? 1 : 3)}
               </AppText>
               {dayOfMonth && (
                 <AppText
-                  variant="heading"
+                  variant={hasLargeText ? 'captionStrong' : 'heading'}
                   color={isSelected ? 'primary' : 'text'}
                   align="center"
-                  maxFontSizeMultiplier={1.2}
                   style={styles.name}
                 >
                   {dayOfMonth}
@@ -87,7 +91,8 @@ export function WeekOverview({ days, periods, slots, getSlotColor, selectedWeekd
 }
 
 const useStyles = createStyles((colors) => ({
-  card: { padding: spacing.sm },
+  card: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xs },
+  edgeToEdge: { marginHorizontal: -spacing.screen, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 },
   day: { flex: 1, gap: 3, paddingTop: spacing.sm, paddingBottom: 6, borderRadius: radii.button },
   selected: { backgroundColor: colors.primaryTint },
   name: { marginBottom: 2 },

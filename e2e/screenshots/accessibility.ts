@@ -22,9 +22,7 @@ export function listControlViolations(page: Page): Promise<string[]> {
         const description = `${role ?? 'control'} "${name}"`;
         if (!role) return [`${description} has no role`];
         if (!name) return [`${description} has no accessible name`];
-        // Seven columns of minimumSize do not fit a card at 320 points, so only a day's height is checked.
-        const size = control.closest('[data-testid=weekday-columns]') ? height : Math.min(width, height);
-        const isTooSmall = Math.round(size) < minimumSize;
+        const isTooSmall = Math.round(Math.min(width, height)) < minimumSize;
         return isTooSmall ? [`${description} is ${Math.round(width)}x${Math.round(height)}`] : [];
       }),
     sizes.touchTarget,
