@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import type { HttpClient } from '../support/http';
 import { createUniqueEmail } from '../support/members';
+import { pickOption } from '../support/pickers';
 import type { Scene } from '../support/scene';
+import { searchWithoutResults } from '../support/search';
 import type { AuditEntryList, StudentList } from '@/core/api/generated/endpoints';
 
 const pressButton = (name: string | RegExp) => (page: Page) => page.getByRole('button', { name }).first().click();
@@ -32,6 +34,18 @@ async function lockApp(page: Page) {
   await page.reload();
 }
 
+async function searchTimeZonesWithoutResults(page: Page) {
+  await pressButton(/^Time zone/)(page);
+  await searchWithoutResults(page);
+}
+
+async function filterAuditLogWithoutResults(page: Page) {
+  await pickOption(page, 'Module', 'Fees');
+  await pressButton('Person:')(page);
+  await page.getByRole('searchbox').fill('faculty');
+  await page.getByRole('radio').first().click();
+}
+
 async function findHistoryPath(api: HttpClient) {
   const { items } = await api.get<AuditEntryList>('/audit-entries?topic=students');
   return `/audit?studentId=${items.find(({ action }) => action === 'student.updated')?.studentId}`;
@@ -43,6 +57,7 @@ async function findErasurePath(api: HttpClient) {
 }
 
 export const scenes: Scene[] = [
+  { name: 'sign-in', role: 'signedOut', path: '/sign-in' },
   { name: 'sign-in-failed', role: 'signedOut', path: '/sign-in', steps: failSignIn },
   { name: 'sign-up', role: 'signedOut', path: '/sign-up' },
   { name: 'sign-up-code', role: 'signedOut', path: '/sign-up', steps: requestMail },
@@ -55,11 +70,13 @@ export const scenes: Scene[] = [
   { name: 'devices', role: 'hr', path: '/profile/devices' },
   { name: 'settings', role: 'management', path: '/settings' },
   { name: 'time-zones', role: 'management', path: '/settings', steps: pressButton(/^Time zone/) },
+  { name: 'time-zones-no-results', role: 'management', path: '/settings', steps: searchTimeZonesWithoutResults },
   { name: 'privacy', role: 'management', path: '/privacy' },
   { name: 'delete-institution', role: 'management', path: '/privacy', steps: pressButton('Delete institution') },
   { name: 'erase-student', role: 'management', path: findErasurePath },
   { name: 'audit-log', role: 'management', path: '/audit' },
   { name: 'audit-dates', role: 'admin', path: '/audit', steps: pressButton('Filter by dates') },
+  { name: 'audit-no-results', role: 'management', path: '/audit', steps: filterAuditLogWithoutResults },
   { name: 'student-history', role: 'admin', path: findHistoryPath },
   { name: 'audit-entry', role: 'admin', path: findHistoryPath, steps: pressButton('Student updated') },
 ];

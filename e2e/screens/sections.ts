@@ -31,5 +31,20 @@ export const scenes: Scene[] = [
   },
   { name: 'edit', role: 'admin', path: async (api) => `${await findSection(api)}/edit` },
   { name: 'new', role: 'admin', path: '/sections/new' },
+  {
+    name: 'faculty-picker',
+    role: 'admin',
+    path: '/sections/new',
+    steps: (page) => page.getByRole('button', { name: /^Faculty/ }).click(),
+  },
+  {
+    name: 'faculty-picker-no-results',
+    role: 'admin',
+    path: '/sections/new',
+    async steps(page) {
+      await page.getByRole('button', { name: /^Faculty/ }).click();
+      await searchWithoutResults(page);
+    },
+  },
   { name: 'no-results', role: 'admin', path: '/sections', steps: searchWithoutResults },
 ];

@@ -16,9 +16,27 @@ async function openMenu(page: Page) {
   await page.getByRole('button', { name: 'More actions' }).click();
 }
 
+/** The demo college has active students, so their list is answered with an empty page. */
+async function hideActiveStudents(page: Page) {
+  await page.route(
+    (url) => url.pathname === '/students' && url.searchParams.get('status') === 'active',
+    async (route) => route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+  );
+  await page.reload();
+  await page.getByText('No active students').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'list', role: 'admin', path: '/students' },
   { name: 'no-results', role: 'faculty', path: '/students', steps: searchWithoutResults },
+  { name: 'filter-no-results', role: 'admin', path: '/students', steps: (page) => pickOption(page, 'Year', 'Year 5') },
+  { name: 'no-active-students', role: 'admin', path: '/students', steps: hideActiveStudents },
+  {
+    name: 'status-filter',
+    role: 'admin',
+    path: '/students',
+    steps: (page) => page.getByRole('button', { name: 'Status:' }).click(),
+  },
   { name: 'personal', role: 'admin', path: findStudentPath('active') },
   { name: 'former', role: 'management', path: findStudentPath('graduated'), steps: openMenu },
   {
@@ -32,6 +50,17 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'edit', role: 'admin', path: findStudentPath('active', '/edit') },
+  { name: 'admission', role: 'admin', path: '/students/new' },
+  {
+    name: 'leave-unsaved',
+    role: 'admin',
+    path: '/students/new',
+    async steps(page) {
+      await page.getByLabel('Full name').fill('Diya Menon');
+      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByText('Leave without saving?').waitFor();
+    },
+  },
   {
     name: 'admission-errors',
     role: 'admin',
