@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../base/AppText';
@@ -22,9 +23,11 @@ type Props = {
   action?: { label: string; icon?: LucideIcon; isBusy?: boolean; onPress: () => void };
   /** For a card, a sheet or one section of a screen. */
   compact?: boolean;
+  /** Link buttons for further actions. */
+  children?: ReactNode;
 };
 
-export function EmptyState({ icon, tone, title, message, action, compact }: Props) {
+export function EmptyState({ icon, tone, title, message, action, compact, children }: Props) {
   const isNarrow = useIsNarrow();
   return (
     <Column
@@ -41,6 +44,11 @@ export function EmptyState({ icon, tone, title, message, action, compact }: Prop
         </AppText>
       </Column>
       {action && <Button {...action} compact={compact} variant={compact ? 'tinted' : 'primary'} />}
+      {children && (
+        <Column gap="none" style={styles.links}>
+          {children}
+        </Column>
+      )}
     </Column>
   );
 }
@@ -69,5 +77,6 @@ export function NoResults({ criteria = 'both', onClear }: NoResultsProps) {
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', paddingHorizontal: spacing.card, paddingVertical: spacing.screen },
+  links: { marginTop: -spacing.gap },
   text: { alignSelf: 'stretch', alignItems: 'center' },
 });

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
+import { Row } from '@/components/base/Stack';
 import type { AuditChange } from '@/core/api/generated/endpoints';
 import { radii, spacing } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
@@ -13,9 +14,20 @@ export function ChangePreview({ field, before, after }: AuditChange) {
       <AppText variant="caption" color="muted">
         {field}
       </AppText>
-      <AppText variant="caption" numberOfLines={2} accessibilityLabel={`from ${before} to ${after || 'nothing'}`}>
-        {before} → <AppText variant="captionStrong">{after || 'Removed'}</AppText>
-      </AppText>
+      <Row
+        accessible
+        aria-label={`from ${before} to ${after || 'nothing'}`}
+        wrap
+        gap="none"
+        style={{ columnGap: spacing.xs }}
+      >
+        <AppText variant="caption" numberOfLines={1}>
+          {before} →
+        </AppText>
+        <AppText variant="captionStrong" numberOfLines={1}>
+          {after || 'Removed'}
+        </AppText>
+      </Row>
     </View>
   );
 }
@@ -26,6 +38,6 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: 6,
     marginVertical: spacing.xs / 2,
     borderRadius: radii.small,
-    backgroundColor: colors.background,
+    backgroundColor: colors.fill,
   },
 }));

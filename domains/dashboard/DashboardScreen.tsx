@@ -10,6 +10,7 @@ import { TodayClasses } from '@/domains/attendance/TodayClasses';
 
 import { AttentionList } from './AttentionList';
 import { DashboardHeader } from './DashboardHeader';
+import { DashboardSkeleton } from './DashboardSkeleton';
 import { AttendanceHero, LeaveHero } from './HeroCards';
 import { SetupChecklist } from './SetupChecklist';
 import { Shortcuts } from './Shortcuts';
@@ -40,8 +41,8 @@ export function DashboardScreen() {
         <RoleContent dashboard={dashboard} />
       ) : (
         <>
-          <ResourcePlaceholder resource={resource} subject="your day" />
-          <Shortcuts />
+          <ResourcePlaceholder resource={resource} subject="your day" skeleton={<DashboardSkeleton />} />
+          {!!resource.error && <Shortcuts />}
         </>
       )}
     </ScrollScreen>

@@ -2,26 +2,21 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 
-import { Badge } from '@/components/base/Badge';
-import { IconTile } from '@/components/base/IconTile';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { useAction } from '@/components/feedback/useAction';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
 import { type Notification, useMarkNotificationsReadMutation } from '@/core/api/generated/endpoints';
 import { usePagedResource } from '@/core/api/usePagedResource';
-import { useFormat } from '@/core/format/useFormat';
 
-import { appearancesByKind } from './appearances';
+import { NotificationRow } from './NotificationRow';
 
 export function NotificationsScreen() {
   const notifications = usePagedResource('listNotifications', {});
   const [markRead] = useMarkNotificationsReadMutation();
   const markAll = useAction(() => markRead({ notificationRead: {} }).unwrap());
-  const { formatInstant } = useFormat();
   const unreadCount = notifications.data?.unreadCount ?? 0;
 
   function openNotification({ id, readAt, route }: Notification) {
@@ -55,18 +50,9 @@ export function NotificationsScreen() {
             message="Tasks, leave decisions and reminders for you will appear here."
           />
         }
-        renderItem={(notification) => {
-          const { icon, tone } = appearancesByKind[notification.kind];
-          return (
-            <ListRow
-              title={notification.title}
-              subtitle={`${notification.body}\n${formatInstant(notification.createdAt)}`}
-              leading={<IconTile icon={icon} tone={notification.readAt ? 'neutral' : tone} />}
-              trailing={notification.readAt ? null : <Badge tone="primary" label="New" />}
-              onPress={() => openNotification(notification)}
-            />
-          );
-        }}
+        renderItem={(notification) => (
+          <NotificationRow notification={notification} onPress={() => openNotification(notification)} />
+        )}
       />
     </Screen>
   );

@@ -8,6 +8,7 @@ import User from 'lucide-react-native/icons/user';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { ProfileSkeleton } from '@/components/feedback/Skeleton';
 import { useAction } from '@/components/feedback/useAction';
 import { goBack, NavigationHeader } from '@/components/layout/Header';
 import { PersonHeader } from '@/components/layout/PersonHeader';
@@ -93,7 +94,7 @@ export function EraseStudentScreen({ id }: { id: string }) {
         )
       }
     >
-      <ResourceView resource={resource} subject="this student">
+      <ResourceView resource={resource} subject="this student" skeleton={<ProfileSkeleton />}>
         {({ name, sectionLabel, admissionNo }) => (
           <>
             <PersonHeader name={name} subtitle={sectionLabel} code={admissionNo} />

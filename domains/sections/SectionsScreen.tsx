@@ -51,7 +51,7 @@ export function SectionsScreen() {
         <NavigationHeader title="Sections" subtitle={hasSections ? pluralize(matches.length, 'section') : undefined} />
       }
       toolbar={
-        hasSections && (
+        (hasSections || !sections.data) && (
           <>
             <SearchField placeholder="Course or section" value={query} onChange={setQuery} />
             <ChipRow>
@@ -70,7 +70,7 @@ export function SectionsScreen() {
         renderItem={(section) => <SectionRow section={section} />}
         empty={
           hasSections ? (
-            <NoResults onClear={clearFilters} />
+            <NoResults criteria={query ? 'both' : 'filters'} onClear={clearFilters} />
           ) : (
             <EmptyState
               icon={Layers}

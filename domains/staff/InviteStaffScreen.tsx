@@ -24,12 +24,7 @@ export function InviteStaffScreen() {
     },
   });
   return (
-    <FormScreen
-      form={form}
-      title="Invite staff"
-      subtitle="They get a link by email, good for 7 days"
-      submitLabel="Send invitation"
-    >
+    <FormScreen form={form} title="Invite staff" subtitle="The emailed link lasts 7 days" submitLabel="Send invitation">
       <StaffFormFields form={form} />
     </FormScreen>
   );

@@ -117,7 +117,7 @@ export function StaffScreen() {
             </Card>
           )
         }
-        empty={<NoResults onClear={clearFilters} />}
+        empty={<NoResults criteria={search.query ? 'both' : 'filters'} onClear={clearFilters} />}
       />
     </Screen>
   );

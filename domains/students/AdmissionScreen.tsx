@@ -3,6 +3,7 @@ import Layers from 'lucide-react-native/icons/layers';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { FormSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { useResource } from '@/core/api/useResource';
@@ -21,7 +22,7 @@ export function AdmissionScreen() {
   return (
     <ScrollScreen header={<NavigationHeader closes title="New admission" />}>
       {isEnquiryPending ? (
-        <ResourcePlaceholder resource={enquiry} subject="the enquiry" />
+        <ResourcePlaceholder resource={enquiry} subject="the enquiry" skeleton={<FormSkeleton />} />
       ) : sections.data ? (
         <EmptyState
           icon={Layers}
@@ -30,7 +31,7 @@ export function AdmissionScreen() {
           action={{ label: 'Open sections', onPress: () => router.push('/sections') }}
         />
       ) : (
-        <ResourcePlaceholder resource={sections} subject="sections" />
+        <ResourcePlaceholder resource={sections} subject="sections" skeleton={<FormSkeleton />} />
       )}
     </ScrollScreen>
   );

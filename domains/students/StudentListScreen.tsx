@@ -49,22 +49,21 @@ function NoStudents({ onIncludeFormer }: { onIncludeFormer: () => void }) {
   const canAdmit = useCan('admitStudent');
   const hasFormerStudents = !!useResource('listStudents', { limit: 1 }).data?.items.length;
   return (
-    <>
-      <EmptyState
-        icon={GraduationCap}
-        title={hasFormerStudents ? 'No active students' : 'No students yet'}
-        message={
-          canAdmit
-            ? 'Admit a student, or bring in the list you already keep in a spreadsheet.'
-            : 'Students appear here once the office admits them.'
-        }
-        action={
-          canAdmit ? { label: 'New admission', icon: Plus, onPress: () => router.push('/students/new') } : undefined
-        }
-      />
+    <EmptyState
+      icon={GraduationCap}
+      title={hasFormerStudents ? 'No active students' : 'No students yet'}
+      message={
+        canAdmit
+          ? 'Admit a student, or bring in the list you already keep in a spreadsheet.'
+          : 'Students appear here once the office admits them.'
+      }
+      action={
+        canAdmit ? { label: 'New admission', icon: Plus, onPress: () => router.push('/students/new') } : undefined
+      }
+    >
       {canAdmit && <Button variant="link" icon={FileUp} label="Import a spreadsheet" onPress={openImport} />}
       {hasFormerStudents && <Button variant="link" label="Include former students" onPress={onIncludeFormer} />}
-    </>
+    </EmptyState>
   );
 }
 
@@ -170,7 +169,7 @@ export function StudentListScreen() {
         empty={
           isFiltered ? (
             <>
-              <NoResults onClear={clearFilters} />
+              <NoResults criteria={search.query ? 'both' : 'filters'} onClear={clearFilters} />
               {args.status === 'active' && (
                 <Button variant="link" label="Include former students" onPress={includeFormerStudents} />
               )}

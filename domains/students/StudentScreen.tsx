@@ -6,6 +6,7 @@ import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { listOptions } from '@/components/controls/options';
 import { Notice } from '@/components/feedback/Notice';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { ProfileSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { PersonHeader } from '@/components/layout/PersonHeader';
 import { ScrollScreen } from '@/components/layout/Screen';
@@ -52,7 +53,7 @@ export function StudentScreen() {
       }
       refreshes={{ isRefreshing: record.isRefreshing, refresh: refreshAllTabs }}
     >
-      <ResourceView resource={record} subject="this student">
+      <ResourceView resource={record} subject="this student" skeleton={<ProfileSkeleton />}>
         {(student) => (
           <>
             <PersonHeader name={student.name} subtitle={formatPlacement(student)} code={student.admissionNo} />

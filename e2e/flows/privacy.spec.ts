@@ -19,7 +19,7 @@ test('a student’s history shows who changed what, from what, to what', async (
   const page = await openApp(college.management, `/audit?studentId=${student.id}`);
 
   const entry = page.getByRole('button', { name: 'Student updated' });
-  await expect(entry).toContainText(/Guardian phone\s*9000000201 → 9000000305/);
+  await expect(entry).toContainText(/Guardian phone\s*9000000201 →\s*9000000305/);
   await expect(entry).toContainText('Leela Pillai');
 });
 
