@@ -26,17 +26,25 @@ const selectSessions = `
 			JOIN staff AS editors ON editors.institution_id = $1 AND editors.id = edited_by
 			WHERE edits.institution_id = $1 AND session_id = sessions.id AND changes <> '[]' ORDER BY edits.version DESC LIMIT 1
 		) AS edited_by_name,
-		(
-			SELECT coalesce(json_agg(
-				json_build_object('studentId', student_id, 'studentName', name, 'admissionNo', admission_no, 'status', entries.status)
-				ORDER BY sort_name, student_id), '[]')
-			FROM attendance_entries AS entries` + joinStudent + `
-			WHERE entries.institution_id = $1 AND session_id = sessions.id
-		) AS entries
+		ARRAY(
+			SELECT (student_id, name, admission_no, entries.status) FROM attendance_entries AS entries` + joinStudent + `
+			WHERE entries.institution_id = $1 AND session_id = sessions.id ORDER BY sort_name, student_id
+		) AS entry_records
 	FROM attendance_sessions AS sessions
 	JOIN sections ON sections.institution_id = $1 AND sections.id = section_id
 	JOIN staff AS markers ON markers.institution_id = $1 AND markers.id = marked_by
 	WHERE sessions.institution_id = $1`
+
+// sessionRow is a row of selectSessions. Its entries are records, which take less time than JSON.
+type sessionRow struct {
+	api.AttendanceSession
+	// The fields are scanned by position.
+	EntryRecords []struct {
+		StudentID                uuid.UUID
+		StudentName, AdmissionNo string
+		Status                   api.AttendanceStatus
+	}
+}
 
 // namedChanges adds each student's name to the row's changes column.
 const namedChanges = `(
@@ -53,13 +61,14 @@ func (h Handler) GetAttendanceSession(ctx context.Context, request api.GetAttend
 // ListSectionSessions returns a section's sessions of one date.
 func (h Handler) ListSectionSessions(ctx context.Context, request api.ListSectionSessionsRequestObject) (api.ListSectionSessionsResponseObject, error) {
 	actor := session.GetActor(ctx)
-	items, err := database.QueryAll[api.AttendanceSession](ctx, h.DB, selectSessions+` AND section_id = $2 AND date = $3 ORDER BY period`,
+	rows, err := database.QueryAll[sessionRow](ctx, h.DB, selectSessions+` AND section_id = $2 AND date = $3 ORDER BY period`,
 		actor.InstitutionID, request.ID, request.Date)
-	if err == nil && len(items) == 0 {
+	if err == nil && len(rows) == 0 {
 		err = h.checkExists(ctx, "sections", request.ID)
 	}
-	for index := range items {
-		items[index] = hideLocation(actor, items[index])
+	items := make([]api.AttendanceSession, len(rows))
+	for index, row := range rows {
+		items[index] = row.buildSession(actor)
 	}
 	return api.ListSectionSessions200JSONResponse{Items: items}, err
 }
@@ -122,8 +131,9 @@ func (h Handler) checkExists(ctx context.Context, table string, id uuid.UUID) er
 // queueSessionRead fills saved when batch runs. The batch fails with pgx.ErrNoRows for an unknown id.
 func queueSessionRead(batch *pgx.Batch, actor session.Actor, id uuid.UUID, saved *api.AttendanceSession) {
 	batch.Queue(selectSessions+` AND sessions.id = $2`, actor.InstitutionID, id).Query(func(rows pgx.Rows) error {
-		err := database.ScanOneInto(saved)(rows)
-		*saved = hideLocation(actor, *saved)
+		var row sessionRow
+		err := database.ScanOneInto(&row)(rows)
+		*saved = row.buildSession(actor)
 		return err
 	})
 }
@@ -144,8 +154,13 @@ func lockSession(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UU
 	return saved, err
 }
 
-// hideLocation removes the location from a session that another member marked, when actor is Faculty.
-func hideLocation(actor session.Actor, saved api.AttendanceSession) api.AttendanceSession {
+// buildSession hides the location of a session that another member marked, when actor is Faculty.
+func (r sessionRow) buildSession(actor session.Actor) api.AttendanceSession {
+	saved := r.AttendanceSession
+	saved.Entries = make([]api.AttendanceEntry, len(r.EntryRecords))
+	for index, entry := range r.EntryRecords {
+		saved.Entries[index] = api.AttendanceEntry{StudentID: entry.StudentID, StudentName: entry.StudentName, AdmissionNo: entry.AdmissionNo, Status: entry.Status}
+	}
 	if actor.HasRole(api.RoleFaculty) && saved.MarkedBy != actor.ID {
 		saved.Lat, saved.Lng, saved.AccuracyMetres, saved.LocationStatus = nil, nil, nil, api.AttendanceLocationStatusHidden
 	}
