@@ -61,6 +61,23 @@ func TestMarkingAnEarlierYearKeepsEachEntryOnItsDate(t *testing.T) {
 	assert.Equal(t, new(0.0), getSummary(college, studentID, "?from=2024-02-29&to=2024-02-29").Percentage)
 }
 
+func TestRangeCountsWholeAndPartialMonthsOnce(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentID := college.AddStudentTo(college.SectionID, "Diya Menon", "2026-01-01")
+	for _, date := range []string{"2026-01-31", "2026-02-01", "2026-02-28", "2026-03-01"} {
+		markClass(college, date, 8, "present", studentID)
+	}
+
+	for query, expectedCount := range map[string]int{
+		"from=2026-02-01&to=2026-02-28": 2, "from=2026-02-02&to=2026-02-28": 1, "from=2026-02-01&to=2026-02-27": 1, "from=2026-01-31&to=2026-03-01": 4,
+	} {
+		rows := apitest.Decode[struct{ Items []api.StudentAttendanceRow }](college.Faculty.Get("/reports/attendance/students?" + query)).Items
+		require.Len(t, rows, 1, query)
+		assert.Equal(t, expectedCount, rows[0].EntryCount, query)
+	}
+}
+
 func TestTwoPeriodsOfOneDayCountSeparately(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
@@ -184,7 +201,7 @@ func TestDeletedInstitutionLeavesNoRollups(t *testing.T) {
 
 	college.Exec(`SET CONSTRAINTS ALL DEFERRED; DELETE FROM institutions`)
 
-	assert.Zero(t, college.CountRows("attendance_bitmaps")+college.CountRows("attendance_day_totals"))
+	assert.Zero(t, college.CountRows("attendance_bitmaps")+college.CountRows("attendance_months")+college.CountRows("attendance_day_totals"))
 }
 
 func TestStudentOfAnotherInstitutionIsUnknown(t *testing.T) {

@@ -30,7 +30,10 @@ func (h Handler) GetStudentAttendance(ctx context.Context, request api.GetStuden
 	summary, err := database.QueryOne[api.StudentAttendanceSummary](ctx, h.DB, `
 		SELECT coalesce(entry_count, 0) AS entry_count, coalesce(attended_count, 0) AS attended_count,
 			compute_percentage(attended_count, entry_count) AS percentage, `+selectStanding+`
-		FROM students LEFT JOIN (`+SelectStudentCounts(` AND student_id = @student_id`)+`) AS counts ON true
+		FROM students, (
+			SELECT sum(`+countEntryBits+`) AS entry_count, sum(`+countAttendedBits+`) AS attended_count
+			FROM `+bitmapsInRange+` AND student_id = @student_id
+		) AS counts
 		WHERE institution_id = @institution_id AND id = @student_id`, scope.Args)
 	if err != nil {
 		return nil, err

@@ -1,15 +1,22 @@
 package attendancereports
 
 import (
+	"bytes"
+	"cmp"
 	"context"
+	"slices"
+
+	"github.com/google/uuid"
 
 	"rostra/api"
+	"rostra/internal/database"
 	"rostra/internal/optional"
+	"rostra/internal/paging"
 	"rostra/internal/reportquery"
 )
 
-// SelectTarget is the SQL expression of the institution's attendance target.
-const SelectTarget = `(SELECT attendance_target FROM institutions WHERE id = @institution_id)`
+// selectTarget is the SQL expression of the institution's attendance target.
+const selectTarget = `(SELECT attendance_target FROM institutions WHERE id = @institution_id)`
 
 const (
 	bitmapsInRange    = `attendance_bitmaps WHERE institution_id = @institution_id AND bits_until > @from AND bits_from <= @to`
@@ -18,21 +25,25 @@ const (
 
 	// selectStanding compares the columns attended_count and entry_count with the target.
 	selectStanding = `
-		coalesce(compute_percentage(attended_count, entry_count) < ` + SelectTarget + `, false) AS is_below_target,
-		count_classes_needed(attended_count, entry_count, ` + SelectTarget + `) AS classes_needed`
+		coalesce(compute_percentage(attended_count, entry_count) < ` + selectTarget + `, false) AS is_below_target,
+		count_classes_needed(attended_count, entry_count, ` + selectTarget + `) AS classes_needed`
 )
 
-// SelectStudentCounts returns a query of student_id, entry_count and attended_count from @from to @to.
-// conditions are " AND …" filters on student_id and section_id. The counts can be 0.
-func SelectStudentCounts(conditions string) string {
-	return `
-		SELECT student_id, sum(` + countEntryBits + `) AS entry_count, sum(` + countAttendedBits + `) AS attended_count
-		FROM ` + bitmapsInRange + conditions + ` GROUP BY student_id`
+// percentageKey holds the values that the list is sorted by.
+type percentageKey struct {
+	Percentage float64
+	StudentID  uuid.UUID
 }
 
-type countedStudentRow struct {
-	api.StudentAttendanceRow
-	TotalCount int
+func (c StudentCounts) getSortKey() percentageKey {
+	return percentageKey{c.Percentage, c.StudentID}
+}
+
+func (c StudentCounts) compareWith(key percentageKey) int {
+	if c.Percentage != key.Percentage {
+		return cmp.Compare(c.Percentage, key.Percentage)
+	}
+	return bytes.Compare(c.StudentID[:], key.StudentID[:])
 }
 
 // ListAttendanceByStudent returns a page of the students who have entries in the scope.
@@ -42,44 +53,47 @@ func (h Handler) ListAttendanceByStudent(ctx context.Context, request api.ListAt
 	if err != nil {
 		return nil, err
 	}
-	rows, nextCursor, err := reportquery.PageQuery[countedStudentRow]{
-		SQL:   buildStudentPageQuery(scope, optional.GetOr(params.BelowTarget, false)),
-		Limit: params.Limit, Cursor: params.Cursor,
-		GetSortKey: func(row countedStudentRow) reportquery.SortKey {
-			return reportquery.SortKey{Number: *row.Percentage, ID: row.StudentID}
-		},
-	}.Run(ctx, h.DB, scope)
-	page := api.ListAttendanceByStudent200JSONResponse{Items: make([]api.StudentAttendanceRow, len(rows)), NextCursor: nextCursor}
-	for index, row := range rows {
-		page.Items[index], page.TotalCount = row.StudentAttendanceRow, row.TotalCount
+	page, err := paging.Parse[percentageKey](params.Limit, params.Cursor)
+	if err != nil {
+		return nil, err
 	}
-	return page, err
+	students, err := CountByStudent(ctx, h.DB, scope, optional.GetOr(params.BelowTarget, false))
+	if err != nil {
+		return nil, err
+	}
+	lowest, nextCursor := paging.Trim(page, selectLowest(students, page), StudentCounts.getSortKey)
+	items, err := listStudentRows(ctx, h.DB, scope, lowest)
+	return api.ListAttendanceByStudent200JSONResponse{Items: items, NextCursor: nextCursor, TotalCount: len(students)}, err
 }
 
-// buildStudentPageQuery counts the rows in the same statement, because the aggregation is most of the cost.
-func buildStudentPageQuery(scope reportquery.Scope, belowTargetOnly bool) string {
-	sectionFilter := scope.FilterSections("section_id")
-	condition := `entry_count > 0`
-	if belowTargetOnly {
-		condition = `compute_percentage(attended_count, entry_count) < ` + SelectTarget
+// selectLowest returns the rows of page in order, without sorting the other students.
+func selectLowest(students []StudentCounts, page paging.Page[percentageKey]) []StudentCounts {
+	var lowest []StudentCounts
+	for _, student := range students {
+		isOnEarlierPage := page.After != nil && student.compareWith(*page.After) <= 0
+		isOnLaterPage := len(lowest) == page.QueryLimit() && student.compareWith(lowest[len(lowest)-1].getSortKey()) > 0
+		if isOnEarlierPage || isOnLaterPage {
+			continue
+		}
+		index, _ := slices.BinarySearchFunc(lowest, student.getSortKey(), StudentCounts.compareWith)
+		lowest = slices.Insert(lowest, index, student)
+		lowest = lowest[:min(len(lowest), page.QueryLimit())]
 	}
-	return `
-		WITH matching AS (
-			SELECT *, compute_percentage(attended_count, entry_count) AS percentage
-			FROM (` + SelectStudentCounts(sectionFilter) + `) AS counts WHERE ` + condition + `
-		), page AS (
-			SELECT * FROM matching
-			WHERE @after_id::uuid IS NULL OR (percentage, student_id) > (@after_number::float8, @after_id)
-			ORDER BY percentage, student_id LIMIT @limit
-		)
-		SELECT page.*, name, admission_no, ` + reportquery.ContactPhone + ` AS contact_phone, ` + selectStanding + `,
-			(SELECT count(*) FROM matching) AS total_count,
+	return lowest
+}
+
+// listStudentRows adds the name, contact, sections and standing to each of students.
+func listStudentRows(ctx context.Context, db database.Querier, scope reportquery.Scope, students []StudentCounts) ([]api.StudentAttendanceRow, error) {
+	return database.QueryAll[api.StudentAttendanceRow](ctx, db, `
+		SELECT student_id, entry_count, attended_count, percentage, name, admission_no,
+			`+reportquery.ContactPhone+` AS contact_phone, `+selectStanding+`,
 			(
 				SELECT string_agg(label, ', ' ORDER BY label) FROM (
 					SELECT (SELECT label FROM sections WHERE institution_id = @institution_id AND id = section_id)
-					FROM ` + bitmapsInRange + sectionFilter + ` AND student_id = page.student_id AND ` + countEntryBits + ` > 0 GROUP BY section_id
+					FROM `+bitmapsInRange+scope.FilterSections("section_id")+` AND student_id = counts.student_id AND `+countEntryBits+` > 0
 				) AS labels
 			) AS section_label
-		FROM page JOIN students ON (students.institution_id, students.id) = (@institution_id, student_id)
-		ORDER BY percentage, student_id`
+		FROM `+BindStudentCounts(scope, students)+`
+		JOIN students ON (students.institution_id, students.id) = (@institution_id, student_id)
+		ORDER BY percentage, student_id`, scope.Args)
 }

@@ -10,12 +10,12 @@ import (
 
 // attentionRank sorts students with both reasons first, then those below the target, each by rising
 // percentage. Students with only a balance come last, in one rank.
-const attentionRank = `CASE WHEN NOT is_below_target THEN 200 WHEN balance > 0 THEN percentage ELSE 100 + percentage END`
+const attentionRank = `CASE WHEN NOT is_below_target THEN 200 WHEN has_balance THEN percentage ELSE 100 + percentage END`
 
 var conditionsByReason = map[api.AttentionReason]string{
 	api.AttentionReasonAttendance: `is_below_target`,
-	api.AttentionReasonBalance:    `balance > 0`,
-	api.AttentionReasonBoth:       `is_below_target AND balance > 0`,
+	api.AttentionReasonBalance:    `has_balance`,
+	api.AttentionReasonBoth:       `is_below_target AND has_balance`,
 }
 
 type rankedAttentionRow struct {
@@ -31,12 +31,19 @@ func (h Handler) ListStudentsNeedingAttention(ctx context.Context, request api.L
 	if err != nil {
 		return nil, err
 	}
-	condition := `is_below_target OR balance > 0`
+	// The department selects students by their current section; their entries in any section count.
+	collegeScope := scope
+	collegeScope.DepartmentID = nil
+	belowTarget, err := attendancereports.CountByStudent(ctx, h.DB, collegeScope, true)
+	if err != nil {
+		return nil, err
+	}
+	condition := `true`
 	if params.Reason != nil {
 		condition = conditionsByReason[*params.Reason]
 	}
 	rows, nextCursor, err := reportquery.PageQuery[rankedAttentionRow]{
-		SQL: buildAttentionQuery(scope, condition), Limit: params.Limit, Cursor: params.Cursor,
+		SQL: buildAttentionQuery(scope, belowTarget, condition), Limit: params.Limit, Cursor: params.Cursor,
 		GetSortKey: func(row rankedAttentionRow) reportquery.SortKey {
 			return reportquery.SortKey{Number: row.Rank, Amount: row.Balance, ID: row.StudentID}
 		},
@@ -51,24 +58,22 @@ func (h Handler) ListStudentsNeedingAttention(ctx context.Context, request api.L
 
 // buildAttentionQuery ranks only the students who have a reason, and reads the others' percentages
 // for the page alone.
-func buildAttentionQuery(scope reportquery.Scope, condition string) string {
+func buildAttentionQuery(scope reportquery.Scope, belowTarget []attendancereports.StudentCounts, condition string) string {
 	departmentFilter := ""
 	if scope.DepartmentID != nil {
 		departmentFilter = ` AND student_id IN (SELECT id FROM students WHERE institution_id = @institution_id` + scope.FilterSections("section_id") + `)`
 	}
 	return `
-		WITH below_target AS (
-			SELECT student_id, compute_percentage(attended_count, entry_count) AS percentage
-			FROM (` + attendancereports.SelectStudentCounts("") + `) AS counts
-			WHERE compute_percentage(attended_count, entry_count) < ` + attendancereports.SelectTarget + `
-		), standings AS (
-			SELECT student_id, percentage, percentage IS NOT NULL AS is_below_target, coalesce(balance, 0) AS balance
-			FROM below_target FULL JOIN (` + selectAmountsDue + `) AS amounts USING (student_id)
+		WITH standings AS (
+			SELECT student_id, percentage, percentage IS NOT NULL AS is_below_target,
+				coalesce(balance, 0) AS balance, balance IS NOT NULL AS has_balance
+			FROM ` + attendancereports.BindStudentCounts(scope, belowTarget) + `
+			FULL JOIN (` + selectAmountsDue + `) AS amounts USING (student_id)
 			WHERE student_id NOT IN (SELECT id FROM students WHERE institution_id = @institution_id AND status IN ('withdrawn', 'graduated'))` + departmentFilter + `
 		), matching AS (
-			SELECT student_id, is_below_target, balance, ` + attentionRank + ` AS rank FROM standings WHERE ` + condition + `
+			SELECT student_id, is_below_target, has_balance, balance, ` + attentionRank + ` AS rank FROM standings WHERE ` + condition + `
 		)
-		SELECT page.*, percentage, totals.*, ` + selectStudentContact + `
+		SELECT page.student_id, is_below_target, balance, rank, percentage, totals.*, ` + selectStudentContact + `
 		FROM (
 			SELECT * FROM matching
 			WHERE @after_id::uuid IS NULL OR (rank, -balance, student_id) > (@after_number::float8, -@after_amount::numeric, @after_id)

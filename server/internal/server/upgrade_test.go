@@ -86,7 +86,7 @@ func TestAReleasedDatabaseKeepsItsRowsThroughAllMigrations(t *testing.T) {
 	})
 }
 
-func TestAReleasedDatabasesBitmapsEqualItsEntriesAfterAllMigrations(t *testing.T) {
+func TestAReleasedDatabasesRollupsEqualItsEntriesAfterAllMigrations(t *testing.T) {
 	t.Parallel()
 	forEachRelease(t, func(t *testing.T, f fixture) {
 		require.NoError(t, database.Migrate(t.Context(), f.DB))
@@ -97,6 +97,8 @@ func TestAReleasedDatabasesBitmapsEqualItsEntriesAfterAllMigrations(t *testing.T
 		) AS recount LEFT JOIN attendance_bitmaps USING (student_id, section_id)
 		WHERE (entry_count, attended_count) IS DISTINCT FROM
 			(count_attendance_bits(entry_bits, bits_from, date, date), count_attendance_bits(attended_bits, bits_from, date, date))`))
+		assert.Equal(t, 1, f.CountRows(`(SELECT sum(bit_count(entry_days)) AS entry_count FROM attendance_months) AS packed
+			WHERE entry_count = (SELECT count(*) FROM attendance_entries)`))
 	})
 }
 
