@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"encoding/binary"
-	"fmt"
 	"slices"
 	"time"
 
@@ -66,20 +65,20 @@ func seedAttendance(ctx context.Context, tx pgx.Tx, college *College) error {
 	if err != nil {
 		return err
 	}
-	err = withoutForeignKeys(ctx, tx, "attendance_entries", func() error {
-		var batch attendanceBatch
-		for _, class := range classes {
-			batch.addSession(college, class, attendeesBySection[class.SectionID])
-			if len(batch.entries) < entriesPerBatch {
-				continue
-			}
-			if err := batch.flush(ctx, tx, college.ID); err != nil {
-				return err
-			}
+	var batch attendanceBatch
+	for _, class := range classes {
+		batch.addSession(college, class, attendeesBySection[class.SectionID])
+		if len(batch.entries) < entriesPerBatch {
+			continue
 		}
-		return batch.flush(ctx, tx, college.ID)
-	})
-	if err != nil {
+		if err := batch.flush(ctx, tx, college.ID); err != nil {
+			return err
+		}
+	}
+	if err := batch.flush(ctx, tx, college.ID); err != nil {
+		return err
+	}
+	if _, err := tx.Exec(ctx, `ANALYZE attendance_entries`); err != nil {
 		return err
 	}
 	return seedCorrections(ctx, tx, college)
@@ -213,26 +212,5 @@ func (b *attendanceBatch) flush(ctx context.Context, tx pgx.Tx, institutionID uu
 			return []any{institutionID, entry.sessionID, entry.studentID, entry.status}, nil
 		}))
 	b.sessions, b.entries = b.sessions[:0], b.entries[:0]
-	return err
-}
-
-// withoutForeignKeys drops table's foreign keys while load runs. Adding them back validates all rows
-// with one join each instead of one query per row, and needs only ownership of the table.
-func withoutForeignKeys(ctx context.Context, tx pgx.Tx, table string, load func() error) error {
-	var dropClauses, addClauses string
-	err := tx.QueryRow(ctx, `
-		SELECT string_agg(format('DROP CONSTRAINT %I', conname), ', '),
-			string_agg(format('ADD CONSTRAINT %I %s', conname, pg_get_constraintdef(oid)), ', ')
-		FROM pg_constraint WHERE conrelid = $1::regclass AND contype = 'f'`, table).Scan(&dropClauses, &addClauses)
-	if err != nil {
-		return err
-	}
-	if _, err := tx.Exec(ctx, fmt.Sprintf("ALTER TABLE %s %s", table, dropClauses)); err != nil {
-		return err
-	}
-	if err := load(); err != nil {
-		return err
-	}
-	_, err = tx.Exec(ctx, fmt.Sprintf("ANALYZE %[1]s; ALTER TABLE %[1]s %[2]s", table, addClauses))
 	return err
 }
