@@ -8,6 +8,7 @@ info:
     `x-pinned` marks a read whose response the app never evicts from its offline cache.
     A create accepts a client-made `id`; repeating it returns the same resource with 200.
     An edit that carries an outdated `version` is refused with 409.
+    The pattern `[^\p{Z}\p{C}]` requires a visible character: no Unicode space, control or format character.
     An id of another institution is treated as unknown: 404 on a read, 403 on a write.
 security:
   - bearerToken: []
@@ -34,7 +35,7 @@ components:
     Id: { type: string, format: uuid, example: 6f1c2b7e-3a54-4d0e-9b1a-2c8d5e7f9a10 }
     CalendarDate: { type: string, format: date, description: A date from 1900 to 2199., example: '2026-10-15' }
     Instant: { type: string, format: date-time, example: '2026-10-15T04:54:00Z' }
-    Name: { type: string, maxLength: 120, pattern: '\S', example: Asha Rao }
+    Name: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', example: Asha Rao }
     Note: { type: string, maxLength: 2000, example: Asked about the hostel. }
     Email: { type: string, maxLength: 254, pattern: '^\s*[^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+\s*$', example: asha@example.com }
     OptionalEmail: { type: string, maxLength: 254, pattern: '^\s*([^\s@<>,;"]+@[^\s@<>,;"]+\.[^\s@<>,;"]+)?\s*$', example: asha@example.com }

@@ -129,6 +129,13 @@ func TestRequestStringsHaveALengthLimit(t *testing.T) {
 	})
 }
 
+// In Go, \S matches a no-break space and the other Unicode spaces.
+func TestRequestPatternsDoNotTakeNonASCIISpacesForText(t *testing.T) {
+	visitRequestSchemas(t, func(location string, schema *openapi3.Schema) {
+		assert.NotContains(t, schema.Pattern, `\S`, location)
+	})
+}
+
 func TestRequestArraysHaveALengthLimit(t *testing.T) {
 	visitRequestSchemas(t, func(location string, schema *openapi3.Schema) {
 		if schema.Type.Is(openapi3.TypeArray) {

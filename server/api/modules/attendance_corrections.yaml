@@ -45,7 +45,7 @@ components:
       required: [reason, entries]
       properties:
         id: { $ref: '#/components/schemas/Id' }
-        reason: { type: string, maxLength: 500, pattern: '\S', example: She was at the sports meet. }
+        reason: { type: string, maxLength: 500, pattern: '[^\p{Z}\p{C}]', example: She was at the sports meet. }
         entries: { $ref: '#/components/schemas/AttendanceMarks' }
     AttendanceCorrectionDecision:
       type: object

@@ -150,7 +150,7 @@ components:
         source: { $ref: '#/components/schemas/EnquirySource' }
         notes: { $ref: '#/components/schemas/Note' }
         status: { type: string, enum: [interested, lost], example: lost }
-        lostReason: { type: string, maxLength: 120, pattern: '\S', description: Required with status lost and refused without it., example: Chose another college }
+        lostReason: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', description: Required with status lost and refused without it., example: Chose another college }
     FollowUp:
       type: object
       required: [id, enquiryId, date, outcome, nextDate, staffId, staffName, createdAt]
@@ -176,5 +176,5 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         date: { type: string, format: date, description: Today or earlier., example: '2026-06-10' }
-        outcome: { type: string, maxLength: 2000, pattern: '\S', example: Sent the prospectus and fee details. }
+        outcome: { type: string, maxLength: 2000, pattern: '[^\p{Z}\p{C}]', example: Sent the prospectus and fee details. }
         nextDate: { type: string, format: date, nullable: true, description: On or after `date`., example: '2026-10-19' }

@@ -129,7 +129,7 @@ components:
       additionalProperties: false
       required: [reason]
       properties:
-        reason: { type: string, maxLength: 120, pattern: '\S', example: Wrong student }
+        reason: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', example: Wrong student }
     FeeAccount:
       type: object
       description: One student's fees in one academic year.

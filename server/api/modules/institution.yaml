@@ -50,7 +50,7 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { $ref: '#/components/schemas/Name' }
-        academicYear: { type: string, maxLength: 40, pattern: '\S', example: 2026-27 }
+        academicYear: { type: string, maxLength: 40, pattern: '[^\p{Z}\p{C}]', example: 2026-27 }
         academicYearStart: { type: string, format: date, example: '2026-06-01' }
         academicYearEnd: { type: string, format: date, example: '2027-05-31' }
         timeZone: { $ref: '#/components/schemas/TimeZoneName' }
@@ -62,7 +62,7 @@ components:
       additionalProperties: false
       properties:
         name: { $ref: '#/components/schemas/Name' }
-        academicYear: { type: string, maxLength: 40, pattern: '\S', example: 2026-27 }
+        academicYear: { type: string, maxLength: 40, pattern: '[^\p{Z}\p{C}]', example: 2026-27 }
         academicYearStart: { type: string, format: date, example: '2026-06-01' }
         academicYearEnd: { type: string, format: date, example: '2027-05-31' }
         timeZone: { $ref: '#/components/schemas/TimeZoneName' }

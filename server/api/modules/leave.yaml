@@ -134,7 +134,7 @@ components:
         fromDate: { $ref: '#/components/schemas/CalendarDate' }
         toDate: { $ref: '#/components/schemas/CalendarDate' }
         halfDay: { type: boolean, example: false }
-        reason: { type: string, maxLength: 500, pattern: '\S', example: Sister's wedding }
+        reason: { type: string, maxLength: 500, pattern: '[^\p{Z}\p{C}]', example: Sister's wedding }
     LeaveDecision:
       type: object
       additionalProperties: false

@@ -87,10 +87,10 @@ components:
   parameters:
     MarksYear: { name: academicYear, in: query, description: Defaults to the current year., schema: { $ref: '#/components/schemas/MarkYear' } }
   schemas:
-    MarkYear: { type: string, maxLength: 40, pattern: '\S', example: 2026-27 }
-    MarkTerm: { type: string, maxLength: 60, pattern: '\S', example: Semester 1 }
-    MarkExam: { type: string, maxLength: 60, pattern: '\S', example: Midterm }
-    MarkSubject: { type: string, maxLength: 120, pattern: '\S', example: Optics }
+    MarkYear: { type: string, maxLength: 40, pattern: '[^\p{Z}\p{C}]', example: 2026-27 }
+    MarkTerm: { type: string, maxLength: 60, pattern: '[^\p{Z}\p{C}]', example: Semester 1 }
+    MarkExam: { type: string, maxLength: 60, pattern: '[^\p{Z}\p{C}]', example: Midterm }
+    MarkSubject: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', example: Optics }
     MarkValue: { type: number, format: decimal, minimum: 0, maximum: 10000, description: At most two decimals., example: 42.5 }
     MarkMaximum: { type: number, format: decimal, minimum: 0.01, maximum: 10000, description: At most two decimals., example: 50 }
     MarkRecord:

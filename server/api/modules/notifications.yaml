@@ -79,4 +79,4 @@ components:
       additionalProperties: false
       required: [token]
       properties:
-        token: { type: string, maxLength: 512, pattern: '\S', example: device-7f3a }
+        token: { type: string, maxLength: 512, pattern: '[^\p{Z}\p{C}]', example: device-7f3a }

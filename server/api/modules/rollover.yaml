@@ -66,8 +66,8 @@ components:
       additionalProperties: false
       required: [fromAcademicYear, academicYear, startDate, endDate, sections, heldBackStudentIds]
       properties:
-        fromAcademicYear: { type: string, maxLength: 40, pattern: '\S', example: 2026-27 }
-        academicYear: { type: string, maxLength: 40, pattern: '\S', example: 2027-28 }
+        fromAcademicYear: { type: string, maxLength: 40, pattern: '[^\p{Z}\p{C}]', example: 2026-27 }
+        academicYear: { type: string, maxLength: 40, pattern: '[^\p{Z}\p{C}]', example: 2027-28 }
         startDate: { type: string, format: date, example: '2027-06-01' }
         endDate: { type: string, format: date, example: '2028-05-31' }
         sections: { type: array, maxItems: 2000, description: Every section that has active students., items: { $ref: '#/components/schemas/RolloverSection' } }

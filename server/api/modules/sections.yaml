@@ -72,17 +72,17 @@ components:
       properties:
         id: { $ref: '#/components/schemas/Id' }
         departmentId: { $ref: '#/components/schemas/Id' }
-        course: { type: string, maxLength: 120, pattern: '\S', example: B.Sc Physics }
+        course: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', example: B.Sc Physics }
         year: { type: integer, minimum: 1, maximum: 5, example: 2 }
-        name: { type: string, maxLength: 40, pattern: '\S', example: A }
+        name: { type: string, maxLength: 40, pattern: '[^\p{Z}\p{C}]', example: A }
         facultyIds: { type: array, maxItems: 100, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
     SectionEdit:
       type: object
       additionalProperties: false
       properties:
         departmentId: { $ref: '#/components/schemas/Id' }
-        course: { type: string, maxLength: 120, pattern: '\S', example: B.Sc Physics }
+        course: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', example: B.Sc Physics }
         year: { type: integer, minimum: 1, maximum: 5, example: 2 }
-        name: { type: string, maxLength: 40, pattern: '\S', example: A }
+        name: { type: string, maxLength: 40, pattern: '[^\p{Z}\p{C}]', example: A }
         facultyIds: { type: array, maxItems: 100, uniqueItems: true, items: { $ref: '#/components/schemas/Id' } }
         version: { $ref: '#/components/schemas/Version' }

@@ -73,7 +73,7 @@ components:
     TaskStatus: { type: string, enum: [open, in_progress, done, cancelled], example: in_progress }
     TaskPriority: { type: string, enum: [low, normal, high], example: normal }
     TaskProgress: { type: integer, minimum: 0, maximum: 100, example: 60 }
-    TaskTitle: { type: string, maxLength: 200, pattern: '\S', example: Exam seating plan }
+    TaskTitle: { type: string, maxLength: 200, pattern: '[^\p{Z}\p{C}]', example: Exam seating plan }
     Task:
       type: object
       required:

@@ -128,7 +128,7 @@ components:
       properties:
         weekday: { $ref: '#/components/schemas/TimetableWeekday' }
         period: { $ref: '#/components/schemas/TimetablePeriod' }
-        subject: { type: string, maxLength: 120, pattern: '\S', example: Optics }
+        subject: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', example: Optics }
         facultyId: { $ref: '#/components/schemas/Id' }
     SectionTimetableEdit:
       type: object

@@ -52,7 +52,7 @@ paths:
         '200': { description: The report., content: { application/json: { schema: { $ref: '#/components/schemas/StaffReport' } } } }
 components:
   schemas:
-    WorksheetActivity: { type: string, maxLength: 500, pattern: '\S', example: Graded the optics assignments }
+    WorksheetActivity: { type: string, maxLength: 500, pattern: '[^\p{Z}\p{C}]', example: Graded the optics assignments }
     WorksheetEntryHours: { type: number, format: decimal, minimum: 0.25, maximum: 12, description: At most two decimals., example: 1.5 }
     WorksheetEntry:
       type: object

@@ -20,6 +20,15 @@ func TestInvalidBodyNamesEachField(t *testing.T) {
 	assert.Contains(t, *refusal.Fields, "name")
 }
 
+func TestNameOfUnicodeSpacesIsRefused(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+
+	for _, name := range []string{"\u00a0", "\u2003\u3000", "\u200b", "\ufeff", "\v"} {
+		college.Admin.Post("/departments", apitest.Object{"name": name}).ExpectProblem(http.StatusBadRequest, "invalid_request")
+	}
+}
+
 func TestKeyInAnotherCaseIsRefused(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
