@@ -16,7 +16,7 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
 import { SectionField } from '@/domains/sections/SectionField';
 
-import { getEffectiveDateLimits } from './rules';
+import { getEffectiveDateLimits, getLeavingDateLimits } from './rules';
 import { studentErrorMessages } from './wording';
 
 const LEAVING_EFFECT = 'They are off class rosters from this date. Attendance, marks and fees stay on record.';
@@ -54,11 +54,14 @@ export function EnrolmentSheet({ student, memberships, change, onClose }: Props)
   const [transferStudent] = useTransferStudentMutation();
   const [changeStatus] = useChangeStudentStatusMutation();
   const { status, verb, outcome, effect } = changes[change];
-  const dateLimits = getEffectiveDateLimits(memberships, useToday());
+  const today = useToday();
+  const isLeaving = change === 'withdraw' || change === 'graduate';
+  const dateLimits = isLeaving ? getLeavingDateLimits(memberships, today) : getEffectiveDateLimits(memberships, today);
+  const defaultDate = dateLimits.minimum > today ? dateLimits.minimum : today;
   const { id } = student;
   const form = useAppForm({
     schema,
-    defaultValues: { sectionId: change === 'transfer' ? '' : student.sectionId, date: dateLimits.maximum, reason: '' },
+    defaultValues: { sectionId: change === 'transfer' ? '' : student.sectionId, date: defaultDate, reason: '' },
     draftKey: `student:${id}:${change}`,
     errorMessages: studentErrorMessages,
     errorFields: { already_in_section: 'sectionId' },

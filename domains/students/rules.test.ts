@@ -1,4 +1,4 @@
-import { findOfferedCourse, getEffectiveDateLimits, listMissingDetails } from './rules';
+import { findOfferedCourse, getEffectiveDateLimits, getLeavingDateLimits, listMissingDetails } from './rules';
 
 const TODAY = '2026-06-10';
 
@@ -22,6 +22,15 @@ test.each([
   ['an advance admission', { fromDate: '2026-07-01', untilDate: null }, '2026-07-01', '2026-07-01'],
 ])('the dates for a change after %s', (_name, membership, minimum, maximum) => {
   expect(getEffectiveDateLimits([membership], TODAY)).toEqual({ minimum, maximum });
+});
+
+test('a student can leave before a promotion that is still ahead', () => {
+  const memberships = [
+    { fromDate: '2026-07-01', untilDate: null },
+    { fromDate: '2025-07-01', untilDate: '2026-07-01' },
+  ];
+
+  expect(getLeavingDateLimits(memberships, TODAY)).toEqual({ minimum: '2025-07-01', maximum: '2026-07-01' });
 });
 
 test.each([

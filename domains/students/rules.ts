@@ -20,6 +20,13 @@ export function getEffectiveDateLimits([latest]: SectionMembership[], today: str
   return { minimum, maximum: minimum > today ? minimum : today };
 }
 
+/** A student can also leave before a move that is still ahead, such as a promotion, which cancels it. */
+export function getLeavingDateLimits(memberships: SectionMembership[], today: string) {
+  const limits = getEffectiveDateLimits(memberships, today);
+  const earliestUnfinished = memberships.filter(({ untilDate }) => untilDate !== null && untilDate > today).at(-1);
+  return earliestUnfinished ? { ...limits, minimum: earliestUnfinished.fromDate } : limits;
+}
+
 /** The offered course that an enquiry names, or the only course there is, or ''. */
 export function findOfferedCourse(sections: Section[], enquiryCourse = '') {
   const buildKey = (course: string) => course.toLowerCase().replace(/[\s.]/g, '');

@@ -2,6 +2,7 @@ package students
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,6 +14,8 @@ import (
 	"rostra/internal/problem"
 	"rostra/internal/session"
 )
+
+const updateEnrolment = `UPDATE students SET status = $3, section_id = $4, version = version + 1 WHERE institution_id = $1 AND id = $2`
 
 var actionsByStatus = map[api.StudentStatus]string{
 	api.StudentStatusActive:    "student.readmitted",
@@ -65,7 +68,7 @@ func (h Handler) ChangeStudentStatus(ctx context.Context, request api.ChangeStud
 			case isReadmission:
 				return setEnrolment(ctx, tx, before, change.Status, optional.GetOr(change.SectionID, before.SectionID), change.Date)
 			case isActive:
-				return setEnrolment(ctx, tx, before, change.Status, before.SectionID, change.Date)
+				return endEnrolment(ctx, tx, before, change.Status, change.Date)
 			default:
 				return newNotActiveError(before)
 			}
@@ -76,6 +79,25 @@ func (h Handler) ChangeStudentStatus(ctx context.Context, request api.ChangeStud
 
 func newNotActiveError(student api.Student) error {
 	return problem.Conflict("student_not_active", "the student's status is "+string(student.Status))
+}
+
+// endEnrolment withdraws or graduates an active student. A date before a scheduled move, such as the
+// promotion of an early rollover, cancels that move and ends the membership that contains date.
+func endEnrolment(ctx context.Context, tx pgx.Tx, student api.Student, status api.StudentStatus, date calendar.Date) error {
+	sectionID, err := database.QueryValue[uuid.UUID](ctx, tx, `
+		UPDATE section_memberships SET until_date = $3
+		WHERE institution_id = $1 AND student_id = $2 AND from_date <= $3 AND until_date > $3 AND until_date > $4
+		RETURNING section_id`, student.InstitutionID, student.ID, date, session.GetActor(ctx).Today())
+	if errors.Is(err, pgx.ErrNoRows) {
+		return setEnrolment(ctx, tx, student, status, student.SectionID, date)
+	}
+	if err != nil {
+		return err
+	}
+	var batch pgx.Batch
+	batch.Queue(updateEnrolment, student.InstitutionID, student.ID, status, sectionID)
+	batch.Queue(`DELETE FROM section_memberships WHERE institution_id = $1 AND student_id = $2 AND from_date > $3`, student.InstitutionID, student.ID, date)
+	return tx.SendBatch(ctx, &batch).Close()
 }
 
 // setEnrolment ends the open membership on date and, for an active status, opens one in sectionID.
@@ -91,8 +113,7 @@ func setEnrolment(ctx context.Context, tx pgx.Tx, student api.Student, status ap
 		return err
 	}
 	var batch pgx.Batch
-	batch.Queue(`UPDATE students SET status = $3, section_id = $4, version = version + 1 WHERE institution_id = $1 AND id = $2`,
-		student.InstitutionID, student.ID, status, sectionID)
+	batch.Queue(updateEnrolment, student.InstitutionID, student.ID, status, sectionID)
 	batch.Queue(`UPDATE section_memberships SET until_date = $3 WHERE institution_id = $1 AND student_id = $2 AND until_date IS NULL`,
 		student.InstitutionID, student.ID, date)
 	if status == api.StudentStatusActive {

@@ -117,3 +117,32 @@ func TestErasedStudentCannotBeReadmitted(t *testing.T) {
 
 	changeStatus(college, addErasedStudent(college), "active", "2026-06-09").ExpectProblem(http.StatusForbidden, "student_erased")
 }
+
+// addPromotedStudent returns a student of section A whose move to section B takes effect on 1 July, after today.
+func addPromotedStudent(college *apitest.College) uuid.UUID {
+	id := college.AddStudent("Diya Menon")
+	college.SetTime("2026-07-01T05:00:00Z")
+	transferToSectionB(college, id, "2026-07-01").ExpectStatus(http.StatusCreated)
+	college.SetTime("2026-06-10T05:00:00Z")
+	return id
+}
+
+func TestWithdrawalBeforeAScheduledMoveCancelsTheMove(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	id := addPromotedStudent(college)
+
+	student := apitest.Decode[api.Student](changeStatus(college, id, "withdrawn", "2026-06-10"))
+
+	assert.Equal(t, "A", student.SectionName)
+	assert.Equal(t, []string{"A 2026-06-01 2026-06-10"}, listHistory(college, id))
+}
+
+func TestWithdrawalBeforeAPastMoveIsRefused(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	id := college.AddStudent("Diya Menon")
+	transferToSectionB(college, id, "2026-06-08").ExpectStatus(http.StatusCreated)
+
+	changeStatus(college, id, "withdrawn", "2026-06-05").ExpectProblem(http.StatusBadRequest, "date_before_last_change")
+}
