@@ -14,6 +14,13 @@ import { StudentRow } from '@/domains/students/StudentRow';
 export function PayerSearchScreen() {
   const search = useSearchText();
   const students = usePagedResource('listStudents', { q: search.query });
+
+  function openPayment(studentId: string) {
+    router.push(`/fees/collect?studentId=${studentId}`);
+    // Going back from the receipt returns here, for the next payer.
+    search.setText('');
+  }
+
   return (
     <Screen
       header={<NavigationHeader closes title="Collect fee" subtitle="Who is paying?" />}
@@ -28,7 +35,7 @@ export function PayerSearchScreen() {
         renderItem={(student) => (
           <StudentRow
             student={{ ...student, attendancePercentage: undefined }}
-            onPress={() => router.push(`/fees/collect?studentId=${student.id}`)}
+            onPress={() => openPayment(student.id)}
           />
         )}
         empty={
