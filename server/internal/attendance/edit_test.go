@@ -269,3 +269,13 @@ func TestCorrectionThatALaterEditAlreadyMadeCanBeApplied(t *testing.T) {
 
 	college.Admin.Post(decisionPath, apitest.Object{"status": "applied"}).ExpectStatus(http.StatusOK)
 }
+
+func TestDecisionNotificationLinksToTheDecidedCorrections(t *testing.T) {
+	college := newFixture(t)
+	_, decisionPath := college.requestCorrection(1)
+
+	college.Admin.Post(decisionPath, apitest.Object{"status": "applied"}).ExpectStatus(http.StatusOK)
+
+	inbox := apitest.Decode[api.NotificationList](college.Faculty.Get("/notifications"))
+	assert.Equal(t, "/attendance/corrections?view=decided", inbox.Items[0].Route)
+}
