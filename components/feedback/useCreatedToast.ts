@@ -4,8 +4,9 @@ const EARLIER_ATTEMPT_MESSAGE = 'An earlier attempt was already saved, without y
 
 type Fields = Record<string, unknown>;
 
-/** The server normalizes the letter case and white space of some fields. */
-function normalizeValue(value: unknown) {
+/** The server normalizes the letter case and white space of some fields, and the order of lists. */
+function normalizeValue(value: unknown): string {
+  if (Array.isArray(value)) return value.map(normalizeValue).sort().join();
   return String(value ?? '')
     .replace(/\s/g, '')
     .toLowerCase();

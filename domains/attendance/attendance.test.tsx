@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import * as AvatarModule from '@/components/base/Avatar';
 import * as HeaderModule from '@/components/layout/Header';
@@ -210,7 +211,7 @@ test('faculty change a past day through a correction request', async () => {
   const { server } = await renderClass({
     date: YESTERDAY,
     sessions: [createSession(['absent', 'present', 'present'])],
-    routes: { [route]: {} },
+    routes: { [route]: ({ body }) => ({ ...body, changes: [{ studentId: 'id-1', after: 'late' }] }) },
   });
 
   await press('Student 1, Absent');
@@ -223,5 +224,25 @@ test('faculty change a past day through a correction request', async () => {
       reason: 'Came after the roll',
       entries: [{ studentId: 'id-1', status: 'late' }],
     }),
+  );
+});
+
+test('a correction request says when an earlier attempt was saved with other marks', async () => {
+  const changes = [{ studentId: 'id-2', after: 'absent' }];
+  await renderClass({
+    date: YESTERDAY,
+    sessions: [createSession(['absent', 'present', 'present'])],
+    routes: { 'POST /attendance-sessions/session-1/corrections': ({ body }) => ({ ...body, changes }) },
+  });
+  await press('Student 1, Absent');
+  await press('Request correction');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Came in late');
+
+  await press('Send request');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('without your later changes'),
+    ),
   );
 });

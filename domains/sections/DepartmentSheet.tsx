@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/forms/TextField';
 import {
@@ -16,6 +17,7 @@ const schema = z.object({ name: createRequiredText('Enter the department’s nam
 
 /** Adds a department, or renames `department`. */
 export function DepartmentSheet({ department, onClose }: { department?: Department; onClose: () => void }) {
+  const showCreatedToast = useCreatedToast();
   const [createDepartment] = useCreateDepartmentMutation();
   const [updateDepartment] = useUpdateDepartmentMutation();
   const form = useAppForm({
@@ -25,8 +27,12 @@ export function DepartmentSheet({ department, onClose }: { department?: Departme
     errorMessages: departmentErrorMessages,
     errorFields: { department_name_taken: 'name' },
     async onSubmit(values, id) {
-      if (department) await updateDepartment({ id: department.id, departmentEdit: values }).unwrap();
-      else await createDepartment({ newDepartment: { ...values, id } }).unwrap();
+      if (department) {
+        await updateDepartment({ id: department.id, departmentEdit: values }).unwrap();
+      } else {
+        const newDepartment = { ...values, id };
+        showCreatedToast('Department added', newDepartment, await createDepartment({ newDepartment }).unwrap());
+      }
       onClose();
     },
   });

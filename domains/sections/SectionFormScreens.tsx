@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { SuggestionField } from '@/components/forms/SuggestionField';
@@ -20,9 +21,11 @@ import { sectionErrorMessages } from './sectionMessages';
 export function NewSectionScreen() {
   const { departmentId = '' } = useLocalSearchParams<{ departmentId?: string }>();
   const [createSection] = useCreateSectionMutation();
+  const showCreatedToast = useCreatedToast();
 
   async function saveSection(values: SectionValues, id: string) {
-    await createSection({ newSection: { ...values, id } }).unwrap();
+    const newSection = { ...values, id };
+    showCreatedToast('Section added', newSection, await createSection({ newSection }).unwrap());
     router.replace(`/sections/${id}`);
   }
 

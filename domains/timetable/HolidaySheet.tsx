@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { Button } from '@/components/controls/Button';
 import { useAction } from '@/components/feedback/useAction';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { DateField } from '@/components/forms/DateField';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/forms/TextField';
@@ -34,6 +35,7 @@ type Props = { holiday?: Holiday; onSaved: (holiday: Holiday) => void; onClose: 
 /** Adds a holiday, or edits `holiday`. */
 export function HolidaySheet({ holiday, onSaved, onClose }: Props) {
   const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const [createHoliday] = useCreateHolidayMutation();
   const [updateHoliday] = useUpdateHolidayMutation();
   const [deleteHoliday] = useDeleteHolidayMutation();
@@ -48,10 +50,14 @@ export function HolidaySheet({ holiday, onSaved, onClose }: Props) {
     errorMessages: { holiday_too_long: 'A holiday can last a year at most' },
     errorFields: { holiday_too_long: 'toDate' },
     async onSubmit(values, id) {
-      const request = holiday
-        ? updateHoliday({ id: holiday.id, holidayEdit: values })
-        : createHoliday({ newHoliday: { ...values, id } });
-      onSaved(await request.unwrap());
+      if (holiday) {
+        onSaved(await updateHoliday({ id: holiday.id, holidayEdit: values }).unwrap());
+      } else {
+        const newHoliday = { ...values, id };
+        const stored = await createHoliday({ newHoliday }).unwrap();
+        showCreatedToast('Holiday added', newHoliday, stored);
+        onSaved(stored);
+      }
       onClose();
     },
   });

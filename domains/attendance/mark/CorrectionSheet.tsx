@@ -5,10 +5,10 @@ import { ChangeList } from '../ChangeList';
 import { discardMarks, type OpenClass, selectMarks } from '../drafts';
 import { listChanges } from '../marks';
 import { attendanceErrorMessages } from '../refusals';
+import { useCreatedToast } from '@/components/feedback/useCreatedToast';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/forms/TextField';
-import { useToast } from '@/components/overlays/Toast';
-import type { AttendanceSession } from '@/core/api/generated/endpoints';
+import type { AttendanceCorrection, AttendanceSession } from '@/core/api/generated/endpoints';
 import { sendMutation } from '@/core/api/requests';
 import { createRequiredText } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
@@ -17,11 +17,15 @@ import { useAppDispatch, useAppSelector } from '@/core/store/hooks';
 const REASON_MAX_LENGTH = 500;
 const correctionSchema = z.object({ reason: createRequiredText('Say why the marks should change', REASON_MAX_LENGTH) });
 
+function flattenRequest({ id, reason, changes }: Pick<AttendanceCorrection, 'id' | 'reason' | 'changes'>) {
+  return { id, reason, marks: changes.map(({ studentId, after }) => `${studentId}:${after}`) };
+}
+
 type Props = { openClass: OpenClass; saved: AttendanceSession; onClose: () => void };
 
 export function CorrectionSheet({ openClass, saved, onClose }: Props) {
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const showCreatedToast = useCreatedToast();
   const marks = useAppSelector((state) => selectMarks(state, openClass), shallowEqual);
   const changes = listChanges(saved, marks, openClass.students);
   const form = useAppForm({
@@ -30,11 +34,11 @@ export function CorrectionSheet({ openClass, saved, onClose }: Props) {
     errorMessages: attendanceErrorMessages,
     async onSubmit({ reason }, id) {
       const entries = changes.map(({ studentId, after }) => ({ studentId, status: after }));
-      await dispatch(
+      const stored = await dispatch(
         sendMutation('createAttendanceCorrection', { id: saved.id, newAttendanceCorrection: { id, reason, entries } }),
       );
       onClose();
-      showToast({ message: 'Correction request sent' });
+      showCreatedToast('Correction request sent', flattenRequest({ id, reason, changes }), flattenRequest(stored));
       await dispatch(discardMarks(openClass.slotKey));
     },
   });

@@ -118,11 +118,11 @@ func TestErasedStudentCannotBeReadmitted(t *testing.T) {
 	changeStatus(college, addErasedStudent(college), "active", "2026-06-09").ExpectProblem(http.StatusForbidden, "student_erased")
 }
 
-// addPromotedStudent returns a student of section A whose move to section B takes effect on 1 July, after today.
+// addPromotedStudent returns a student of section A whose move to section B takes effect on 15 June, after today.
 func addPromotedStudent(college *apitest.College) uuid.UUID {
 	id := college.AddStudent("Diya Menon")
-	college.SetTime("2026-07-01T05:00:00Z")
-	transferToSectionB(college, id, "2026-07-01").ExpectStatus(http.StatusCreated)
+	college.SetTime("2026-06-15T05:00:00Z")
+	transferToSectionB(college, id, "2026-06-15").ExpectStatus(http.StatusCreated)
 	college.SetTime("2026-06-10T05:00:00Z")
 	return id
 }

@@ -1,0 +1,42 @@
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { renderApp } from '@/testing/renderApp';
+
+const emptyList = { items: [], nextCursor: null };
+
+/** Answers a create like a server that stored an earlier attempt with another name. */
+const returnEarlierAttempt = ({ body }) => ({ ...body, name: 'Earlier name' });
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function expectEarlierAttemptWarning() {
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('without your later changes'),
+    ),
+  );
+}
+
+test('a department create warns about an earlier attempt', async () => {
+  await renderApp('/departments', {
+    routes: { 'GET /departments': emptyList, 'POST /departments': returnEarlierAttempt },
+  });
+  await pressButton('Add department');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Commerce');
+
+  await pressButton('Save department');
+
+  await expectEarlierAttemptWarning();
+});
+
+test('a section create warns about an earlier attempt', async () => {
+  await renderApp('/sections/new?departmentId=department-1', { routes: { 'POST /sections': returnEarlierAttempt } });
+  fireEvent.changeText(await screen.findByLabelText('Course'), 'B.Com');
+
+  await pressButton('Save section');
+
+  await expectEarlierAttemptWarning();
+});
