@@ -23,12 +23,16 @@ import { spacing } from '@/tokens/layout';
 
 import { COMPLETE_PROGRESS } from './taskRules';
 
-function presentEvent({ kind, progress, assigneeName }: TaskEvent): { title: string; icon: LucideIcon; tone: Tone } {
+type EventPresentation = { title: string; icon: LucideIcon; tone: Tone };
+
+function presentEvent({ kind, progress, actorName, assigneeName }: TaskEvent): EventPresentation {
   switch (kind) {
     case 'assigned':
       return { title: `Assigned to ${assigneeName}`, icon: Flag, tone: 'neutral' };
     case 'reassigned':
       return { title: `Reassigned to ${assigneeName}`, icon: ArrowRightLeft, tone: 'warning' };
+    case 'taken_over':
+      return { title: `Taken over by ${actorName}`, icon: ArrowRightLeft, tone: 'neutral' };
     case 'edited':
       return { title: 'Details changed', icon: Pencil, tone: 'neutral' };
     case 'cancelled':

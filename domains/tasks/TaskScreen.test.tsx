@@ -13,6 +13,7 @@ const task = {
   assigneeActive: true,
   assignerId: 'staff-2',
   assignerName: 'Farah Khan',
+  assignerActive: true,
   dueDate: '2026-06-12',
   priority: 'normal',
   status: 'in_progress',
@@ -56,4 +57,14 @@ test('a reader who is neither assignee nor assigner has no controls', async () =
 
   expect(screen.queryByRole('slider')).toBeNull();
   expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+});
+
+test('taking over a deactivated assigner’s task offers its actions', async () => {
+  const { server } = await renderTask({ assignerActive: false });
+  server.routes['POST /tasks/task-1/takeover'] = () =>
+    (server.routes['GET /tasks/task-1'] = { ...task, assignerId: testCredentials.accountId });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Take over' }));
+
+  expect(await screen.findByRole('button', { name: 'More actions' })).toBeOnTheScreen();
 });

@@ -5,16 +5,17 @@ import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { Column, Row } from '@/components/base/Stack';
 import { Notice } from '@/components/feedback/Notice';
+import { useAction } from '@/components/feedback/useAction';
 import { DetailRow } from '@/components/lists/DetailRow';
 import { ListGroup } from '@/components/lists/ListGroup';
-import type { Task } from '@/core/api/generated/endpoints';
+import { type Task, useTakeOverTaskMutation } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
 import { useCan } from '@/core/session/MeContext';
 import { useToday } from '@/core/session/clock';
 
 import { TaskRing } from './TaskRow';
 import { isOverdue, isUnfinished } from './taskRules';
-import { describeDueDate, priorityLabels, statusLabels, statusTones } from './taskText';
+import { describeDueDate, priorityLabels, statusLabels, statusTones, taskErrorMessages } from './taskText';
 
 export function TaskSummary({ task, progress }: { task: Task; progress: number }) {
   const today = useToday();
@@ -45,8 +46,21 @@ export function TaskSummary({ task, progress }: { task: Task; progress: number }
   );
 }
 
+function TakeoverNotice({ task }: { task: Task }) {
+  const [takeOverTask] = useTakeOverTaskMutation();
+  const takeover = useAction(() => takeOverTask({ id: task.id }).unwrap(), taskErrorMessages);
+  return (
+    <Notice
+      tone="warning"
+      message={`${task.assignerName}, who assigned this, has been deactivated. Take it over to edit or cancel it.`}
+      action={{ label: 'Take over', onPress: takeover.run }}
+    />
+  );
+}
+
 export function TaskDetails({ task }: { task: Task }) {
   const canReassign = useCan('reassignTasks');
+  const canTakeOver = useCan('takeOverTask') && !task.assignerActive && isUnfinished(task);
   return (
     <>
       {!task.assigneeActive && isUnfinished(task) && (
@@ -58,6 +72,7 @@ export function TaskDetails({ task }: { task: Task }) {
           }
         />
       )}
+      {canTakeOver && <TakeoverNotice task={task} />}
       <ListGroup>
         <DetailRow label="Due" value={formatDate(task.dueDate, 'EEE, d MMM yyyy')} />
         <DetailRow label="Assignee" value={task.assigneeName} />

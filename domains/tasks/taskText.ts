@@ -27,6 +27,7 @@ export const priorityLabels: Record<TaskPriority, string> = { low: 'Low', normal
 export const taskErrorMessages: ErrorMessages = {
   assignee_inactive: 'This member has been deactivated. Choose someone else.',
   assignee_required: 'This task is now assigned to someone else.',
+  assigner_active: 'This task has an active assigner again.',
   assigner_required: 'Only the person who assigned this task can change it.',
   due_date_past: 'Choose today or a later date.',
   member_active: 'This member is active again, so their tasks stay with them.',

@@ -47,6 +47,16 @@ paths:
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/TaskEdit' } } } }
       responses:
         '200': { description: Saved., content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } } }
+  /tasks/{id}/takeover:
+    parameters: [{ $ref: '#/components/parameters/PathId' }]
+    post:
+      operationId: takeOverTask
+      summary: Become the assigner of a task whose assigner is deactivated
+      description: Refused with `assigner_active` or `task_cancelled`.
+      tags: [tasks]
+      x-roles: [hr, management]
+      responses:
+        '200': { description: The caller is the assigner., content: { application/json: { schema: { $ref: '#/components/schemas/Task' } } } }
   /tasks/{id}/history:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     get:
@@ -77,7 +87,7 @@ components:
     Task:
       type: object
       required:
-        [id, title, description, assigneeId, assigneeName, assigneeActive, assignerId, assignerName, dueDate, priority, status, progress, overdue, version, createdAt, updatedAt]
+        [id, title, description, assigneeId, assigneeName, assigneeActive, assignerId, assignerName, assignerActive, dueDate, priority, status, progress, overdue, version, createdAt, updatedAt]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         title: { $ref: '#/components/schemas/TaskTitle' }
@@ -87,6 +97,7 @@ components:
         assigneeActive: { type: boolean, example: true }
         assignerId: { $ref: '#/components/schemas/Id' }
         assignerName: { type: string, example: Asha Rao }
+        assignerActive: { type: boolean, example: true }
         dueDate: { $ref: '#/components/schemas/CalendarDate' }
         priority: { $ref: '#/components/schemas/TaskPriority' }
         status: { $ref: '#/components/schemas/TaskStatus' }
@@ -135,7 +146,7 @@ components:
         progress: { $ref: '#/components/schemas/TaskProgress' }
         note: { $ref: '#/components/schemas/Note' }
         version: { $ref: '#/components/schemas/Version' }
-    TaskEventKind: { type: string, enum: [assigned, edited, reassigned, progressed, cancelled, commented], example: progressed }
+    TaskEventKind: { type: string, enum: [assigned, edited, reassigned, taken_over, progressed, cancelled, commented], example: progressed }
     TaskEvent:
       type: object
       description: A change, with the task's assignee and progress after it.

@@ -136,6 +136,12 @@ var adjustments = map[string]adjustment{
 	},
 
 	"updateTask": setUniqueText("title"),
+	"takeOverTask": func(b *Builder, r *Request) {
+		assignerID := b.createMember().ID
+		r.Parameters["id"] = b.createRecord("/tasks", Object{"title": "Exam seating plan", "assigneeId": b.College.Faculty.ID, "dueDate": b.formatDate(0)})
+		b.execute(`UPDATE tasks SET assigner_id = $2 WHERE id = $1`, r.Parameters["id"], assignerID)
+		b.execute(`UPDATE staff SET active = false WHERE id = $1`, assignerID)
+	},
 	"reassignTasks": func(b *Builder, r *Request) {
 		r.Parameters["id"] = b.createMember().ID.String()
 		b.createRecord("/tasks", Object{"title": "Exam seating plan", "assigneeId": r.Parameters["id"], "dueDate": b.formatDate(0)})

@@ -45,7 +45,7 @@ var accessRules = []struct{ pattern, callers string }{
 	{`GET /reports/staff$`, personnel},
 	{`GET /(reports|audit-entries)\b`, office},
 
-	{`POST /tasks$| /(worksheet-statuses|leave-calendar|leave-queue)$| /leave-requests/\{id\}/(decision|review)$`, personnel},
+	{`POST /tasks(/\{id\}/takeover)?$| /(worksheet-statuses|leave-calendar|leave-queue)$| /leave-requests/\{id\}/(decision|review)$`, personnel},
 	{` /(tasks|worksheets|leave-requests)\b`, allStaff},
 }
 

@@ -19,7 +19,7 @@ const (
 
 	selectTasks = `
 		SELECT tasks.id, title, description, assignee_id, assignee.name AS assignee_name, assignee.active AS assignee_active,
-			assigner_id, assigner.name AS assigner_name, due_date, priority, status, progress,
+			assigner_id, assigner.name AS assigner_name, assigner.active AS assigner_active, due_date, priority, status, progress,
 			` + isUnfinished + ` AND due_date < @today AS overdue, tasks.version, tasks.created_at, updated_at, sort_rank
 		FROM tasks
 		JOIN staff assignee ON (assignee.institution_id, assignee.id) = (tasks.institution_id, assignee_id)

@@ -46,7 +46,7 @@ func recordChange(ctx context.Context, tx pgx.Tx, actor session.Actor, saved cha
 
 func listAuditedFields(task api.Task) map[string]any {
 	return map[string]any{
-		"title": task.Title, "description": task.Description, "assignee": task.AssigneeName,
+		"title": task.Title, "description": task.Description, "assignee": task.AssigneeName, "assigner": task.AssignerName,
 		"dueDate": task.DueDate, "priority": task.Priority, "status": task.Status, "progress": task.Progress,
 	}
 }

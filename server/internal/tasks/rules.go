@@ -14,8 +14,8 @@ const completeProgress = 100
 
 // applyEdit returns task with edit applied, or the rule that edit breaks.
 func applyEdit(actor session.Actor, task api.Task, edit api.TaskEdit) (api.Task, error) {
-	if task.Status == api.TaskStatusCancelled {
-		return task, problem.Forbidden("task_cancelled", "a cancelled task cannot be changed")
+	if err := checkNotCancelled(task); err != nil {
+		return task, err
 	}
 	if err := authorizeEdit(actor, task, edit); err != nil {
 		return task, err
@@ -39,6 +39,13 @@ func applyEdit(actor session.Actor, task api.Task, edit api.TaskEdit) (api.Task,
 		task.AssigneeID = *edit.AssigneeID
 	}
 	return applyStatus(task, edit)
+}
+
+func checkNotCancelled(task api.Task) error {
+	if task.Status == api.TaskStatusCancelled {
+		return problem.Forbidden("task_cancelled", "a cancelled task cannot be changed")
+	}
+	return nil
 }
 
 func authorizeEdit(actor session.Actor, task api.Task, edit api.TaskEdit) error {
@@ -115,6 +122,8 @@ func classifyChange(before, after api.Task) api.TaskEventKind {
 		return api.TaskEventKindCancelled
 	case after.AssigneeID != before.AssigneeID:
 		return api.TaskEventKindReassigned
+	case after.AssignerID != before.AssignerID:
+		return api.TaskEventKindTakenOver
 	case after.Progress != before.Progress:
 		return api.TaskEventKindProgressed
 	case after != before:

@@ -201,3 +201,18 @@ func TestReassignmentRefusesAnActiveMember(t *testing.T) {
 	college.Management.Post("/staff/"+college.Faculty.ID.String()+"/task-reassignments", apitest.Object{"assigneeId": college.Admin.ID}).
 		ExpectProblem(http.StatusConflict, "member_active")
 }
+
+func TestTakeoverLetsTheCallerCancelADeactivatedAssignersTask(t *testing.T) {
+	college, path := setUpTask(t)
+	college.Exec(`UPDATE staff SET active = false WHERE id = $1`, college.HR.ID)
+
+	college.Management.Post(path+"/takeover", nil).ExpectStatus(http.StatusOK)
+
+	assert.Equal(t, api.TaskStatusCancelled, patchTask(college.Management, path, apitest.Object{"status": "cancelled"}).Status)
+}
+
+func TestTakeoverRefusesAnActiveAssignersTask(t *testing.T) {
+	college, path := setUpTask(t)
+
+	college.Management.Post(path+"/takeover", nil).ExpectProblem(http.StatusConflict, "assigner_active")
+}

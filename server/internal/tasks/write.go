@@ -44,6 +44,27 @@ func (h Handler) UpdateTask(ctx context.Context, request api.UpdateTaskRequestOb
 	return api.UpdateTask200JSONResponse(task), err
 }
 
+// TakeOverTask makes the caller the assigner in place of a deactivated one, so that the task can be edited and cancelled.
+func (h Handler) TakeOverTask(ctx context.Context, request api.TakeOverTaskRequestObject) (api.TakeOverTaskResponseObject, error) {
+	actor := session.GetActor(ctx)
+	task, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (api.Task, error) {
+		before, err := lockTask(ctx, tx, actor, request.ID)
+		if err != nil || before.AssignerID == actor.ID {
+			return before, err
+		}
+		if err := checkNotCancelled(before); err != nil {
+			return before, err
+		}
+		if before.AssignerActive {
+			return before, problem.Conflict("assigner_active", "only a deactivated assigner's task can be taken over")
+		}
+		after := before
+		after.AssignerID = actor.ID
+		return saveTask(ctx, tx, actor, before, after, "")
+	})
+	return api.TakeOverTask200JSONResponse(task), err
+}
+
 // ReassignTasks moves a deactivated member's unfinished tasks, whoever assigned them.
 func (h Handler) ReassignTasks(ctx context.Context, request api.ReassignTasksRequestObject) (api.ReassignTasksResponseObject, error) {
 	actor := session.GetActor(ctx)
@@ -115,10 +136,10 @@ func saveTask(ctx context.Context, tx pgx.Tx, actor session.Actor, before, after
 	}
 	_, err := tx.Exec(ctx, `
 		UPDATE tasks SET title = $3, description = $4, assignee_id = $5, due_date = $6, priority = $7, status = $8, progress = $9,
-			completed_on = CASE WHEN $8 = 'done' THEN coalesce(completed_on, $10) END, updated_at = $11, version = version + 1
+			completed_on = CASE WHEN $8 = 'done' THEN coalesce(completed_on, $10) END, updated_at = $11, assigner_id = $12, version = version + 1
 		WHERE institution_id = $1 AND id = $2`,
 		actor.InstitutionID, after.ID, after.Title, after.Description, after.AssigneeID, after.DueDate, after.Priority,
-		after.Status, after.Progress, actor.Today(), actor.Now)
+		after.Status, after.Progress, actor.Today(), actor.Now, after.AssignerID)
 	if err != nil {
 		return before, err
 	}
