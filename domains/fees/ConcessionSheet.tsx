@@ -12,12 +12,16 @@ import { feeErrorMessages } from './labels';
 type Props = { studentId: string; account: FeeAccount; onClose: () => void };
 
 export function ConcessionSheet({ studentId, account, onClose }: Props) {
-  const { academicYear, fee, concession, concessionReason } = account;
+  const { academicYear, fee, concession, concessionReason, version } = account;
   const { formatMoney, formatNumber } = useFormat();
   const [setConcession] = useSetConcessionMutation();
   const form = useAppForm({
     schema: createConcessionSchema(useMe().institution.numberLocale),
-    defaultValues: { amount: concession > 0 ? formatNumber(concession) : '', reason: concessionReason },
+    defaultValues: {
+      amount: concession > 0 ? formatNumber(concession) : '',
+      reason: concessionReason,
+      version,
+    },
     draftKey: `concession:${studentId}:${academicYear}`,
     errorMessages: feeErrorMessages,
     async onSubmit(values) {

@@ -16,11 +16,11 @@ export function SectionFeeSheet({ fee, academicYear, onClose }: Props) {
   const [setSectionFee] = useSetSectionFeeMutation();
   const form = useAppForm({
     schema: createSectionFeeSchema(useMe().institution.numberLocale),
-    defaultValues: { amount: fee.amount === null ? '' : formatNumber(fee.amount) },
+    defaultValues: { amount: fee.amount === null ? '' : formatNumber(fee.amount), version: fee.version },
     draftKey: `section-fee:${fee.sectionId}:${academicYear}`,
     errorMessages: feeErrorMessages,
-    async onSubmit({ amount }) {
-      await setSectionFee({ id: fee.sectionId, sectionFeeEdit: { academicYear, amount } }).unwrap();
+    async onSubmit(values) {
+      await setSectionFee({ id: fee.sectionId, sectionFeeEdit: { academicYear, ...values } }).unwrap();
       onClose();
     },
   });

@@ -39,11 +39,11 @@ export function createPaymentSchema(locale: string) {
 export type PaymentSchema = ReturnType<typeof createPaymentSchema>;
 
 export function createConcessionSchema(locale: string) {
-  return z.object({ amount: createAmountSchema(locale), reason: createOptionalText() });
+  return z.object({ amount: createAmountSchema(locale), reason: createOptionalText(), version: z.number().optional() });
 }
 
 export function createSectionFeeSchema(locale: string) {
-  return z.object({ amount: createAmountSchema(locale) });
+  return z.object({ amount: createAmountSchema(locale), version: z.number().optional() });
 }
 
 export const voidSchema = z.object({ reason: createRequiredText('Enter or choose a reason') });

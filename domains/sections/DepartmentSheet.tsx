@@ -13,7 +13,7 @@ import { useAppForm } from '@/core/forms/useAppForm';
 
 import { departmentErrorMessages } from './sectionMessages';
 
-const schema = z.object({ name: createRequiredText('Enter the department’s name') });
+const schema = z.object({ name: createRequiredText('Enter the department’s name'), version: z.number().optional() });
 
 /** Adds a department, or renames `department`. */
 export function DepartmentSheet({ department, onClose }: { department?: Department; onClose: () => void }) {
@@ -22,7 +22,7 @@ export function DepartmentSheet({ department, onClose }: { department?: Departme
   const [updateDepartment] = useUpdateDepartmentMutation();
   const form = useAppForm({
     schema,
-    defaultValues: { name: department?.name ?? '' },
+    defaultValues: { name: department?.name ?? '', version: department?.version },
     draftKey: `department.${department?.id ?? 'new'}`,
     errorMessages: departmentErrorMessages,
     errorFields: { department_name_taken: 'name' },

@@ -9,7 +9,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/layout/Header';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { useToast } from '@/components/overlays/Toast';
-import { type PeriodTime, useReplacePeriodTimesMutation } from '@/core/api/generated/endpoints';
+import { type PeriodTimeList, useReplacePeriodTimesMutation } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { useAppForm } from '@/core/forms/useAppForm';
 
@@ -20,15 +20,15 @@ const TITLE = 'Period times';
 export function EditPeriodTimesScreen() {
   const periodTimes = useResource('listPeriodTimes', undefined);
   if (!periodTimes.data) return <PendingScreen title={TITLE} resource={periodTimes} subject="the period times" />;
-  return <PeriodTimesForm storedPeriods={periodTimes.data.items} />;
+  return <PeriodTimesForm stored={periodTimes.data} />;
 }
 
-function PeriodTimesForm({ storedPeriods }: { storedPeriods: PeriodTime[] }) {
+function PeriodTimesForm({ stored }: { stored: PeriodTimeList }) {
   const showToast = useToast();
   const [replacePeriodTimes] = useReplacePeriodTimesMutation();
   const form = useAppForm({
     schema: periodTimesSchema,
-    defaultValues: { items: storedPeriods.length > 0 ? storedPeriods : defaultPeriodTimes },
+    defaultValues: { items: stored.items.length > 0 ? stored.items : defaultPeriodTimes, version: stored.version },
     draftKey: 'periodTimes',
     errorMessages: {
       period_in_use: ({ members }) => `Period ${members.period} is in a section’s timetable. Clear it there first.`,

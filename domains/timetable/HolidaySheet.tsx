@@ -23,6 +23,7 @@ const schema = z
     name: createRequiredText('Enter the holiday’s name'),
     fromDate: createRequiredText('Choose a date'),
     toDate: z.string(),
+    version: z.number().optional(),
   })
   .refine(({ fromDate, toDate }) => !toDate || toDate >= fromDate, {
     path: ['toDate'],
@@ -45,6 +46,7 @@ export function HolidaySheet({ holiday, onSaved, onClose }: Props) {
       name: holiday?.name ?? '',
       fromDate: holiday?.fromDate ?? '',
       toDate: holiday && holiday.toDate !== holiday.fromDate ? holiday.toDate : '',
+      version: holiday?.version,
     },
     draftKey: `holiday.${holiday?.id ?? 'new'}`,
     errorMessages: { holiday_too_long: 'A holiday can last a year at most' },
@@ -63,7 +65,9 @@ export function HolidaySheet({ holiday, onSaved, onClose }: Props) {
   });
   const fromDate = useWatch({ control: form.control, name: 'fromDate' });
 
-  const restoration = useAction((newHoliday: Holiday) => createHoliday({ newHoliday }).unwrap());
+  const restoration = useAction(({ id, name, fromDate, toDate }: Holiday) =>
+    createHoliday({ newHoliday: { id, name, fromDate, toDate } }).unwrap(),
+  );
   const deletion = useAction(async (deleted: Holiday) => {
     form.discardChanges();
     onClose();

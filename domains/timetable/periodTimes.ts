@@ -54,4 +54,5 @@ export const periodTimesSchema = z.object({
           });
       });
     }),
+  version: z.number().optional(),
 });

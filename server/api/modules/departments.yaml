@@ -38,13 +38,14 @@ components:
   schemas:
     Department:
       type: object
-      required: [id, institutionId, name, sectionCount, staffCount]
+      required: [id, institutionId, name, sectionCount, staffCount, version]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         institutionId: { $ref: '#/components/schemas/Id' }
         name: { type: string, example: Physics }
         sectionCount: { type: integer, example: 3 }
         staffCount: { type: integer, example: 6 }
+        version: { $ref: '#/components/schemas/Version' }
     DepartmentList:
       type: object
       required: [items, nextCursor]
@@ -64,3 +65,4 @@ components:
       required: [name]
       properties:
         name: { $ref: '#/components/schemas/Name' }
+        version: { $ref: '#/components/schemas/Version' }

@@ -34,7 +34,7 @@ components:
   schemas:
     SectionFee:
       type: object
-      required: [sectionId, course, year, name, label, amount]
+      required: [sectionId, course, year, name, label, amount, version]
       properties:
         sectionId: { $ref: '#/components/schemas/Id' }
         course: { type: string, example: B.Sc Physics }
@@ -42,6 +42,7 @@ components:
         name: { type: string, example: A }
         label: { type: string, example: B.Sc Physics 2 A }
         amount: { type: number, format: decimal, nullable: true, description: Null until a fee is set., example: 60000 }
+        version: { $ref: '#/components/schemas/Version' }
     SectionFeeList:
       type: object
       required: [academicYear, academicYears, items, nextCursor]
@@ -57,6 +58,7 @@ components:
       properties:
         academicYear: { type: string, maxLength: 120, description: The default is the current year., example: 2026-27 }
         amount: { type: number, format: decimal, minimum: 0, maximum: 999999999.99, example: 60000 }
+        version: { $ref: '#/components/schemas/Version' }
     ConcessionEdit:
       type: object
       additionalProperties: false
@@ -65,3 +67,4 @@ components:
         academicYear: { type: string, maxLength: 120, description: One of the student's years; the default is their latest., example: 2026-27 }
         amount: { type: number, format: decimal, minimum: 0, maximum: 999999999.99, example: 6000 }
         reason: { type: string, maxLength: 120, example: Merit scholarship }
+        version: { $ref: '#/components/schemas/Version' }

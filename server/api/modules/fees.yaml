@@ -132,8 +132,8 @@ components:
         reason: { type: string, maxLength: 120, pattern: '[^\p{Z}\p{C}]', example: Wrong student }
     FeeAccount:
       type: object
-      description: One student's fees in one academic year.
-      required: [academicYear, fee, concession, concessionReason, netFee, paid, balance]
+      description: One student's fees in one academic year. `version` is that of the concession.
+      required: [academicYear, fee, concession, concessionReason, netFee, paid, balance, version]
       properties:
         academicYear: { type: string, example: 2026-27 }
         fee: { type: number, format: decimal, example: 60000 }
@@ -142,6 +142,7 @@ components:
         netFee: { type: number, format: decimal, description: fee − concession., example: 54000 }
         paid: { type: number, format: decimal, example: 12000 }
         balance: { type: number, format: decimal, description: netFee − paid; negative when overpaid., example: 42000 }
+        version: { $ref: '#/components/schemas/Version' }
     StudentFees:
       type: object
       required: [studentId, studentName, admissionNo, accounts, items, nextCursor]

@@ -98,6 +98,7 @@ components:
       required: [items]
       properties:
         items: { type: array, maxItems: 8, description: In ascending order of period and time., items: { $ref: '#/components/schemas/PeriodTime' } }
+        version: { $ref: '#/components/schemas/Version' }
     TimetableSlot:
       type: object
       required: [sectionId, sectionLabel, weekday, period, subject, facultyId, facultyName, facultyCanTeach]
@@ -139,12 +140,13 @@ components:
         version: { $ref: '#/components/schemas/Version' }
     Holiday:
       type: object
-      required: [id, name, fromDate, toDate]
+      required: [id, name, fromDate, toDate, version]
       properties:
         id: { $ref: '#/components/schemas/Id' }
         name: { type: string, example: Founders' Day }
         fromDate: { $ref: '#/components/schemas/CalendarDate' }
         toDate: { $ref: '#/components/schemas/CalendarDate' }
+        version: { $ref: '#/components/schemas/Version' }
     HolidayList:
       type: object
       required: [items, nextCursor]
@@ -167,3 +169,4 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         fromDate: { $ref: '#/components/schemas/CalendarDate' }
         toDate: { $ref: '#/components/schemas/CalendarDate' }
+        version: { $ref: '#/components/schemas/Version' }

@@ -15,7 +15,7 @@ import (
 )
 
 const selectDepartments = `
-	SELECT id, institution_id, name,
+	SELECT id, institution_id, name, name_version AS version,
 		(SELECT count(*) FROM sections WHERE institution_id = $1 AND department_id = departments.id) AS section_count,
 		(SELECT count(*) FROM staff WHERE institution_id = $1 AND department_id = departments.id) AS staff_count
 	FROM departments WHERE institution_id = $1`
@@ -48,9 +48,13 @@ func (h Handler) UpdateDepartment(ctx context.Context, request api.UpdateDepartm
 		if err != nil {
 			return before, err
 		}
+		if err := problem.CheckVersion(request.Body.Version, before.Version); err != nil {
+			return before, err
+		}
 		after := before
-		after.Name = strings.TrimSpace(request.Body.Name)
-		_, err = tx.Exec(ctx, `UPDATE departments SET name = $3 WHERE institution_id = $1 AND id = $2`, actor.InstitutionID, after.ID, after.Name)
+		after.Name, after.Version = strings.TrimSpace(request.Body.Name), before.Version+1
+		_, err = tx.Exec(ctx, `UPDATE departments SET name = $3, name_version = $4 WHERE institution_id = $1 AND id = $2`,
+			actor.InstitutionID, after.ID, after.Name, after.Version)
 		if err != nil {
 			return after, err
 		}
@@ -88,7 +92,7 @@ func lockDepartment(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid
 
 func insertDepartment(ctx context.Context, tx pgx.Tx, actor session.Actor, id uuid.UUID, name string) (api.Department, error) {
 	department, err := database.QueryOne[api.Department](ctx, tx,
-		`INSERT INTO departments (institution_id, id, name) VALUES ($1, $2, $3) RETURNING id, institution_id, name`,
+		`INSERT INTO departments (institution_id, id, name) VALUES ($1, $2, $3) RETURNING id, institution_id, name, name_version AS version`,
 		actor.InstitutionID, id, strings.TrimSpace(name))
 	if err != nil {
 		return department, err

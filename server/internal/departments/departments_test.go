@@ -76,3 +76,13 @@ func TestDeleteReportsWhatUsesTheDepartment(t *testing.T) {
 
 	assert.Equal(t, map[string]any{"sectionCount": 1.0, "staffCount": 4.0}, refusal.AdditionalProperties)
 }
+
+func TestRenameOfAnOutdatedVersionIsRefused(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	department := createDepartment(college, "Commerce")
+	path := "/departments/" + department.ID.String()
+	college.Management.Patch(path, apitest.Object{"name": "Business", "version": department.Version}).ExpectStatus(http.StatusOK)
+
+	college.Admin.Patch(path, apitest.Object{"name": "Trade", "version": department.Version}).ExpectProblem(http.StatusConflict, "version_outdated")
+}

@@ -27,7 +27,8 @@ const selectAccounts = `
 		GROUP BY academic_year
 	)
 	SELECT years.name AS academic_year, coalesce(fee, 0) AS fee, coalesce(concession, 0) AS concession,
-		coalesce(concessions.reason, '') AS concession_reason, coalesce(fee - concession, 0) AS net_fee,
+		coalesce(concessions.reason, '') AS concession_reason, coalesce(concessions.version, 1) AS version,
+		coalesce(fee - concession, 0) AS net_fee,
 		coalesce(balances.paid, payments.paid, 0) AS paid, coalesce(balance, -payments.paid, 0) AS balance
 	FROM academic_years AS years
 	LEFT JOIN balances ON balances.academic_year = years.name
@@ -65,14 +66,18 @@ func (h Handler) SetConcession(ctx context.Context, request api.SetConcessionReq
 		if err != nil {
 			return api.FeeAccount{}, err
 		}
+		if err := problem.CheckVersion(body.Version, before.Version); err != nil {
+			return api.FeeAccount{}, err
+		}
 		if body.Amount.GreaterThan(before.Fee) {
 			return api.FeeAccount{}, problem.InvalidField("concession_exceeds_fee", "amount", fmt.Sprintf("%s exceeds the fee of %s", body.Amount, before.Fee))
 		}
 		_, err = tx.Exec(ctx, `
-			INSERT INTO concessions (institution_id, academic_year, student_id, amount, reason)
-			VALUES ($1, $2, $3, $4, CASE WHEN $4::numeric > 0 THEN coalesce(btrim($5), '') ELSE '' END)
-			ON CONFLICT (institution_id, academic_year, student_id) DO UPDATE SET amount = excluded.amount, reason = excluded.reason`,
-			actor.InstitutionID, before.AcademicYear, request.ID, body.Amount, body.Reason)
+			INSERT INTO concessions (institution_id, academic_year, student_id, amount, reason, version)
+			VALUES ($1, $2, $3, $4, CASE WHEN $4::numeric > 0 THEN coalesce(btrim($5), '') ELSE '' END, $6)
+			ON CONFLICT (institution_id, academic_year, student_id)
+			DO UPDATE SET amount = excluded.amount, reason = excluded.reason, version = excluded.version`,
+			actor.InstitutionID, before.AcademicYear, request.ID, body.Amount, body.Reason, before.Version+1)
 		if err != nil {
 			return api.FeeAccount{}, err
 		}

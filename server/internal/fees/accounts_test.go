@@ -174,3 +174,23 @@ func TestConcessionGivesNoCreditAfterATransferToALowerFee(t *testing.T) {
 
 	assert.Equal(t, map[string]string{"2026-27": "0"}, college.getBalancesByYear())
 }
+
+func TestSectionFeeOfAnOutdatedVersionIsRefused(t *testing.T) {
+	t.Parallel()
+	college := newFixture(t)
+	unsetFee := apitest.Decode[api.SectionFeeList](college.Admin.Get("/section-fees")).Items[0]
+	path, edit := "/sections/"+college.SectionID.String()+"/fee", apitest.Object{"amount": 60000, "version": unsetFee.Version}
+	college.Management.Put(path, edit).ExpectStatus(http.StatusOK)
+
+	college.Admin.Put(path, edit).ExpectProblem(http.StatusConflict, "version_outdated")
+}
+
+func TestConcessionOfAnOutdatedVersionIsRefused(t *testing.T) {
+	t.Parallel()
+	college := newFixture(t)
+	college.setSectionFee(college.SectionID, "2026-27", 60000)
+	edit := apitest.Object{"amount": 6000, "version": college.getStudentFees().Accounts[0].Version}
+	college.Management.Put(college.StudentPath+"/concession", edit).ExpectStatus(http.StatusOK)
+
+	college.Admin.Put(college.StudentPath+"/concession", edit).ExpectProblem(http.StatusConflict, "version_outdated")
+}

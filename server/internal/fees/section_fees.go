@@ -15,7 +15,7 @@ import (
 )
 
 const selectSectionFees = `
-	SELECT id AS section_id, course, year, name, label, amount FROM sections
+	SELECT id AS section_id, course, year, name, label, amount, coalesce(fees.version, 1) AS version FROM sections
 	LEFT JOIN section_fees AS fees ON (fees.institution_id, academic_year, section_id) = ($1, $2, id)
 	WHERE sections.institution_id = $1`
 
@@ -49,12 +49,15 @@ func (h Handler) SetSectionFee(ctx context.Context, request api.SetSectionFeeReq
 		if err != nil {
 			return before, err
 		}
+		if err := problem.CheckVersion(body.Version, before.Version); err != nil {
+			return before, err
+		}
 		after := before
-		after.Amount = &body.Amount
+		after.Amount, after.Version = &body.Amount, before.Version+1
 		_, err = tx.Exec(ctx, `
-			INSERT INTO section_fees (institution_id, academic_year, section_id, amount) VALUES ($1, $2, $3, $4)
-			ON CONFLICT (institution_id, academic_year, section_id) DO UPDATE SET amount = excluded.amount`,
-			actor.InstitutionID, academicYear, request.ID, body.Amount)
+			INSERT INTO section_fees (institution_id, academic_year, section_id, amount, version) VALUES ($1, $2, $3, $4, $5)
+			ON CONFLICT (institution_id, academic_year, section_id) DO UPDATE SET amount = excluded.amount, version = excluded.version`,
+			actor.InstitutionID, academicYear, request.ID, body.Amount, after.Version)
 		if err != nil {
 			return after, err
 		}

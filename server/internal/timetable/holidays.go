@@ -10,11 +10,12 @@ import (
 	"rostra/api"
 	"rostra/internal/audit"
 	"rostra/internal/database"
+	"rostra/internal/problem"
 	"rostra/internal/session"
 )
 
 const (
-	holidayColumns = `id, name, from_date, to_date`
+	holidayColumns = `id, name, from_date, to_date, version`
 	selectHolidays = `SELECT ` + holidayColumns + ` FROM holidays WHERE institution_id = $1`
 )
 
@@ -31,7 +32,7 @@ func (h Handler) CreateHoliday(ctx context.Context, request api.CreateHolidayReq
 		func(tx pgx.Tx, id uuid.UUID) (api.Holiday, error) { return lockHoliday(ctx, tx, actor, id) },
 		func(tx pgx.Tx, id uuid.UUID) (api.Holiday, error) {
 			holiday, err := database.QueryOne[api.Holiday](ctx, tx,
-				`INSERT INTO holidays (institution_id, `+holidayColumns+`) VALUES ($1, $2, $3, $4, $5) RETURNING `+holidayColumns,
+				`INSERT INTO holidays (institution_id, id, name, from_date, to_date) VALUES ($1, $2, $3, $4, $5) RETURNING `+holidayColumns,
 				actor.InstitutionID, id, strings.TrimSpace(body.Name), body.FromDate, body.ToDate)
 			if err != nil {
 				return holiday, err
@@ -54,8 +55,12 @@ func (h Handler) UpdateHoliday(ctx context.Context, request api.UpdateHolidayReq
 		if err != nil {
 			return before, err
 		}
+		if err := problem.CheckVersion(edit.Version, before.Version); err != nil {
+			return before, err
+		}
 		after, err := database.QueryOne[api.Holiday](ctx, tx, `
-			UPDATE holidays SET name = coalesce(btrim($3), name), from_date = coalesce($4, from_date), to_date = coalesce($5, to_date)
+			UPDATE holidays SET name = coalesce(btrim($3), name), from_date = coalesce($4, from_date), to_date = coalesce($5, to_date),
+				version = version + 1
 			WHERE institution_id = $1 AND id = $2 RETURNING `+holidayColumns,
 			actor.InstitutionID, before.ID, edit.Name, edit.FromDate, edit.ToDate)
 		if err != nil {

@@ -49,6 +49,7 @@ func TestHolidayEditKeepsAbsentFields(t *testing.T) {
 
 	college.Admin.Patch("/holidays/"+holiday.ID.String(), apitest.Object{"toDate": holiday.ToDate}).ExpectStatus(http.StatusOK)
 
+	holiday.Version++
 	assert.Equal(t, []api.Holiday{holiday}, listHolidays(college))
 }
 
@@ -60,4 +61,14 @@ func TestDeletedHolidayIsNotListed(t *testing.T) {
 	college.Admin.Delete("/holidays/" + holiday.ID.String()).ExpectStatus(http.StatusNoContent)
 
 	assert.Empty(t, listHolidays(college))
+}
+
+func TestHolidayEditOfAnOutdatedVersionIsRefused(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	holiday := apitest.Decode[api.Holiday](postHoliday(college, "2026-08-15", "2026-08-15"))
+	path, edit := "/holidays/"+holiday.ID.String(), apitest.Object{"name": "Founders' Day", "version": holiday.Version}
+	college.Management.Patch(path, edit).ExpectStatus(http.StatusOK)
+
+	college.Admin.Patch(path, edit).ExpectProblem(http.StatusConflict, "version_outdated")
 }

@@ -21,8 +21,14 @@ const SelectPeriodTimes = `
 
 // ListPeriodTimes returns the institution's periods in order.
 func (h Handler) ListPeriodTimes(ctx context.Context, _ api.ListPeriodTimesRequestObject) (api.ListPeriodTimesResponseObject, error) {
-	items, err := loadPeriodTimes(ctx, h.DB, session.GetActor(ctx))
-	return api.ListPeriodTimes200JSONResponse{Items: items}, err
+	actor := session.GetActor(ctx)
+	// The version is read first, so a concurrent edit can only make it older than the items.
+	version, err := database.QueryValue[int](ctx, h.DB, `SELECT period_times_version FROM institutions WHERE id = $1`, actor.InstitutionID)
+	if err != nil {
+		return nil, err
+	}
+	items, err := loadPeriodTimes(ctx, h.DB, actor)
+	return api.ListPeriodTimes200JSONResponse{Items: items, Version: &version}, err
 }
 
 // ReplacePeriodTimes replaces all periods.
@@ -31,8 +37,17 @@ func (h Handler) ReplacePeriodTimes(ctx context.Context, request api.ReplacePeri
 	if err := checkPeriodOrder(periods); err != nil {
 		return nil, err
 	}
-	return api.ReplacePeriodTimes200JSONResponse{Items: periods}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
+	var version int
+	err := pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
 		if err := lockTimetables(ctx, tx, actor); err != nil {
+			return err
+		}
+		err := tx.QueryRow(ctx, `UPDATE institutions SET period_times_version = period_times_version + 1 WHERE id = $1 RETURNING period_times_version`,
+			actor.InstitutionID).Scan(&version)
+		if err != nil {
+			return err
+		}
+		if err := problem.CheckVersion(request.Body.Version, version-1); err != nil {
 			return err
 		}
 		before, err := loadPeriodTimes(ctx, tx, actor)
@@ -56,6 +71,7 @@ func (h Handler) ReplacePeriodTimes(ctx context.Context, request api.ReplacePeri
 			Before: describePeriods(before), After: describePeriods(periods),
 		})
 	})
+	return api.ReplacePeriodTimes200JSONResponse{Items: periods, Version: &version}, err
 }
 
 // lockTimetables serializes the institution's timetable writes, because their checks span sections.

@@ -39,3 +39,12 @@ func TestAPeriodWithSlotsCannotBeRemoved(t *testing.T) {
 
 	assert.Equal(t, 2, college.CountRows("period_times"))
 }
+
+func TestPeriodTimesOfAnOutdatedVersionAreRefused(t *testing.T) {
+	t.Parallel()
+	college := newCollegeWithPeriods(t)
+	periodTimes := apitest.Decode[api.PeriodTimeList](college.Admin.Get("/period-times"))
+	college.Management.Put("/period-times", periodTimes).ExpectStatus(http.StatusOK)
+
+	college.Admin.Put("/period-times", periodTimes).ExpectProblem(http.StatusConflict, "version_outdated")
+}

@@ -21,3 +21,27 @@ test('the search is empty again for the next payer', async () => {
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
 });
+
+test('a section fee is saved with the version that it edited', async () => {
+  const fee = {
+    sectionId: 'section-1',
+    course: 'B.Com',
+    year: 1,
+    name: 'A',
+    label: 'B.Com 1 A',
+    amount: 500,
+    version: 3,
+  };
+  const setFee = jest.fn(() => fee);
+  await renderApp('/fees/structure', {
+    routes: {
+      'GET /section-fees': { items: [fee], academicYears: [], nextCursor: null },
+      'PUT /sections/section-1/fee': setFee,
+    },
+  });
+  await userEvent.press(await screen.findByRole('button', { name: /B.Com/ }));
+
+  await userEvent.press(screen.getByRole('button', { name: 'Save fee' }));
+
+  expect(setFee.mock.calls[0][0].body).toMatchObject({ amount: 500, version: 3 });
+});

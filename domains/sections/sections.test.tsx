@@ -40,3 +40,20 @@ test('a section create warns about an earlier attempt', async () => {
 
   await expectEarlierAttemptWarning();
 });
+
+test('a rename sends the version that it edited', async () => {
+  const department = { id: 'department-1', name: 'Physics', sectionCount: 0, staffCount: 0, version: 3 };
+  const renameDepartment = jest.fn(() => department);
+  await renderApp('/departments', {
+    routes: {
+      'GET /departments': { ...emptyList, items: [department] },
+      'PATCH /departments/department-1': renameDepartment,
+    },
+  });
+  await pressButton('Actions for Physics');
+  await pressButton('Rename');
+
+  await pressButton('Save department');
+
+  expect(renameDepartment.mock.calls[0][0].body).toEqual({ name: 'Physics', version: 3 });
+});
