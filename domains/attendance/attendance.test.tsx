@@ -246,3 +246,12 @@ test('a correction request says when an earlier attempt was saved with other mar
     ),
   );
 });
+
+test('the footer does not promise a location that is blocked', async () => {
+  const services = createFakeServices(testCredentials);
+  services.location.getPermission.mockResolvedValue('blocked');
+
+  await renderClass({ services });
+
+  expect(await screen.findByText('Location is off, so it isn’t recorded')).toBeOnTheScreen();
+});

@@ -19,7 +19,8 @@ import { sectionSchema, type SectionValues, studyYears } from './sectionForm';
 import { sectionErrorMessages } from './sectionMessages';
 
 export function NewSectionScreen() {
-  const { departmentId = '' } = useLocalSearchParams<{ departmentId?: string }>();
+  const params = useLocalSearchParams<{ departmentId?: string }>();
+  const departments = useResource('listDepartments', undefined);
   const [createSection] = useCreateSectionMutation();
   const showCreatedToast = useCreatedToast();
 
@@ -29,6 +30,9 @@ export function NewSectionScreen() {
     router.replace(`/sections/${id}`);
   }
 
+  if (!departments.data) return <PendingScreen title="New section" resource={departments} subject="the departments" />;
+  const { items } = departments.data;
+  const departmentId = params.departmentId || (items.length === 1 && items[0]?.id) || '';
   return (
     <SectionForm
       title="New section"

@@ -3,7 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '@/testing/renderApp';
 
-const emptyList = { items: [], nextCursor: null };
+const department = { id: 'department-1', name: 'Physics', sectionCount: 0, staffCount: 0, version: 3 };
+const departmentList = { items: [department], nextCursor: null };
 
 /** Answers a create like a server that stored an earlier attempt with another name. */
 const returnEarlierAttempt = ({ body }) => ({ ...body, name: 'Earlier name' });
@@ -22,7 +23,7 @@ async function expectEarlierAttemptWarning() {
 
 test('a department create warns about an earlier attempt', async () => {
   await renderApp('/departments', {
-    routes: { 'GET /departments': emptyList, 'POST /departments': returnEarlierAttempt },
+    routes: { 'GET /departments': departmentList, 'POST /departments': returnEarlierAttempt },
   });
   await pressButton('Add department');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Commerce');
@@ -33,7 +34,9 @@ test('a department create warns about an earlier attempt', async () => {
 });
 
 test('a section create warns about an earlier attempt', async () => {
-  await renderApp('/sections/new?departmentId=department-1', { routes: { 'POST /sections': returnEarlierAttempt } });
+  await renderApp('/sections/new', {
+    routes: { 'GET /departments': departmentList, 'POST /sections': returnEarlierAttempt },
+  });
   fireEvent.changeText(await screen.findByLabelText('Course'), 'B.Com');
 
   await pressButton('Save section');
@@ -42,11 +45,10 @@ test('a section create warns about an earlier attempt', async () => {
 });
 
 test('a rename sends the version that it edited', async () => {
-  const department = { id: 'department-1', name: 'Physics', sectionCount: 0, staffCount: 0, version: 3 };
   const renameDepartment = jest.fn(() => department);
   await renderApp('/departments', {
     routes: {
-      'GET /departments': { ...emptyList, items: [department] },
+      'GET /departments': departmentList,
       'PATCH /departments/department-1': renameDepartment,
     },
   });
@@ -56,4 +58,10 @@ test('a rename sends the version that it edited', async () => {
   await pressButton('Save department');
 
   expect(renameDepartment.mock.calls[0][0].body).toEqual({ name: 'Physics', version: 3 });
+});
+
+test('a new section starts in the only department', async () => {
+  await renderApp('/sections/new', { routes: { 'GET /departments': departmentList } });
+
+  expect(await screen.findByRole('button', { name: 'Department: Physics' })).toBeOnTheScreen();
 });

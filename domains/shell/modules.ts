@@ -69,7 +69,7 @@ export const modules = {
     roles: officeRoles,
   },
   dayBook: { label: 'Day book', icon: ReceiptText, tone: 'warning', route: '/fees/day-book', roles: officeRoles },
-  feeStructure: { label: 'Fee structure', icon: Wallet, tone: 'warning', route: '/fees/structure', roles: officeRoles },
+  feeStructure: { label: 'Section fees', icon: Wallet, tone: 'warning', route: '/fees/structure', roles: officeRoles },
   staff: { label: 'Staff', icon: Users, tone: 'warning', route: '/staff', roles: allRoles },
   leave: { label: 'Leave', icon: CalendarDays, tone: 'danger', route: '/leave', roles: allRoles },
   teamWorksheets: {
@@ -97,7 +97,13 @@ export const modules = {
     route: '/rollover',
     roles: ['management'],
   },
-  settings: { label: 'College settings', icon: Settings, tone: 'neutral', route: '/settings', roles: ['management'] },
+  settings: {
+    label: 'Institution settings',
+    icon: Settings,
+    tone: 'neutral',
+    route: '/settings',
+    roles: ['management'],
+  },
   audit: { label: 'Audit log', icon: History, tone: 'neutral', route: '/audit', roles: officeRoles },
   privacy: { label: 'Privacy and data', icon: ShieldCheck, tone: 'neutral', route: '/privacy', roles: allRoles },
   profile: { label: 'Profile', icon: CircleUser, tone: 'neutral', route: '/profile', roles: allRoles },

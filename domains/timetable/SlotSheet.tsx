@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect } from 'react';
@@ -44,11 +45,13 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
   const showToast = useToast();
   const saveTimetable = useSaveTimetable(sectionId);
   const storedSlot = findSlot(slots, weekday, period);
+  const teachers = faculty.data?.items.filter(canTeach) ?? [];
+  const onlyTeacherId = teachers.length === 1 ? teachers[0]?.id : undefined;
   const form = useAppForm({
     schema,
     defaultValues: {
       subject: storedSlot?.subject ?? '',
-      facultyId: storedSlot?.facultyCanTeach ? storedSlot.facultyId : '',
+      facultyId: storedSlot?.facultyCanTeach ? storedSlot.facultyId : (onlyTeacherId ?? ''),
       reassignsSubject: false,
     },
     draftKey: `slot.${sectionId}.${weekday}.${period}`,
@@ -86,6 +89,11 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
     });
   }, timetableErrorMessages);
 
+  function openFacultyChoice() {
+    onClose();
+    router.push(`/sections/${sectionId}/edit`);
+  }
+
   // Choosing a subject that the section already has also chooses its teacher.
   const { subscribe, setValue } = form;
   useEffect(
@@ -118,15 +126,16 @@ export function SlotSheet({ sectionId, slots, faculty, weekday, period, onClose 
         name="facultyId"
         label="Teacher"
         placeholder="Choose a teacher"
-        options={faculty.data?.items.filter(canTeach).map((member) => ({ value: member.id, label: member.name })) ?? []}
+        options={teachers.map((member) => ({ value: member.id, label: member.name }))}
         emptyContent={
           <ResourceView resource={faculty} subject="the faculty" skeleton={<ListSkeleton rowCount={3} />}>
             {() => (
               <EmptyState
                 compact
                 icon={Users}
-                title="No faculty yet"
-                message="Add teachers under this section’s Faculty tab first."
+                title="Nobody can teach this yet"
+                message="A period’s teacher is an active member of this section’s faculty."
+                action={{ label: 'Choose faculty', onPress: openFacultyChoice }}
               />
             )}
           </ResourceView>
