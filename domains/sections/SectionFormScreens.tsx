@@ -54,12 +54,12 @@ export function EditSectionScreen() {
   }
 
   if (!section.data) return <PendingScreen title="Edit section" resource={section} subject="this section" />;
-  // The schema drops the fields that the form does not edit.
+  const { departmentId, course, year, name, facultyIds, version } = section.data;
   return (
     <SectionForm
       title="Edit section"
       draftKey={`section.${id}`}
-      defaultValues={sectionSchema.parse(section.data)}
+      defaultValues={{ departmentId, course, year, name, facultyIds, version }}
       onSubmit={saveSection}
     />
   );

@@ -57,7 +57,7 @@ export const modules = {
     icon: CalendarClock,
     tone: 'primary',
     route: '/timetable',
-    roles: ['faculty', 'management'],
+    roles: ['admin', 'faculty', 'management'],
   },
   marksEntry: { label: 'Enter marks', icon: BookOpenCheck, tone: 'primary', route: '/marks/entry', roles: officeRoles },
   results: { label: 'Results', icon: Trophy, tone: 'warning', route: '/reports/results', roles: officeRoles },
