@@ -1240,6 +1240,8 @@ components:
           example: Merit scholarship
           maxLength: 120
           type: string
+        version:
+          $ref: '#/components/schemas/Version'
       required:
         - amount
       type: object
@@ -1497,18 +1499,23 @@ components:
         staffCount:
           example: 6
           type: integer
+        version:
+          $ref: '#/components/schemas/Version'
       required:
         - id
         - institutionId
         - name
         - sectionCount
         - staffCount
+        - version
       type: object
     DepartmentEdit:
       additionalProperties: false
       properties:
         name:
           $ref: '#/components/schemas/Name'
+        version:
+          $ref: '#/components/schemas/Version'
       required:
         - name
       type: object
@@ -1674,7 +1681,7 @@ components:
           description: Required with status lost and refused without it.
           example: Chose another college
           maxLength: 120
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         name:
           $ref: '#/components/schemas/Name'
@@ -1943,7 +1950,7 @@ components:
         - nextCursor
       type: object
     FeeAccount:
-      description: One student's fees in one academic year.
+      description: One student's fees in one academic year. `version` is that of the concession.
       properties:
         academicYear:
           example: 2026-27
@@ -1973,6 +1980,8 @@ components:
           example: 12000
           format: decimal
           type: number
+        version:
+          $ref: '#/components/schemas/Version'
       required:
         - academicYear
         - fee
@@ -1981,6 +1990,7 @@ components:
         - netFee
         - paid
         - balance
+        - version
       type: object
     FeeAmount:
       description: At most two decimals.
@@ -2094,7 +2104,7 @@ components:
         reason:
           example: Wrong student
           maxLength: 120
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
       required:
         - reason
@@ -2185,11 +2195,14 @@ components:
           type: string
         toDate:
           $ref: '#/components/schemas/CalendarDate'
+        version:
+          $ref: '#/components/schemas/Version'
       required:
         - id
         - name
         - fromDate
         - toDate
+        - version
       type: object
     HolidayEdit:
       additionalProperties: false
@@ -2200,6 +2213,8 @@ components:
           $ref: '#/components/schemas/Name'
         toDate:
           $ref: '#/components/schemas/CalendarDate'
+        version:
+          $ref: '#/components/schemas/Version'
       type: object
     HolidayList:
       properties:
@@ -2485,7 +2500,7 @@ components:
         academicYear:
           example: 2026-27
           maxLength: 40
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         academicYearEnd:
           example: "2027-05-31"
@@ -2783,7 +2798,7 @@ components:
     MarkExam:
       example: Midterm
       maxLength: 60
-      pattern: \S
+      pattern: '[^\p{Z}\p{C}]'
       type: string
     MarkLabels:
       properties:
@@ -2943,12 +2958,12 @@ components:
     MarkSubject:
       example: Optics
       maxLength: 120
-      pattern: \S
+      pattern: '[^\p{Z}\p{C}]'
       type: string
     MarkTerm:
       example: Semester 1
       maxLength: 60
-      pattern: \S
+      pattern: '[^\p{Z}\p{C}]'
       type: string
     MarkValue:
       description: At most two decimals.
@@ -2960,7 +2975,7 @@ components:
     MarkYear:
       example: 2026-27
       maxLength: 40
-      pattern: \S
+      pattern: '[^\p{Z}\p{C}]'
       type: string
     MarkedClass:
       properties:
@@ -3147,7 +3162,7 @@ components:
     Name:
       example: Asha Rao
       maxLength: 120
-      pattern: \S
+      pattern: '[^\p{Z}\p{C}]'
       type: string
     NewAttendanceCorrection:
       additionalProperties: false
@@ -3159,7 +3174,7 @@ components:
         reason:
           example: She was at the sports meet.
           maxLength: 500
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
       required:
         - reason
@@ -3281,7 +3296,7 @@ components:
         outcome:
           example: Sent the prospectus and fee details.
           maxLength: 2000
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
       required:
         - date
@@ -3309,7 +3324,7 @@ components:
         academicYear:
           example: 2026-27
           maxLength: 40
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         academicYearEnd:
           example: "2027-05-31"
@@ -3352,7 +3367,7 @@ components:
         reason:
           example: Sister's wedding
           maxLength: 500
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         toDate:
           $ref: '#/components/schemas/CalendarDate'
@@ -3400,7 +3415,7 @@ components:
         academicYear:
           example: 2027-28
           maxLength: 40
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         endDate:
           example: "2028-05-31"
@@ -3409,7 +3424,7 @@ components:
         fromAcademicYear:
           example: 2026-27
           maxLength: 40
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         heldBackStudentIds:
           items:
@@ -3441,7 +3456,7 @@ components:
         course:
           example: B.Sc Physics
           maxLength: 120
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         departmentId:
           $ref: '#/components/schemas/Id'
@@ -3456,7 +3471,7 @@ components:
         name:
           example: A
           maxLength: 40
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         year:
           example: 2
@@ -3773,6 +3788,8 @@ components:
             $ref: '#/components/schemas/PeriodTime'
           maxItems: 8
           type: array
+        version:
+          $ref: '#/components/schemas/Version'
       required:
         - items
       type: object
@@ -3928,7 +3945,7 @@ components:
         token:
           example: device-7f3a
           maxLength: 512
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
       required:
         - token
@@ -4343,7 +4360,7 @@ components:
         course:
           example: B.Sc Physics
           maxLength: 120
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         departmentId:
           $ref: '#/components/schemas/Id'
@@ -4356,7 +4373,7 @@ components:
         name:
           example: A
           maxLength: 40
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         version:
           $ref: '#/components/schemas/Version'
@@ -4385,6 +4402,8 @@ components:
           type: string
         sectionId:
           $ref: '#/components/schemas/Id'
+        version:
+          $ref: '#/components/schemas/Version'
         year:
           example: 2
           type: integer
@@ -4395,6 +4414,7 @@ components:
         - name
         - label
         - amount
+        - version
       type: object
     SectionFeeEdit:
       additionalProperties: false
@@ -4410,6 +4430,8 @@ components:
           maximum: 9.9999999999e+08
           minimum: 0
           type: number
+        version:
+          $ref: '#/components/schemas/Version'
       required:
         - amount
       type: object
@@ -5130,6 +5152,9 @@ components:
         assigneeName:
           example: Nikhil Das
           type: string
+        assignerActive:
+          example: true
+          type: boolean
         assignerId:
           $ref: '#/components/schemas/Id'
         assignerName:
@@ -5168,6 +5193,7 @@ components:
         - assigneeActive
         - assignerId
         - assignerName
+        - assignerActive
         - dueDate
         - priority
         - status
@@ -5254,6 +5280,7 @@ components:
         - assigned
         - edited
         - reassigned
+        - taken_over
         - progressed
         - cancelled
         - commented
@@ -5325,7 +5352,7 @@ components:
     TaskTitle:
       example: Exam seating plan
       maxLength: 200
-      pattern: \S
+      pattern: '[^\p{Z}\p{C}]'
       type: string
     TimeZoneName:
       description: An IANA time zone.
@@ -5381,7 +5408,7 @@ components:
         subject:
           example: Optics
           maxLength: 120
-          pattern: \S
+          pattern: '[^\p{Z}\p{C}]'
           type: string
         weekday:
           $ref: '#/components/schemas/TimetableWeekday'
@@ -5541,7 +5568,7 @@ components:
     WorksheetActivity:
       example: Graded the optics assignments
       maxLength: 500
-      pattern: \S
+      pattern: '[^\p{Z}\p{C}]'
       type: string
     WorksheetEntry:
       properties:
@@ -5611,6 +5638,7 @@ info:
     `x-pinned` marks a read whose response the app never evicts from its offline cache.
     A create accepts a client-made `id`; repeating it returns the same resource with 200.
     An edit that carries an outdated `version` is refused with 409.
+    The pattern `[^\p{Z}\p{C}]` requires a visible character: no Unicode space, control or format character.
     An id of another institution is treated as unknown: 404 on a read, 403 on a write.
   title: Rostra API
   version: 1.0.0
@@ -9436,6 +9464,27 @@ paths:
         - management
     parameters:
       - $ref: '#/components/parameters/PathId'
+  /tasks/{id}/takeover:
+    parameters:
+      - $ref: '#/components/parameters/PathId'
+    post:
+      description: Refused with `assigner_active` or `task_cancelled`.
+      operationId: takeOverTask
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: The caller is the assigner.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Become the assigner of a task whose assigner is deactivated
+      tags:
+        - tasks
+      x-roles:
+        - hr
+        - management
   /worksheet-statuses:
     get:
       operationId: listWorksheetStatuses
