@@ -60,7 +60,7 @@ function SettingsForm() {
         form={form}
         name="academicYear"
         label="Academic year"
-        hint="To start the next year, use Year rollover."
+        hint="For a new year, use Start the next year, under More."
       />
       <DateField form={form} name="academicYearStart" label="First day" />
       <DateField form={form} name="academicYearEnd" label="Last day" />

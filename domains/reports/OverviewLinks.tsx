@@ -79,7 +79,7 @@ export function CallListLinks({ filter, attention, balances }: CallListProps) {
   const describeAttention = ({ counts }: AttentionPage) =>
     counts.attendance === 0
       ? `Nobody is below ${attendanceTarget}%`
-      : `${formatNumber(counts.attendance)} below ${attendanceTarget}%, ${formatNumber(counts.both)} also owe fees`;
+      : `${formatNumber(counts.attendance)} below ${attendanceTarget}%, ${formatNumber(counts.both)} of them with fees due`;
   const describeBalances = ({ total, totalCount }: OutstandingBalancePage) =>
     totalCount === 0 ? 'Nothing is due' : `${formatMoney(total)} from ${formatCount(totalCount, 'student')}`;
   return (

@@ -24,10 +24,16 @@ const createActions: Destination[] = [
   { label: 'Enquiry', icon: MessageSquarePlus, tone: 'primary', route: '/enquiries/new', roles: officeRoles },
   { label: 'Admission', icon: UserPlus, tone: 'success', route: '/students/new', roles: officeRoles },
   { label: 'Collect fee', icon: Receipt, tone: 'warning', route: '/fees/collect', roles: officeRoles },
-  { label: 'Attendance', icon: CheckCheck, tone: 'success', route: '/attendance/mark', roles: ['admin', 'faculty'] },
+  {
+    label: 'Attendance',
+    icon: CheckCheck,
+    tone: 'success',
+    route: '/attendance/mark',
+    roles: ['admin', 'faculty', 'management'],
+  },
   { label: 'Task', icon: ListPlus, tone: 'primary', route: '/tasks/new', roles: staffManagerRoles },
   { label: 'Invite staff', icon: MailPlus, tone: 'success', route: '/staff/invite', roles: staffManagerRoles },
-  { label: 'Worksheet', icon: NotebookPen, tone: 'primary', route: '/worksheet', roles: ['admin', 'faculty', 'hr'] },
+  { label: 'Worksheet', icon: NotebookPen, tone: 'primary', route: '/worksheet', roles: allRoles },
   { label: 'Apply for leave', icon: CalendarPlus, tone: 'danger', route: '/leave/apply', roles: allRoles },
 ];
 

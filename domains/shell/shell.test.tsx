@@ -40,6 +40,14 @@ test.each([
   expect(screen.queryByText('Apply for leave') !== null).toBe(expected);
 });
 
+test.each(['Attendance', 'Worksheet'])('Management’s create sheet offers %s', async (name) => {
+  await renderApp('/work', { role: 'management' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Create' }));
+
+  expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
 test('a signed-out user sees Sign-in', async () => {
   await renderApp('/', { role: null });
 
