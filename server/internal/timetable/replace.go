@@ -42,7 +42,7 @@ func (h Handler) ReplaceSectionTimetable(ctx context.Context, request api.Replac
 		if err := checkSlots(ctx, tx, actor, section, before.Slots, slots); err != nil {
 			return before, err
 		}
-		if err := saveSlots(ctx, tx, actor, section.ID, before.Slots, slots); err != nil {
+		if err := saveSlots(ctx, tx, actor, section.ID, slots); err != nil {
 			return before, err
 		}
 		after, err := loadSectionTimetable(ctx, tx, actor, section.ID)
@@ -106,22 +106,18 @@ func checkNoClash(facultySlots []api.TimetableSlot, sectionID uuid.UUID, slot ap
 }
 
 // saveSlots writes only the differences, so an unchanged slot keeps its valid_from.
-func saveSlots(ctx context.Context, tx pgx.Tx, actor session.Actor, sectionID uuid.UUID, stored []api.TimetableSlot, slots []api.TimetableSlotEdit) error {
+func saveSlots(ctx context.Context, tx pgx.Tx, actor session.Actor, sectionID uuid.UUID, slots []api.TimetableSlotEdit) error {
+	const selectSlots = `SELECT * FROM jsonb_to_recordset($3) AS edited (weekday integer, period integer, subject text, "facultyId" uuid)`
 	batch := &pgx.Batch{}
-	for _, slot := range stored {
-		if !slices.Contains(slots, convertToEdit(slot)) {
-			batch.Queue(`DELETE FROM timetable_slots WHERE institution_id = $1 AND section_id = $2 AND weekday = $3 AND period = $4`,
-				actor.InstitutionID, sectionID, slot.Weekday, slot.Period)
-		}
-	}
-	for _, slot := range slots {
-		if !isStored(stored, slot) {
-			batch.Queue(`
-				INSERT INTO timetable_slots (institution_id, section_id, weekday, period, subject, faculty_id, valid_from)
-				VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-				actor.InstitutionID, sectionID, slot.Weekday, slot.Period, slot.Subject, slot.FacultyID, actor.Today())
-		}
-	}
+	batch.Queue(`
+		DELETE FROM timetable_slots
+		WHERE institution_id = $1 AND section_id = $2 AND (weekday, period, subject, faculty_id) NOT IN (`+selectSlots+`)`,
+		actor.InstitutionID, sectionID, slots)
+	batch.Queue(`
+		INSERT INTO timetable_slots (institution_id, section_id, weekday, period, subject, faculty_id, valid_from)
+		SELECT $1, $2, *, $4 FROM (`+selectSlots+`) AS edited
+		WHERE (weekday, period) NOT IN (SELECT weekday, period FROM timetable_slots WHERE institution_id = $1 AND section_id = $2)`,
+		actor.InstitutionID, sectionID, slots, actor.Today())
 	batch.Queue(`UPDATE sections SET timetable_version = timetable_version + 1 WHERE institution_id = $1 AND id = $2`, actor.InstitutionID, sectionID)
 	return tx.SendBatch(ctx, batch).Close()
 }
