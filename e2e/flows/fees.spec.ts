@@ -129,6 +129,18 @@ test('a concession reduces the balance', async ({ college, openApp }) => {
   await expect(page.getByText('₹54,000', { exact: true })).toBeVisible();
 });
 
+test('a concession does not overwrite one that a colleague saved meanwhile', async ({ college, openApp }) => {
+  const studentId = await admitPayer(college);
+  const page = await openApp(college.admin, `/students/${studentId}?tab=fees`);
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await page.getByLabel('Amount off').fill('6,000');
+  await college.management.api.put(`/students/${studentId}/concession`, { amount: 9000 });
+
+  await page.getByRole('button', { name: 'Save concession' }).click();
+
+  await expect(page.getByText('Someone else changed this record')).toBeVisible();
+});
+
 test('a section fee that is set from the Fees tab becomes the balance', async ({ college, openApp }) => {
   const student = await admitStudent(college, 'Diya Menon');
   const page = await openApp(college.admin, `/students/${student.id}?tab=fees`);
