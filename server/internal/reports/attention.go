@@ -57,7 +57,7 @@ func (h Handler) ListStudentsNeedingAttention(ctx context.Context, request api.L
 }
 
 // buildAttentionQuery ranks only the students who have a reason, and reads the others' percentages
-// for the page alone.
+// for the page alone. MATERIALIZED keeps a plan without statistics from counting once per row of the page.
 func buildAttentionQuery(scope reportquery.Scope, belowTarget []attendancereports.StudentCounts, condition string) string {
 	departmentFilter := ""
 	if scope.DepartmentID != nil {
@@ -72,6 +72,12 @@ func buildAttentionQuery(scope reportquery.Scope, belowTarget []attendancereport
 			WHERE student_id NOT IN (SELECT id FROM students WHERE institution_id = @institution_id AND status IN ('withdrawn', 'graduated'))` + departmentFilter + `
 		), matching AS (
 			SELECT student_id, is_below_target, has_balance, balance, ` + attentionRank + ` AS rank FROM standings WHERE ` + condition + `
+		), totals AS MATERIALIZED (
+			SELECT count(*) AS total_count,
+				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonAttendance] + `) AS attendance_count,
+				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonBalance] + `) AS balance_count,
+				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonBoth] + `) AS both_count
+			FROM matching
 		)
 		SELECT page.student_id, is_below_target, balance, rank, percentage, totals.*, ` + selectStudentContact + `
 		FROM (
@@ -80,12 +86,6 @@ func buildAttentionQuery(scope reportquery.Scope, belowTarget []attendancereport
 			ORDER BY rank, balance DESC, student_id LIMIT @limit
 		) AS page` + joinStudent + `
 		CROSS JOIN get_attendance_percentage(@institution_id, page.student_id, @from, @to) AS percentage
-		CROSS JOIN (
-			SELECT count(*) AS total_count,
-				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonAttendance] + `) AS attendance_count,
-				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonBalance] + `) AS balance_count,
-				count(*) FILTER (WHERE ` + conditionsByReason[api.AttentionReasonBoth] + `) AS both_count
-			FROM matching
-		) AS totals
+		CROSS JOIN totals
 		ORDER BY rank, balance DESC, student_id`
 }
