@@ -49,6 +49,7 @@ var erasureStatements = []string{
 
 // selectStudentEnquiries lists the enquiry of student $2 and its unconverted duplicates. A duplicate shares a phone
 // or an email with the student or that enquiry. Siblings do too, so all words of one name must also be in the other.
+// A name that consists of words of the guardian's name does not identify the student.
 const selectStudentEnquiries = `
 	WITH identities AS (
 		SELECT name, ARRAY[phone, guardian_phone] AS phones, email FROM students WHERE institution_id = $1 AND id = $2
@@ -64,8 +65,10 @@ const selectStudentEnquiries = `
 	SELECT id FROM enquiries WHERE institution_id = $1 AND student_id = $2
 	UNION
 	SELECT contacts.id FROM contacts, string_to_array(normalize_text(contacts.name), ' ') AS contact_words,
-		identities, string_to_array(normalize_text(identities.name), ' ') AS identity_words
-	WHERE status <> 'converted' AND (contact_words <@ identity_words OR contact_words @> identity_words)`
+		identities, string_to_array(normalize_text(identities.name), ' ') AS identity_words,
+		string_to_array(normalize_text((SELECT guardian_name FROM students WHERE institution_id = $1 AND id = $2)), ' ') AS guardian_words
+	WHERE status <> 'converted' AND (contact_words <@ identity_words OR contact_words @> identity_words)
+		AND NOT (contact_words <@ guardian_words OR identity_words <@ guardian_words)`
 
 type erasedStudent struct {
 	AdmissionNo        string

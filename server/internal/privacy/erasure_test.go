@@ -106,6 +106,18 @@ func TestErasureClearsDuplicateEnquiries(t *testing.T) {
 	assert.NotRegexp(t, `Diya|90000 00901|9000000444|hostel`, exportText(t, college))
 }
 
+func TestErasureKeepsAnEnquiryUnderTheGuardiansName(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	studentPath := addFormerStudent(college)
+	college.Admin.Patch(studentPath, apitest.Object{"name": "Diya Suresh Menon"}).ExpectStatus(http.StatusOK)
+	addEnquiry(college, "Suresh Menon", "9000000902", "")
+
+	college.Management.Post(studentPath+"/erasure", nil).ExpectStatus(http.StatusNoContent)
+
+	assert.Equal(t, 1, college.CountRows(`enquiries WHERE name = 'Suresh Menon'`))
+}
+
 func TestErasureKeepsTheEnquiriesOfASiblingAndANamesake(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
