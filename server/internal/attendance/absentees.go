@@ -29,9 +29,11 @@ func (h Handler) ListAbsentees(ctx context.Context, request api.ListAbsenteesReq
 		after = *page.After
 	}
 	// Names order only the students with equal counts, so they are read for the counts that reach the page.
+	// absence_count counts distinct periods, as the cursor does: a transferred student can miss one period in two sections.
 	rows, err := database.QueryAll[api.Absentee](ctx, h.DB, `
 		WITH absences AS (
-			SELECT student_id, count(*) AS absence_count, bit_or(1 << period) AS period_bits, min(label COLLATE "C") AS section_label
+			SELECT student_id, bit_count(bit_or(1 << period)::bit(9)) AS absence_count, bit_or(1 << period) AS period_bits,
+				min(label COLLATE "C") AS section_label
 			FROM attendance_sessions AS sessions
 			JOIN sections ON sections.institution_id = $1 AND sections.id = section_id
 			CROSS JOIN LATERAL (

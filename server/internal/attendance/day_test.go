@@ -112,6 +112,24 @@ func TestAbsenteePagesContinueFromEqualCountsToLowerOnes(t *testing.T) {
 	assert.Equal(t, []string{"Bhavna Iyer[1 8]", "Diya Menon[1 8]", "Aarav Shah[1]"}, rows)
 }
 
+func TestAbsenteePagesCountAPeriodMissedInTwoSectionsOnce(t *testing.T) {
+	college := newFixture(t)
+	college.submitSession(today, 1, "absent", "absent", "absent")
+	college.submitSession(today, 2, "present", "present", "absent")
+	nextSectionID := college.AddSection("B.Sc Physics", 1, "B")
+	college.Admin.Post("/students/"+college.studentIDs[0].String()+"/transfers", apitest.Object{"sectionId": nextSectionID, "date": today}).
+		ExpectStatus(http.StatusCreated)
+	submit := college.buildSubmit(today, 1, "absent")
+	submit["sectionId"] = nextSectionID
+	college.Admin.Post("/attendance-sessions", submit).ExpectStatus(http.StatusCreated)
+
+	first := apitest.Decode[api.AbsenteeList](college.Admin.Get("/attendance/absentees?limit=1"))
+	second := apitest.Decode[api.AbsenteeList](college.Admin.Get("/attendance/absentees?cursor=" + *first.NextCursor))
+
+	names := mapItems(append(first.Items, second.Items...), func(absentee api.Absentee) string { return absentee.Name })
+	assert.Equal(t, []string{"Diya Menon", "Aarav Shah", "Bhavna Iyer"}, names)
+}
+
 func TestPrefetchHasTheCallersSectionsWithDatedMembers(t *testing.T) {
 	college := newFixture(t)
 	college.AddSection("B.Sc Physics", 2, "A")
