@@ -12,6 +12,7 @@ import (
 
 	"rostra/internal/calendar"
 	"rostra/internal/database"
+	"rostra/internal/percentage"
 	"rostra/internal/reportquery"
 )
 
@@ -69,7 +70,7 @@ func CountByStudent(ctx context.Context, db database.Querier, scope reportquery.
 	}
 	students := slices.DeleteFunc(counter.students, func(student StudentCounts) bool { return student.EntryCount == 0 })
 	for index, student := range students {
-		students[index].Percentage = computePercentage(student.AttendedCount, student.EntryCount)
+		students[index].Percentage = percentage.Compute(student.AttendedCount, student.EntryCount)
 	}
 	if belowTargetOnly {
 		students = slices.DeleteFunc(students, func(student StudentCounts) bool { return student.Percentage >= target })
@@ -152,9 +153,4 @@ func countBits(days []byte) (count int) {
 		count += bits.OnesCount8(day)
 	}
 	return count
-}
-
-// computePercentage rounds half up to one decimal, as the SQL function compute_percentage does.
-func computePercentage(part, total int) float64 {
-	return float64((part*2000+total)/(total*2)) / 10
 }

@@ -11,6 +11,7 @@ import (
 
 	"rostra/api"
 	"rostra/internal/database"
+	"rostra/internal/percentage"
 	"rostra/internal/session"
 )
 
@@ -37,8 +38,7 @@ func (t *markTotals) add(other markTotals) {
 func (t *markTotals) buildSummary() api.ResultSummary {
 	summary := api.ResultSummary{MarkCount: t.markCount, BandCounts: t.bandCounts[:]}
 	if t.markCount > 0 {
-		// Rounded half up to one decimal, as compute_percentage does.
-		summary.Percentage = new(float64((t.marks*2000+t.maxMarks)/(t.maxMarks*2)) / 10)
+		summary.Percentage = new(percentage.Compute(t.marks, t.maxMarks))
 		summary.HighestPercentage, summary.LowestPercentage = &t.highestPercentage, &t.lowestPercentage
 	}
 	return summary
