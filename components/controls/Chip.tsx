@@ -69,7 +69,13 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const useStyles = createStyles((colors) => ({
-  target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, maxWidth: 280, justifyContent: 'center' },
+  target: {
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: 280,
+    justifyContent: 'center',
+  },
   chip: {
     minHeight: 36,
     flexDirection: 'row',

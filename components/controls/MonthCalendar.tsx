@@ -122,5 +122,5 @@ const useStyles = createStyles((colors) => ({
     borderColor: 'transparent',
   },
   selected: { borderColor: colors.text },
-  mark: { lineHeight: 12 },
+  mark: { lineHeight: 12, minWidth: sizes.touchTarget - 2, textAlign: 'center' },
 }));

@@ -16,7 +16,7 @@ export function SuggestionField<Input extends FieldValues, Output>({
   const { field } = useController({ control: fieldProps.form.control, name: fieldProps.name });
   return (
     <Column gap="sm">
-      <TextField placeholder={suggestions.length > 0 ? 'Choose below, or type' : undefined} {...fieldProps} />
+      <TextField placeholder={suggestions.length > 0 ? 'Choose or type' : undefined} {...fieldProps} />
       {suggestions.length > 0 && (
         <ChipRow>
           {suggestions.map((suggestion) => (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/base/Badge';
 import { Icon } from '@/components/base/Icon';
 import { IconTile } from '@/components/base/IconTile';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import { joinDetails, pluralize } from '@/core/format/text';
@@ -49,12 +50,15 @@ export function ClassRow({ dayClass, dateLabel }: { dayClass: DayClass; dateLabe
   const { subject, sectionLabel, period, state } = dayClass;
   const slot = getClassSlot(dayClass);
   const hasDraft = useAppSelector((rootState) => selectDraft(rootState, formatSlotKey(slot)) !== undefined);
+  // With large text, the subject needs the tile's width, so the period is named in the subtitle.
+  const hasLargeText = useHasLargeText();
+  const periodLabel = hasLargeText && period !== null && `Period ${period}`;
   const stateBadge = state === 'unmarked' ? undefined : <ClassStateBadge state={state} />;
   return (
     <ListRow
       title={subject || sectionLabel}
-      subtitle={joinDetails(dateLabel, subject && sectionLabel, describeClass(dayClass))}
-      leading={<PeriodTile period={period} state={state} />}
+      subtitle={joinDetails(dateLabel, periodLabel, subject && sectionLabel, describeClass(dayClass))}
+      leading={!hasLargeText && <PeriodTile period={period} state={state} />}
       trailing={hasDraft && state !== 'refused' ? <Badge tone="primary" label="Draft" /> : stateBadge}
       onPress={() => openClassScreen(slot)}
     />

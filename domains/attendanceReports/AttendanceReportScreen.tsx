@@ -5,10 +5,12 @@ import Table from 'lucide-react-native/icons/table';
 import { z } from 'zod';
 
 import { Row } from '@/components/base/Stack';
+import { BarsPlaceholder } from '@/components/charts/placeholders';
 import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { listOptions } from '@/components/controls/options';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
@@ -90,6 +92,12 @@ function RelatedReports({ filter }: { filter: ReportFilter }) {
   );
 }
 
+const skeleton = (
+  <LoadingRegion>
+    <BarsPlaceholder />
+  </LoadingRegion>
+);
+
 export function AttendanceReportScreen() {
   const { formatNumber } = useFormat();
   const target = useMe().institution.attendanceTarget;
@@ -151,6 +159,7 @@ export function AttendanceReportScreen() {
       <PagedList
         resource={{ ...list, refresh, error }}
         subject="the attendance report"
+        skeleton={skeleton}
         header={
           <>
             <AttendanceTrendCard resource={report} filter={filter} target={target} />

@@ -1,7 +1,8 @@
 import { Card } from '@/components/base/Card';
 import { Row } from '@/components/base/Stack';
 import { PercentageChart } from '@/components/charts/PercentageChart';
-import { CardSkeleton } from '@/components/feedback/Skeleton';
+import { ChartPlaceholder } from '@/components/charts/placeholders';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import type { AttendanceReport } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
 import { formatPercentage } from '@/core/format/text';
@@ -11,13 +12,15 @@ import { comparePercentages } from '@/domains/reports/comparison';
 import { createDayPoints } from '@/domains/reports/timeSeries';
 import { openReport, type ReportFilter } from '@/domains/reports/useReportFilter';
 
-/** The loaded card's height, which keeps the list below it still while another range loads. */
-const PLACEHOLDER_HEIGHT = 280;
-
 type Props = { resource: Resource<AttendanceReport>; filter: ReportFilter; target: number };
 
 export function AttendanceTrendCard({ resource: { data: report, error }, filter, target }: Props) {
-  if (!report) return error ? null : <CardSkeleton height={PLACEHOLDER_HEIGHT} />;
+  if (!report)
+    return error ? null : (
+      <LoadingRegion>
+        <ChartPlaceholder />
+      </LoadingRegion>
+    );
   return (
     <Card>
       <Row spread wrap>

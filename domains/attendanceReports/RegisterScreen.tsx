@@ -10,7 +10,6 @@ import { Chip } from '@/components/controls/Chip';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen, useContentInsets } from '@/components/layout/Screen';
 import { PickerSheet } from '@/components/overlays/PickerSheet';
@@ -27,6 +26,7 @@ import { spacing } from '@/tokens/layout';
 
 import { DayLegend } from './DayLegend';
 import { RegisterGrid } from './RegisterGrid';
+import { RegisterSkeleton } from './RegisterSkeleton';
 import { createRegisterColumns } from './csvColumns';
 
 function RegisterToolbar({ sections, section, month }: { sections?: Section[]; section: Section; month: DateRange }) {
@@ -63,7 +63,9 @@ function RegisterToolbar({ sections, section, month }: { sections?: Section[]; s
 export function RegisterScreen() {
   const params = useLocalSearchParams<{ sectionId?: string; month?: string }>();
   const staffId = useMe().staff.id;
-  const month = getMonthRange(z.iso.date().catch(useToday()).parse(params.month));
+  const today = useToday();
+  const month = getMonthRange(z.iso.date().catch(today).parse(params.month));
+  const isPastMonth = month.to < today;
   const sectionList = useResource('listSections', undefined);
   const sections = sectionList.data?.items;
   const section =
@@ -105,11 +107,20 @@ export function RegisterScreen() {
           <ResourceView
             resource={combineResources({ sectionList, register })}
             subject="the register"
-            skeleton={<ListSkeleton />}
+            skeleton={<RegisterSkeleton />}
           >
             {(data) =>
               data.register.students.length === 0 ? (
-                <EmptyState icon={Users} title="No students this month" message="Choose another month or section." />
+                <EmptyState
+                  icon={Users}
+                  title="No students this month"
+                  message="Choose another month or section."
+                  action={
+                    isPastMonth
+                      ? { label: 'Show this month', onPress: () => router.setParams({ month: today }) }
+                      : undefined
+                  }
+                />
               ) : (
                 <>
                   <RegisterGrid register={data.register} refreshes={register} />

@@ -4,7 +4,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
+import { BarsPlaceholder, RingPlaceholder } from '@/components/charts/placeholders';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import { RingSummary } from '@/components/meters/RingSummary';
 import type { Student, StudentAttendanceSummary } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
@@ -48,13 +50,20 @@ function SummaryCard({ summary, target, note }: { summary: StudentAttendanceSumm
   );
 }
 
+const skeleton = (
+  <LoadingRegion>
+    <RingPlaceholder />
+    <BarsPlaceholder />
+  </LoadingRegion>
+);
+
 export function StudentAttendanceTab({ student }: { student: Student }) {
   const today = useToday();
   const { attendanceTarget: target, academicYearStart, academicYearEnd } = useMe().institution;
   const range = getSummaryRange(student, { from: academicYearStart, to: academicYearEnd });
   const resource = useResource('getStudentAttendance', { id: student.id, ...range });
   return (
-    <ResourceView resource={resource} subject="attendance" hideOfflineNotice>
+    <ResourceView resource={resource} subject="attendance" skeleton={skeleton} hideOfflineNotice>
       {(summary) => (
         <>
           <SummaryCard

@@ -4,11 +4,13 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 
+import { BarsPlaceholder, RingPlaceholder } from '@/components/charts/placeholders';
 import { ChipRow } from '@/components/controls/Chip';
 import { FilterChip } from '@/components/controls/FilterChip';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import { useCsvExport } from '@/components/feedback/useCsvExport';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
@@ -24,6 +26,13 @@ import { listResultRows } from './resultRows';
 function formatExam({ term, exam }: ExamLabel) {
   return `${exam}, ${term}`;
 }
+
+const skeleton = (
+  <LoadingRegion>
+    <RingPlaceholder />
+    <BarsPlaceholder />
+  </LoadingRegion>
+);
 
 export function ResultsScreen() {
   const currentYear = useMe().institution.academicYear;
@@ -98,7 +107,7 @@ export function ResultsScreen() {
       }
       refreshes={report}
     >
-      <ResourceView resource={report} subject="results">
+      <ResourceView resource={report} subject="results" skeleton={skeleton}>
         {(data) =>
           data.items.length > 0 ? (
             <ResultsView report={data} />

@@ -4,9 +4,11 @@ import { useState } from 'react';
 
 import { Card } from '@/components/base/Card';
 import { Column } from '@/components/base/Stack';
+import { BarsPlaceholder, RingPlaceholder } from '@/components/charts/placeholders';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import type { MarkRecord, Student } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
@@ -16,6 +18,13 @@ import { ExamCard } from './ExamCard';
 import { MarkFormSheet } from './MarkFormSheet';
 import { MarksSummary } from './MarksSummary';
 import { groupExamsByTerm } from './markRules';
+
+const skeleton = (
+  <LoadingRegion>
+    <RingPlaceholder />
+    <BarsPlaceholder />
+  </LoadingRegion>
+);
 
 export function StudentMarksTab({ student }: { student: Student }) {
   const canEdit = useCan('createMark');
@@ -33,7 +42,7 @@ export function StudentMarksTab({ student }: { student: Student }) {
   const addAction = canEdit ? { label: 'Add mark', icon: Plus, onPress: addMark } : undefined;
   return (
     <>
-      <ResourceView resource={studentMarks} subject="marks" hideOfflineNotice>
+      <ResourceView resource={studentMarks} subject="marks" skeleton={skeleton} hideOfflineNotice>
         {({ items, exams }) =>
           exams.length === 0 ? (
             <Card>

@@ -1,4 +1,6 @@
+import { BarsPlaceholder, ChartPlaceholder } from '@/components/charts/placeholders';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import type { AdmissionReport } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { useFormat } from '@/core/format/useFormat';
@@ -43,6 +45,13 @@ function AdmissionCards({ report, filter }: { report: AdmissionReport; filter: R
   );
 }
 
+const skeleton = (
+  <LoadingRegion>
+    <ChartPlaceholder />
+    <BarsPlaceholder />
+  </LoadingRegion>
+);
+
 export function AdmissionReportScreen() {
   const filter = useReportFilter();
   const resource = useResource('getAdmissionReport', filter);
@@ -57,7 +66,7 @@ export function AdmissionReportScreen() {
         createLoadedSource('Enrolment by department and year', resource.data?.enrolment, enrolmentColumns),
       ]}
     >
-      <ResourceView resource={resource} subject="the admission report">
+      <ResourceView resource={resource} subject="the admission report" skeleton={skeleton}>
         {(report) => <AdmissionCards report={report} filter={filter} />}
       </ResourceView>
     </ReportScreen>

@@ -1,5 +1,7 @@
 import { Row } from '@/components/base/Stack';
+import { BarsPlaceholder, StatRowPlaceholder } from '@/components/charts/placeholders';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import { useResource } from '@/core/api/useResource';
 import { pluralize } from '@/core/format/text';
 
@@ -9,6 +11,13 @@ import { ReportScreen } from './ReportScreen';
 import { enquiryColumns, enquiryGroupColumns } from './csvColumns';
 import { createListSource, createLoadedSource } from './csvSources';
 import { useReportFilter } from './useReportFilter';
+
+const skeleton = (
+  <LoadingRegion>
+    <StatRowPlaceholder />
+    <BarsPlaceholder />
+  </LoadingRegion>
+);
 
 export function EnquiryReportScreen() {
   const filter = useReportFilter();
@@ -23,7 +32,7 @@ export function EnquiryReportScreen() {
         createLoadedSource('Enquiry breakdowns', resource.data?.groups, enquiryGroupColumns),
       ]}
     >
-      <ResourceView resource={resource} subject="the enquiry report">
+      <ResourceView resource={resource} subject="the enquiry report" skeleton={skeleton}>
         {(report) => {
           if (report.total === 0) return <NoReportRows filter={filter} />;
           const cardProps = { report, filter };

@@ -1,5 +1,7 @@
 import { Row } from '@/components/base/Stack';
+import { ChartPlaceholder, StatRowPlaceholder } from '@/components/charts/placeholders';
 import { ResourceView } from '@/components/feedback/ResourceView';
+import { LoadingRegion } from '@/components/feedback/Skeleton';
 import { StatCard } from '@/components/meters/StatCard';
 import type { AdmissionReport, AttendanceReport, EnquiryReport } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
@@ -52,6 +54,14 @@ function HeadlineStats({ filter, enquiries, attendance, admissions }: StatsProps
   );
 }
 
+const skeleton = (
+  <LoadingRegion>
+    <StatRowPlaceholder />
+    <StatRowPlaceholder />
+    <ChartPlaceholder />
+  </LoadingRegion>
+);
+
 export function OverviewScreen() {
   const filter = useReportFilter();
   const reports = combineResources({
@@ -78,7 +88,7 @@ export function OverviewScreen() {
         createListSource('Admissions', 'listAdmissionReportRows', filter, reportStudentColumns),
       ]}
     >
-      <ResourceView resource={reports} subject="the reports">
+      <ResourceView resource={reports} subject="the reports" skeleton={skeleton}>
         {(data) => (
           <>
             <HeadlineStats filter={filter} {...data} />

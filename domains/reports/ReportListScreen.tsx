@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
+import { PageSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/lists/PagedList';
@@ -77,6 +78,7 @@ export function ReportListScreen<Name extends PagedQueryName>(props: Props<Name>
       <PagedList
         resource={resource}
         subject="this report"
+        skeleton={<PageSkeleton />}
         header={resource.data && resource.items.length > 0 ? <SummaryCard {...getSummary(resource.data)} /> : undefined}
         getKey={getKey}
         renderItem={renderItem}

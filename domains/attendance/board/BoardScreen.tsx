@@ -8,9 +8,12 @@ import { useState } from 'react';
 import { RefusedSubmits } from '../RefusedSubmits';
 import { useDateButton } from '../useDateButton';
 import { Badge } from '@/components/base/Badge';
+import { Column } from '@/components/base/Stack';
+import { RingPlaceholder } from '@/components/charts/placeholders';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { Notice } from '@/components/feedback/Notice';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
@@ -46,6 +49,13 @@ function CorrectionsNotice() {
     <Notice tone="primary" icon={FilePen} message={pluralize(requestCount, 'correction request')} action={action} />
   );
 }
+
+const skeleton = (
+  <Column>
+    <RingPlaceholder />
+    <ListSkeleton />
+  </Column>
+);
 
 export function BoardScreen() {
   const { date, isToday, dateButton } = useDateButton();
@@ -93,7 +103,7 @@ export function BoardScreen() {
           message="Every class that has started is marked."
         />
       );
-    if (departmentId) return <NoResults onClear={() => setDepartmentId(undefined)} />;
+    if (departmentId) return <NoResults criteria="filters" onClear={() => setDepartmentId(undefined)} />;
     return (
       <EmptyState
         icon={CalendarCheck}
@@ -120,6 +130,7 @@ export function BoardScreen() {
         <PagedList
           resource={presentAsSinglePage(board, view === 'waiting' ? waitingSections : sections)}
           subject="the board"
+          skeleton={skeleton}
           header={listHeader}
           getKey={({ id }) => id}
           renderItem={(section) => (

@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   cells: { gap: 3 },
   wideCells: { width: '100%' },
   cell: { minWidth: 23, minHeight: 28, borderRadius: 7, alignItems: 'center', justifyContent: 'center' },
-  narrowCell: { minWidth: 16, borderRadius: 5 },
+  narrowCell: { minWidth: 14, borderRadius: 5 },
   wideCell: { flex: 1 },
 });

@@ -38,13 +38,11 @@ export function CorrectionCard({ correction, isApplying, onApply, onDecline }: P
               {requestedByName}
             </AppText>
             <AppText variant="caption" color="muted">
-              {joinDetails(`${formatRelativeDate(date, today)}, period ${period}`, sectionLabel)}
+              {joinDetails(sectionLabel, subject)}
             </AppText>
-            {!!subject && (
-              <AppText variant="caption" color="muted" numberOfLines={1}>
-                {subject}
-              </AppText>
-            )}
+            <AppText variant="caption" color="muted">
+              {formatRelativeDate(date, today)}, period {period}
+            </AppText>
           </Column>
         </Row>
       </Touchable>

@@ -12,7 +12,7 @@ import { selectSubmitItems } from '../submits';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { FormSkeleton, ListSkeleton } from '@/components/feedback/Skeleton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { PickerBox } from '@/components/forms/PickerBox';
 import { NavigationHeader } from '@/components/layout/Header';
@@ -78,7 +78,9 @@ export function ChooseClassScreen(initial: { sectionId?: string; date?: string }
   return (
     <ScrollScreen header={<NavigationHeader title="Choose a class" />} refreshes={sections}>
       <OfflineNotice resource={sections} />
-      {!section && !sections.data && <ResourcePlaceholder resource={sections} subject="the sections" />}
+      {!section && !sections.data && (
+        <ResourcePlaceholder resource={sections} subject="the sections" skeleton={<FormSkeleton />} />
+      )}
       {!section && sections.data && (
         <EmptyState
           icon={Users}

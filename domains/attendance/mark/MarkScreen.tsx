@@ -3,11 +3,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useState } from 'react';
 
 import type { ClassSlot } from '../classSlot';
+import { STATUSES } from '../marks';
 import { isConflict, selectSubmitItem } from '../submits';
+import { Column, Row } from '@/components/base/Stack';
 import { IconButton } from '@/components/controls/IconButton';
 import { SearchField } from '@/components/controls/SearchField';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { ListSkeleton, Placeholder } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen, ScrollScreen } from '@/components/layout/Screen';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
@@ -16,6 +18,7 @@ import { formatRelativeDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
+import { radii } from '@/tokens/layout';
 
 import { CompareView } from './CompareView';
 import { HistorySheet } from './HistorySheet';
@@ -104,6 +107,19 @@ function ClassView({ slot, slotLabel, roster, rosterResource, sessions }: Props)
   );
 }
 
+const skeleton = (
+  <Column>
+    <Row gap="sm">
+      {STATUSES.map((status) => (
+        <Column key={status} grow>
+          <Placeholder width="100%" height={64} radius={radii.button} />
+        </Column>
+      ))}
+    </Row>
+    <ListSkeleton rowCount={9} />
+  </Column>
+);
+
 /** Marks, edits or watches one class. */
 export function MarkScreen({ sectionId, date, period }: ClassSlot) {
   const slot = useMemo(() => ({ sectionId, date, period }), [sectionId, date, period]);
@@ -119,7 +135,6 @@ export function MarkScreen({ sectionId, date, period }: ClassSlot) {
   }, [isWaiting]);
 
   if (roster && !isWaiting) return <ClassView {...{ slot, slotLabel, roster, rosterResource, sessions }} />;
-  const skeleton = <ListSkeleton rowCount={9} />;
   return (
     <ScrollScreen header={<NavigationHeader title={roster?.sectionLabel ?? 'Attendance'} subtitle={slotLabel} />}>
       {roster ? (

@@ -54,7 +54,7 @@ export function RosterList({ openClass, query, onClearQuery, header, refreshes }
       ListHeaderComponent={header}
       ListEmptyComponent={
         openClass.students.length > 0 ? (
-          <NoResults onClear={onClearQuery} />
+          <NoResults criteria="search" onClear={onClearQuery} />
         ) : (
           <EmptyState
             icon={Users}
