@@ -14,7 +14,7 @@ import { Button } from '@/components/controls/Button';
 import { ContactActions } from '@/components/controls/ContactActions';
 import { Notice } from '@/components/feedback/Notice';
 import { ResourceView } from '@/components/feedback/ResourceView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { ListSkeleton, ProfileSkeleton } from '@/components/feedback/Skeleton';
 import { useAction } from '@/components/feedback/useAction';
 import { NavigationHeader } from '@/components/layout/Header';
 import { PersonHeader } from '@/components/layout/PersonHeader';
@@ -24,7 +24,7 @@ import { DetailRow } from '@/components/lists/DetailRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ActionMenu } from '@/components/overlays/ActionMenu';
 import { type Enquiry, type FollowUpList, useUpdateEnquiryMutation } from '@/core/api/generated/endpoints';
-import type { Resource } from '@/core/api/resource';
+import { combineRefresh, type Resource } from '@/core/api/resource';
 import { useResource } from '@/core/api/useResource';
 import { joinDetails } from '@/core/format/text';
 
@@ -41,11 +41,6 @@ export function EnquiryScreen({ enquiryId }: { enquiryId: string }) {
   const [openSheet, setOpenSheet] = useState<'followUp' | 'lost'>();
   const enquiry = resource.data;
   const closeSheet = () => setOpenSheet(undefined);
-
-  function refreshAll() {
-    resource.refresh();
-    followUps.refresh();
-  }
 
   function renderFooter() {
     if (enquiry?.studentId) {
@@ -74,9 +69,9 @@ export function EnquiryScreen({ enquiryId }: { enquiryId: string }) {
         />
       }
       footer={renderFooter()}
-      refreshes={{ ...resource, refresh: refreshAll }}
+      refreshes={combineRefresh(resource, followUps)}
     >
-      <ResourceView resource={resource} subject="this enquiry">
+      <ResourceView resource={resource} subject="this enquiry" skeleton={<ProfileSkeleton />}>
         {(loaded) => <EnquiryDetails enquiry={loaded} followUps={followUps} />}
       </ResourceView>
       {openSheet === 'followUp' && <FollowUpSheet enquiryId={enquiryId} onClose={closeSheet} />}

@@ -27,6 +27,7 @@ import { spacing } from '@/tokens/layout';
 
 import { EditReceiptSheet } from './EditReceiptSheet';
 import { VoidReceiptSheet } from './VoidReceiptSheet';
+import { isReceiptVoid } from './feeRules';
 import { listReceiptDetails } from './receiptHtml';
 import { useReceiptDocument } from './useReceiptDocument';
 
@@ -50,7 +51,7 @@ type Props = { receipt: FeeCollection };
 
 function ReceiptMenu({ receipt }: Props) {
   const [openSheet, setOpenSheet] = useState<'edit' | 'void'>();
-  const canChange = useCan('updateFeeCollection') && !receipt.voidedAt;
+  const canChange = useCan('updateFeeCollection') && !isReceiptVoid(receipt);
   const closeSheet = () => setOpenSheet(undefined);
   const openStudent = () => router.push(`/students/${receipt.studentId}?tab=fees`);
   return (
@@ -71,7 +72,7 @@ function ReceiptMenu({ receipt }: Props) {
 
 function ReceiptDetails({ receipt }: Props) {
   const { formatMoney } = useFormat();
-  const isVoid = receipt.voidedAt !== null;
+  const isVoid = isReceiptVoid(receipt);
   return (
     <>
       {isVoid && <Notice tone="danger" icon={Ban} message={`Void: ${receipt.voidReason}`} />}

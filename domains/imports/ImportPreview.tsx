@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -62,7 +63,7 @@ function RowCounts({ report }: { report: ImportReport }) {
 function PreviewFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   if (isApiError(error) && isTransientError(error))
     return <ErrorState title="Couldn’t check the file" error={error} onRetry={onRetry} />;
-  return <EmptyState icon={FileX} title="This can’t be imported" message={describeError(error, fileErrorMessages)} />;
+  return <EmptyState icon={FileX} tone="danger" title="This can’t be imported" message={describeError(error, fileErrorMessages)} />;
 }
 
 type Props = { kind: ImportKind; file: PickedFile; onPickFile: () => void; onImported: (report: ImportReport) => void };
@@ -109,7 +110,7 @@ export function ImportPreview({ kind, file, onPickFile, onImported }: Props) {
             />
           )}
           {needsAnotherFile ? (
-            <Button variant="tinted" label="Choose another file" onPress={onPickFile} />
+            <Button icon={FileUp} label="Choose another file" onPress={onPickFile} />
           ) : (
             <Button
               label={submitLabel}

@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
 import { Row } from '@/components/base/Stack';
 import { type DayState, MonthCalendar } from '@/components/controls/MonthCalendar';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import type { LeaveRequest } from '@/core/api/generated/endpoints';
 import { presentAsSinglePage } from '@/core/api/presentAsSinglePage';
 import { useResource } from '@/core/api/useResource';
@@ -44,12 +45,16 @@ export function AwayCalendar() {
   const [date, setDate] = useState(today);
   const calendar = useResource('getLeaveCalendar', getMonthRange(date));
   const requests = calendar.data?.items ?? [];
+  const hasFailed = calendar.error !== undefined && calendar.data === undefined;
   return (
     <PagedList
       resource={presentAsSinglePage(calendar, listRequestsOn(date, requests))}
       subject="who’s away"
+skeleton={<ListSkeleton rowCount={2} />}
       getKey={(request) => request.id}
       header={
+// A calendar without marks would say that nobody is away.
+!hasFailed &&
         <>
           <MonthCalendar
             month={date}
@@ -70,7 +75,7 @@ export function AwayCalendar() {
         <ListRow
           title={request.staffName}
           subtitle={joinDetails(request.departmentName ?? roleLabels[request.role], summarizeRequest(request, today))}
-          leading={<Avatar name={request.staffName} />}
+          leading={<RowAvatar name={request.staffName} />}
           trailing={
             request.status === 'pending' ? (
               <LeaveStatusBadge status="pending" />

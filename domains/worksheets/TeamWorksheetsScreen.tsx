@@ -4,17 +4,18 @@ import Check from 'lucide-react-native/icons/check';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
 import { Row } from '@/components/base/Stack';
 import { Chip, ChipRow } from '@/components/controls/Chip';
 import { DateStepper } from '@/components/controls/DateStepper';
 import { IconButton } from '@/components/controls/IconButton';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { PageSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import { CountTile } from '@/components/meters/CountTile';
 import type { MemberWorksheetStatus, WorksheetStatus } from '@/core/api/generated/endpoints';
 import { presentAsSinglePage } from '@/core/api/presentAsSinglePage';
@@ -45,7 +46,7 @@ function MemberRow({ member }: { member: MemberWorksheetStatus }) {
     <ListRow
       title={staffName}
       subtitle={joinDetails(roleLabels[role], departmentName)}
-      leading={<Avatar name={staffName} />}
+      leading={<RowAvatar name={staffName} />}
       trailing={
         totalHours === null ? (
           <Badge label={statusLabels[status]} tone={statusTones[status]} />
@@ -79,7 +80,8 @@ export function TeamWorksheetsScreen() {
     >
       <PagedList
         resource={presentAsSinglePage(statuses, filterMembers(status))}
-        subject="the team’s worksheets"
+        subject="the worksheets"
+skeleton={<PageSkeleton />}
         getKey={(member) => member.staffId}
         renderItem={(member) => <MemberRow member={member} />}
         header={
