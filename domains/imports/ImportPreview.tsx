@@ -63,7 +63,14 @@ function RowCounts({ report }: { report: ImportReport }) {
 function PreviewFailure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   if (isApiError(error) && isTransientError(error))
     return <ErrorState title="Couldn’t check the file" error={error} onRetry={onRetry} />;
-  return <EmptyState icon={FileX} tone="danger" title="This can’t be imported" message={describeError(error, fileErrorMessages)} />;
+  return (
+    <EmptyState
+      icon={FileX}
+      tone="danger"
+      title="This can’t be imported"
+      message={describeError(error, fileErrorMessages)}
+    />
+  );
 }
 
 type Props = { kind: ImportKind; file: PickedFile; onPickFile: () => void; onImported: (report: ImportReport) => void };

@@ -50,26 +50,27 @@ export function AwayCalendar() {
     <PagedList
       resource={presentAsSinglePage(calendar, listRequestsOn(date, requests))}
       subject="who’s away"
-skeleton={<ListSkeleton rowCount={2} />}
+      skeleton={<ListSkeleton rowCount={2} />}
       getKey={(request) => request.id}
       header={
-// A calendar without marks would say that nobody is away.
-!hasFailed &&
-        <>
-          <MonthCalendar
-            month={date}
-            onMonthChange={setDate}
-            selectedDate={date}
-            onSelectDate={setDate}
-            getDayState={(day) => presentDay(listRequestsOn(day, requests))}
-          >
-            <Row gap="sm" wrap>
-              <Badge tone="primary" label={`${AWAY_MARK} Away`} />
-              <Badge tone="warning" label={`${PENDING_MARK} Waiting for a decision`} />
-            </Row>
-          </MonthCalendar>
-          <SectionHeader title={date === today ? 'Today' : formatDate(date, 'EEEE, d MMMM')} />
-        </>
+        // A calendar without marks would say that nobody is away.
+        !hasFailed && (
+          <>
+            <MonthCalendar
+              month={date}
+              onMonthChange={setDate}
+              selectedDate={date}
+              onSelectDate={setDate}
+              getDayState={(day) => presentDay(listRequestsOn(day, requests))}
+            >
+              <Row gap="sm" wrap>
+                <Badge tone="primary" label={`${AWAY_MARK} Away`} />
+                <Badge tone="warning" label={`${PENDING_MARK} Waiting for a decision`} />
+              </Row>
+            </MonthCalendar>
+            <SectionHeader title={date === today ? 'Today' : formatDate(date, 'EEEE, d MMMM')} />
+          </>
+        )
       }
       renderItem={(request) => (
         <ListRow

@@ -18,7 +18,11 @@ export function RolloverCounts({ result }: { result: RolloverResult }) {
     <Row wrap gap="sm" align="stretch">
       <CountTile tone="primary" label="Promoted" value={formatNumber(result.promotedCount)} />
       <CountTile tone="success" label="Graduated" value={formatNumber(result.graduatedCount)} />
-      <CountTile tone={result.heldBackCount > 0 ? 'warning' : 'neutral'} label="Held back" value={formatNumber(result.heldBackCount)} />
+      <CountTile
+        tone={result.heldBackCount > 0 ? 'warning' : 'neutral'}
+        label="Held back"
+        value={formatNumber(result.heldBackCount)}
+      />
     </Row>
   );
 }

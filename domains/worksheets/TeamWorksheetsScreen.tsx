@@ -81,7 +81,7 @@ export function TeamWorksheetsScreen() {
       <PagedList
         resource={presentAsSinglePage(statuses, filterMembers(status))}
         subject="the worksheets"
-skeleton={<PageSkeleton />}
+        skeleton={<PageSkeleton />}
         getKey={(member) => member.staffId}
         renderItem={(member) => <MemberRow member={member} />}
         header={
