@@ -1,6 +1,7 @@
 import { Row } from '../base/Stack';
 import { Button } from '../controls/Button';
 import { useAndroidBack } from '../layout/useAndroidBack';
+import { useHasLargeText } from '../layout/useHasLargeText';
 
 type Props = {
   nextLabel: string;
@@ -13,9 +14,12 @@ type Props = {
 /** The footer of a form with steps. */
 export function StepButtons({ nextLabel, isBusy, onNext, onPrevious }: Props) {
   useAndroidBack(isBusy ? undefined : onPrevious);
+  const hasLargeText = useHasLargeText();
   return (
     <Row wrap gap="sm" align="stretch">
-      {onPrevious && <Button variant="tinted" label="Previous" disabled={isBusy} onPress={onPrevious} />}
+      {onPrevious && (
+        <Button grow={hasLargeText} variant="tinted" label="Previous" disabled={isBusy} onPress={onPrevious} />
+      )}
       <Button grow label={nextLabel} isBusy={isBusy} onPress={onNext} />
     </Row>
   );

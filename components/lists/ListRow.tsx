@@ -38,7 +38,12 @@ export function ListRow({ title, subtitle, leading, trailing, action, onPress }:
               {title}
             </AppText>
             {!!subtitle && (
-              <AppText variant="caption" color="muted" numberOfLines={Math.round(MAX_SUBTITLE_LINES * fontScale)}>
+              <AppText
+                variant="caption"
+                color="muted"
+                style={styles.subtitle}
+                numberOfLines={Math.round(MAX_SUBTITLE_LINES * fontScale)}
+              >
                 {subtitle}
               </AppText>
             )}
@@ -72,5 +77,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, flexShrink: 1 },
+  // Two lines then match a 40-point `leading`. FlashList ignores a 1-point change in height, which hides dividers.
+  subtitle: { marginTop: 1 },
   action: { flexDirection: 'row', gap: spacing.xs, marginLeft: -spacing.xs, paddingRight: 10 },
 });

@@ -40,7 +40,7 @@ export function PayerSearchScreen() {
         )}
         empty={
           search.query ? (
-            <NoResults onClear={() => search.setText('')} />
+            <NoResults criteria="search" onClear={() => search.setText('')} />
           ) : (
             <EmptyState
               icon={GraduationCap}

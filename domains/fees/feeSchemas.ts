@@ -7,7 +7,7 @@ import { parseAmount } from './parseAmount';
 /** The limit of the contract's amounts. */
 const MAX_AMOUNT = 999_999_999.99;
 
-function createAmountSchema(locale: string) {
+export function createAmountSchema(locale: string) {
   const example = new Intl.NumberFormat(locale, { minimumFractionDigits: 2 }).format(12500.5);
   const messagesByError = {
     malformed: `Enter an amount like ${example}`,

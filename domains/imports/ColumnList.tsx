@@ -15,7 +15,7 @@ const dateFields: ImportField[] = ['dob', 'admissionDate', 'leftOn'];
 
 function formatField({ field }: ImportColumn, dateOrder: string | null) {
   if (!dateOrder || !dateFields.includes(field)) return fieldLabels[field];
-  return `${fieldLabels[field]} (${dateOrder === 'day_first' ? 'day' : 'month'} first)`;
+  return `${fieldLabels[field]} (${dateOrder === 'day_first' ? 'day' : 'month'}\u00a0first)`;
 }
 
 function getColumnTitle({ header }: ImportColumn, index: number) {

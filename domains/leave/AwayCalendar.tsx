@@ -8,6 +8,7 @@ import { type DayState, MonthCalendar } from '@/components/controls/MonthCalenda
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { SectionHeader } from '@/components/layout/SectionHeader';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
 import { RowAvatar } from '@/components/lists/RowAvatar';
@@ -24,16 +25,16 @@ import { summarizeRequest, typeLabels } from './leaveText';
 
 const AWAY_MARK = '●';
 const PENDING_MARK = '○';
-const MAX_MARK_COUNT = 2;
 
-function presentDay(requests: LeaveRequest[]): DayState | undefined {
+/** More than `maxMarkCount` requests are shown as a number. */
+function presentDay(requests: LeaveRequest[], maxMarkCount: number): DayState | undefined {
   const awayCount = requests.filter((request) => request.status === 'approved').length;
   const pendingCount = requests.length - awayCount;
   if (requests.length === 0) return undefined;
   return {
     tone: pendingCount > 0 ? 'warning' : 'primary',
     mark:
-      requests.length > MAX_MARK_COUNT
+      requests.length > maxMarkCount
         ? `${requests.length}${AWAY_MARK}`
         : AWAY_MARK.repeat(awayCount) + PENDING_MARK.repeat(pendingCount),
     description: joinDetails(`${awayCount} away`, pendingCount > 0 && `${pendingCount} pending`),
@@ -44,6 +45,7 @@ export function AwayCalendar() {
   const today = useToday();
   const [date, setDate] = useState(today);
   const calendar = useResource('getLeaveCalendar', getMonthRange(date));
+  const maxMarkCount = useHasLargeText() ? 1 : 2;
   const requests = calendar.data?.items ?? [];
   const hasFailed = calendar.error !== undefined && calendar.data === undefined;
   return (
@@ -61,7 +63,7 @@ export function AwayCalendar() {
               onMonthChange={setDate}
               selectedDate={date}
               onSelectDate={setDate}
-              getDayState={(day) => presentDay(listRequestsOn(day, requests))}
+              getDayState={(day) => presentDay(listRequestsOn(day, requests), maxMarkCount)}
             >
               <Row gap="sm" wrap>
                 <Badge tone="primary" label={`${AWAY_MARK} Away`} />

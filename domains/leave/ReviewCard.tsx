@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import { AppText } from '@/components/base/AppText';
-import { Avatar } from '@/components/base/Avatar';
 import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { Column, Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
 import { Notice } from '@/components/feedback/Notice';
+import { RowAvatar } from '@/components/lists/RowAvatar';
 import type { LeaveReview } from '@/core/api/generated/endpoints';
 import { joinDetails, roleLabels } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
@@ -49,12 +49,12 @@ export function ReviewCard({ review, onDecide }: { review: LeaveReview; onDecide
     <Card>
       <Touchable style={{ gap: spacing.gap }} onPress={() => router.push(`/leave/${request.id}`)}>
         <Row>
-          <Avatar name={request.staffName} />
+          <RowAvatar name={request.staffName} />
           <Column gap="none" grow>
             <AppText variant="bodyStrong" numberOfLines={2}>
               {request.staffName}
             </AppText>
-            <AppText variant="caption" color="muted">
+            <AppText variant="caption" color="muted" numberOfLines={2}>
               {joinDetails(roleLabels[request.role], request.departmentName)}
             </AppText>
           </Column>

@@ -38,6 +38,7 @@ test.each([
   [{ startDate: '2027-05-31' }, ['startDate']],
   [{ endDate: '2027-06-01' }, ['endDate']],
   [{ fees: { first: '1.005' } }, ['fees', 'first']],
+  [{ fees: { first: '1000000000' } }, ['fees', 'first']],
 ])('%j is refused', (values, expectedPath) => {
   expect(parseForm(values).error?.issues.map((issue) => issue.path)).toEqual([expectedPath]);
 });

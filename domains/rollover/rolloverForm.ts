@@ -5,7 +5,7 @@ import type { NewRollover, RolloverPlan, RolloverPlanSection, RolloverSection } 
 import { formatDate } from '@/core/format/dates';
 import { createRequiredText } from '@/core/forms/fieldSchemas';
 import type { AppForm } from '@/core/forms/useAppForm';
-import { parseAmount } from '@/domains/fees/parseAmount';
+import { createAmountSchema } from '@/domains/fees/feeSchemas';
 
 /** A destination is one of these, or the id of the next section. */
 export const GRADUATE = 'graduate';
@@ -56,13 +56,8 @@ export function createRolloverSchema(plan: RolloverPlan, locale: string): z.ZodT
   const feeSchema = z
     .string()
     .optional()
-    .transform((text, context) => {
-      if (!text?.trim()) return undefined;
-      const parsed = parseAmount(text, locale);
-      if ('amount' in parsed) return parsed.amount;
-      context.addIssue({ code: 'custom', message: 'Enter an amount with at most two decimals' });
-      return z.NEVER;
-    });
+    .transform((text) => text?.trim() || undefined)
+    .pipe(createAmountSchema(locale).optional());
   return z
     .object({
       academicYear: createRequiredText('Enter the year’s name', 40).refine(

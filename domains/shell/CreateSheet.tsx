@@ -5,7 +5,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import MailPlus from 'lucide-react-native/icons/mail-plus';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { AppText } from '@/components/base/AppText';
@@ -23,7 +23,7 @@ import { allRoles, type Destination, filterByRole, officeRoles, staffManagerRole
 const createActions: Destination[] = [
   { label: 'Enquiry', icon: MessageSquarePlus, tone: 'primary', route: '/enquiries/new', roles: officeRoles },
   { label: 'Admission', icon: UserPlus, tone: 'success', route: '/students/new', roles: officeRoles },
-  { label: 'Collect fee', icon: Receipt, tone: 'warning', route: '/fees/collect', roles: officeRoles },
+  { label: 'Collect fee', icon: ReceiptText, tone: 'warning', route: '/fees/collect', roles: officeRoles },
   {
     label: 'Attendance',
     icon: CheckCheck,

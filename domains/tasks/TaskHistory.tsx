@@ -7,13 +7,11 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 
-import { AppText } from '@/components/base/AppText';
 import { Card } from '@/components/base/Card';
-import { IconTile } from '@/components/base/IconTile';
-import { Column, Row } from '@/components/base/Stack';
 import { Button } from '@/components/controls/Button';
 import { ResourceView } from '@/components/feedback/ResourceView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { TimelineEntry } from '@/components/lists/TimelineEntry';
 import type { TaskEvent } from '@/core/api/generated/endpoints';
 import type { PagedResource } from '@/core/api/usePagedResource';
 import { joinDetails } from '@/core/format/text';
@@ -54,21 +52,14 @@ export function TaskHistory({ events }: { events: PagedResource<TaskEvent> }) {
     <ResourceView resource={events} subject="the history" skeleton={<ListSkeleton rowCount={2} />} hideOfflineNotice>
       {() => (
         <Card style={{ gap: spacing.card }}>
-          {events.items.map((event) => {
-            const { title, icon, tone } = presentEvent(event);
-            return (
-              <Row key={event.id} accessible align="flex-start">
-                <IconTile icon={icon} tone={tone} />
-                <Column gap="none" grow>
-                  <AppText variant="caption" color="muted">
-                    {joinDetails(formatInstant(event.createdAt), event.actorName)}
-                  </AppText>
-                  <AppText variant="bodyStrong">{title}</AppText>
-                  {!!event.note && <AppText>{event.note}</AppText>}
-                </Column>
-              </Row>
-            );
-          })}
+          {events.items.map((event) => (
+            <TimelineEntry
+              key={event.id}
+              {...presentEvent(event)}
+              caption={joinDetails(formatInstant(event.createdAt), event.actorName)}
+              note={event.note}
+            />
+          ))}
           {hasEarlierEvents && (
             <Button variant="link" label="Show earlier" isBusy={events.isLoadingMore} onPress={events.loadMore} />
           )}

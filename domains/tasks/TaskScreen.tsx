@@ -10,12 +10,13 @@ import { Button } from '@/components/controls/Button';
 import { SegmentedControl } from '@/components/controls/SegmentedControl';
 import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { ResourcePlaceholder } from '@/components/feedback/ResourceView';
+import { ProfileSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ActionMenu } from '@/components/overlays/ActionMenu';
 import type { Task } from '@/core/api/generated/endpoints';
-import type { Resource } from '@/core/api/resource';
+import { combineRefresh, type Resource } from '@/core/api/resource';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { useMe } from '@/core/session/MeContext';
@@ -24,7 +25,14 @@ import { ProgressSlider } from './ProgressSlider';
 import { TaskHistory } from './TaskHistory';
 import { TaskNoteSheet } from './TaskNoteSheet';
 import { TaskDetails, TaskSummary } from './TaskSummary';
-import { COMPLETE_PROGRESS, deriveProgress, deriveStatus, isUnfinished } from './taskRules';
+import {
+  canEditTask,
+  canReportProgress,
+  COMPLETE_PROGRESS,
+  deriveProgress,
+  deriveStatus,
+  isUnfinished,
+} from './taskRules';
 import { statusLabels } from './taskText';
 import { useProgressEditor } from './useProgressEditor';
 
@@ -38,13 +46,8 @@ function LoadedTaskScreen({ task, resource }: { task: Task; resource: Resource<T
   const [sheetPurpose, setSheetPurpose] = useState<'note' | 'cancellation'>();
   const { progress, setProgress, save } = useProgressEditor(task);
   const events = usePagedResource('listTaskEvents', { id: task.id });
-  const canReport = task.status !== 'cancelled' && task.assigneeId === staffId;
-  const canEdit = task.status !== 'cancelled' && task.assignerId === staffId;
-
-  function refresh() {
-    resource.refresh();
-    events.refresh();
-  }
+  const canReport = canReportProgress(task, staffId);
+  const canEdit = canEditTask(task, staffId);
 
   function renderFooter() {
     if (!canReport) return null;
@@ -82,7 +85,7 @@ function LoadedTaskScreen({ task, resource }: { task: Task; resource: Resource<T
   return (
     <ScrollScreen
       header={<NavigationHeader title="Task" actions={menu} />}
-      refreshes={{ ...resource, refresh }}
+      refreshes={combineRefresh(resource, events)}
       footer={renderFooter()}
     >
       <OfflineNotice resource={resource} />
@@ -119,7 +122,7 @@ export function TaskScreen() {
   if (task.data) return <LoadedTaskScreen task={task.data} resource={task} />;
   return (
     <ScrollScreen header={<NavigationHeader title="Task" />} refreshes={task}>
-      <ResourcePlaceholder resource={task} subject="the task" />
+      <ResourcePlaceholder resource={task} subject="the task" skeleton={<ProfileSkeleton />} />
     </ScrollScreen>
   );
 }

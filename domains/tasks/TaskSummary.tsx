@@ -3,9 +3,11 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 
 import { AppText } from '@/components/base/AppText';
 import { Badge } from '@/components/base/Badge';
+import { Card } from '@/components/base/Card';
 import { Column, Row } from '@/components/base/Stack';
 import { Notice } from '@/components/feedback/Notice';
 import { useAction } from '@/components/feedback/useAction';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { DetailRow } from '@/components/lists/DetailRow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { type Task, useTakeOverTaskMutation } from '@/core/api/generated/endpoints';
@@ -19,12 +21,13 @@ import { describeDueDate, priorityLabels, statusLabels, statusTones, taskErrorMe
 
 export function TaskSummary({ task, progress }: { task: Task; progress: number }) {
   const today = useToday();
+  const isNarrow = useIsNarrow();
   return (
     <>
       <Row gap="card">
-        <TaskRing task={task} progress={progress} size={84} />
+        <TaskRing task={task} progress={progress} size={isNarrow ? 64 : 84} />
         <Column gap="sm" grow>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant={isNarrow ? 'heading' : 'title'}>
             {task.title}
           </AppText>
           <Row gap="sm" wrap>
@@ -38,9 +41,9 @@ export function TaskSummary({ task, progress }: { task: Task; progress: number }
       </Row>
       {isOverdue(task, today) && <Notice tone="danger" icon={AlarmClock} message={describeDueDate(task, today)} />}
       {!!task.description && (
-        <AppText selectable color="muted">
-          {task.description}
-        </AppText>
+        <Card>
+          <AppText selectable>{task.description}</AppText>
+        </Card>
       )}
     </>
   );

@@ -15,6 +15,7 @@ import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { LargeHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { SectionHeader } from '@/components/layout/SectionHeader';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useSearchText } from '@/core/forms/useSearchText';
 import { useCan, useMe } from '@/core/session/MeContext';
@@ -57,6 +58,7 @@ export function WorkScreen() {
   const staffId = useMe().staff.id;
   const canAssign = useCan('createTask');
   const canReadTeam = useCan('listWorksheetStatuses');
+  const isNarrow = useIsNarrow();
   const search = useSearchText();
   const [isSearching, setIsSearching] = useState(false);
   const isAssignedView = canAssign && params.view === 'assigned';
@@ -95,7 +97,9 @@ export function WorkScreen() {
           subtitle={tasks.data ? summarizeCounts(tasks.data.counts) : 'Tasks and worksheets'}
           actions={
             <>
-              {isAssignedView && !hasNoTasks && <IconButton icon={Plus} label="New task" onPress={openNewTask} />}
+              {isAssignedView && !hasNoTasks && !isNarrow && (
+                <IconButton icon={Plus} label="New task" onPress={openNewTask} />
+              )}
               {canReadTeam && (
                 <IconButton icon={Users} label="Team worksheets" onPress={() => router.push('/worksheets/team')} />
               )}

@@ -25,6 +25,14 @@ export function isUnfinished({ status }: Pick<Task, 'status'>) {
   return status === 'open' || status === 'in_progress';
 }
 
+export function canReportProgress({ status, assigneeId }: Task, staffId: string) {
+  return status !== 'cancelled' && assigneeId === staffId;
+}
+
+export function canEditTask({ status, assignerId }: Task, staffId: string) {
+  return status !== 'cancelled' && assignerId === staffId;
+}
+
 /** Derived from `today`, so a cached task turns overdue without a refetch. */
 export function isOverdue(task: Pick<Task, 'status' | 'dueDate'>, today: string) {
   return isUnfinished(task) && task.dueDate < today;

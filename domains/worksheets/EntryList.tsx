@@ -10,6 +10,7 @@ import { IconTile } from '@/components/base/IconTile';
 import { Column, Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
 import { IconButton } from '@/components/controls/IconButton';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { joinDetails } from '@/core/format/text';
 import { spacing } from '@/tokens/layout';
@@ -18,9 +19,10 @@ import { type DraftEntry, formatHours } from './worksheetRules';
 
 type Props = { entries: DraftEntry[]; onEdit?: (index: number) => void; onRemove?: (index: number) => void };
 
-/** An editable row has a remove button in place of the badge, so its hours move to the caption. */
+/** The hours move from the badge to the caption where a remove button or large text needs the width. */
 function EntryContent({ entry, isEditable }: { entry: DraftEntry; isEditable?: boolean }) {
-  const caption = joinDetails(isEditable && formatHours(entry.hours), entry.taskTitle);
+  const hasBadge = !useHasLargeText() && !isEditable;
+  const caption = joinDetails(!hasBadge && formatHours(entry.hours), entry.taskTitle);
   return (
     <>
       <IconTile
@@ -35,7 +37,7 @@ function EntryContent({ entry, isEditable }: { entry: DraftEntry; isEditable?: b
           </AppText>
         )}
       </Column>
-      {!isEditable && <Badge label={formatHours(entry.hours)} />}
+      {hasBadge && <Badge label={formatHours(entry.hours)} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ import { useToday } from '@/core/session/clock';
 import { formatHours } from './worksheetRules';
 
 function summarizeActivities([first, ...others]: WorksheetEntry[]) {
-  return others.length > 0 ? `${first?.activity} and ${others.length}\u00a0more` : first?.activity;
+  return others.length > 0 ? `${first?.activity} +${others.length}` : first?.activity;
 }
 
 export function WorksheetHistoryScreen() {

@@ -6,6 +6,7 @@ import { Badge } from '@/components/base/Badge';
 import { Card } from '@/components/base/Card';
 import { Icon } from '@/components/base/Icon';
 import { Column, Row } from '@/components/base/Stack';
+import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { ProgressRing } from '@/components/meters/ProgressRing';
 import { joinDetails, pluralize } from '@/core/format/text';
 
@@ -31,13 +32,19 @@ type Props = {
   onPress?: () => void;
 };
 
-function describeEntries({ phase, entries }: Props['day']) {
+/** The ring's label does not scale, so `includesHours` repeats it for large text. */
+function describeEntries({ phase, entries }: Props['day'], includesHours: boolean) {
   if (entries.length === 0) return 'No entries yet';
-  return joinDetails(pluralize(entries.length, 'entry', 'entries'), phaseTexts[phase]);
+  return joinDetails(
+    includesHours && formatHours(sumHours(entries)),
+    pluralize(entries.length, 'entry', 'entries'),
+    phaseTexts[phase],
+  );
 }
 
 /** The hero card with a day's running total. */
 export function WorksheetSummary({ title, day, isUnknown, onPress }: Props) {
+  const hasLargeText = useHasLargeText();
   const totalHours = sumHours(day.entries);
   return (
     <Card variant="hero" onPress={onPress}>
@@ -53,7 +60,7 @@ export function WorksheetSummary({ title, day, isUnknown, onPress }: Props) {
             {title}
           </AppText>
           <AppText variant="caption" color="onPrimaryMuted">
-            {isUnknown ? 'Record today’s work' : describeEntries(day)}
+            {isUnknown ? 'Record today’s work' : describeEntries(day, hasLargeText)}
           </AppText>
           {day.phase === 'pending' && <Badge tone="onPrimary" icon={CloudUpload} label="Pending sync" />}
         </Column>
