@@ -1,7 +1,6 @@
 package reports
 
 import (
-	"cmp"
 	"slices"
 
 	"github.com/shopspring/decimal"
@@ -24,40 +23,51 @@ func (s receiptSum) getAmount() decimal.Decimal {
 	return decimal.New(s.hundredths, -2)
 }
 
-// dayTotal sums the receipts of one date and mode.
-type dayTotal struct {
-	receiptSum
-	// index counts days from the start of the range. It is negative in the previous range.
-	index int
-	mode  string
+// feeModes are the modes that have columns in collection_day_totals.
+var feeModes = [...]api.FeeMode{api.FeeModeBank, api.FeeModeCard, api.FeeModeCash, api.FeeModeOnline}
+
+// modeSums holds one sum per element of feeModes.
+type modeSums [len(feeModes)]receiptSum
+
+// sumModes returns the sum of mode, or of all modes when it is nil.
+func (s modeSums) sumModes(mode *api.FeeMode) (total receiptSum) {
+	for index, sum := range s {
+		if mode == nil || *mode == feeModes[index] {
+			total = total.add(sum)
+		}
+	}
+	return total
 }
 
 // collectionTotals accumulates the day totals of a range and of the range before it.
 type collectionTotals struct {
-	from              calendar.Date
-	current, previous receiptSum
-	days              []receiptSum
-	byMode            map[string]receiptSum
+	from     calendar.Date
+	previous receiptSum
+	days     []receiptSum
+	byMode   modeSums
 }
 
 func newCollectionTotals(dates calendar.Range) *collectionTotals {
-	return &collectionTotals{from: dates.From, days: make([]receiptSum, dates.DayCount()), byMode: map[string]receiptSum{}}
+	return &collectionTotals{from: dates.From, days: make([]receiptSum, dates.DayCount())}
 }
 
-func (t *collectionTotals) addDay(day dayTotal) {
-	if day.index < 0 {
-		t.previous = t.previous.add(day.receiptSum)
+// addDay adds the day at dayIndex, which is negative in the previous range.
+func (t *collectionTotals) addDay(dayIndex int, sums modeSums) {
+	if dayIndex < 0 {
+		t.previous = t.previous.add(sums.sumModes(nil))
 		return
 	}
-	t.current = t.current.add(day.receiptSum)
-	t.days[day.index] = t.days[day.index].add(day.receiptSum)
-	t.byMode[day.mode] = t.byMode[day.mode].add(day.receiptSum)
+	t.days[dayIndex] = sums.sumModes(nil)
+	for index, sum := range sums {
+		t.byMode[index] = t.byMode[index].add(sum)
+	}
 }
 
 func (t *collectionTotals) buildReport() api.CollectionReport {
+	total := t.byMode.sumModes(nil)
 	days, months := t.listPeriods()
 	return api.CollectionReport{
-		Total: t.current.getAmount(), ReceiptCount: t.current.receiptCount, PreviousTotal: t.previous.getAmount(),
+		Total: total.getAmount(), ReceiptCount: total.receiptCount, PreviousTotal: t.previous.getAmount(),
 		Days: days, Months: months, ByMode: t.listModes(),
 	}
 }
@@ -81,14 +91,14 @@ func newCollectionPeriod(date calendar.Date, sum receiptSum) api.CollectionPerio
 	return api.CollectionPeriod{Date: date, Amount: sum.getAmount(), ReceiptCount: sum.receiptCount}
 }
 
-// listModes returns the largest amount first.
+// listModes returns the modes that have receipts, the largest amount first.
 func (t *collectionTotals) listModes() []api.ModeCollections {
 	modes := []api.ModeCollections{}
-	for mode, sum := range t.byMode {
-		modes = append(modes, api.ModeCollections{Mode: api.FeeMode(mode), Amount: sum.getAmount(), ReceiptCount: sum.receiptCount})
+	for index, sum := range t.byMode {
+		if sum.receiptCount > 0 {
+			modes = append(modes, api.ModeCollections{Mode: feeModes[index], Amount: sum.getAmount(), ReceiptCount: sum.receiptCount})
+		}
 	}
-	slices.SortFunc(modes, func(first, second api.ModeCollections) int {
-		return cmp.Or(second.Amount.Cmp(first.Amount), cmp.Compare(first.Mode, second.Mode))
-	})
+	slices.SortStableFunc(modes, func(first, second api.ModeCollections) int { return second.Amount.Cmp(first.Amount) })
 	return modes
 }

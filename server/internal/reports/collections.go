@@ -2,6 +2,7 @@ package reports
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/jackc/pgx/v5"
 
@@ -22,14 +23,37 @@ func selectReceipts(scope reportquery.Scope, fromParameter string) string {
 	return clause
 }
 
-// selectDayTotals returns a query of date, mode, amount and receipt_count. The rollup does not know departments.
+// selectDayTotals returns a query of each date's index in the range, followed by the hundredths and the
+// receipt count of each of feeModes. The rollup does not know departments.
 func selectDayTotals(scope reportquery.Scope, fromParameter string) string {
+	columns := `%[1]s_hundredths, %[1]s_count`
+	source := `collection_day_totals WHERE institution_id = @institution_id AND date BETWEEN ` + fromParameter + ` AND @to`
 	if scope.DepartmentID != nil {
-		return `SELECT date, mode, sum(amount) AS amount, count(*) AS receipt_count FROM ` + selectReceipts(scope, fromParameter) + ` GROUP BY date, mode`
+		columns = `coalesce(sum(amount * 100) FILTER (WHERE mode = '%[1]s'), 0)::bigint, count(*) FILTER (WHERE mode = '%[1]s')`
+		source = selectReceipts(scope, fromParameter) + ` GROUP BY date`
 	}
-	return `
-		SELECT date, mode, amount, receipt_count FROM collection_day_totals
-		WHERE institution_id = @institution_id AND date BETWEEN ` + fromParameter + ` AND @to AND receipt_count > 0`
+	query := `SELECT date - @from::date`
+	for _, mode := range feeModes {
+		query += `, ` + fmt.Sprintf(columns, mode)
+	}
+	return query + ` FROM ` + source
+}
+
+// loadCollectionTotals sums the receipts dated from fromParameter to @to.
+func loadCollectionTotals(ctx context.Context, db database.Querier, scope reportquery.Scope, fromParameter string) (*collectionTotals, error) {
+	totals := newCollectionTotals(scope.Dates)
+	var dayIndex int
+	var sums modeSums
+	targets := []any{&dayIndex}
+	for index := range sums {
+		targets = append(targets, &sums[index].hundredths, &sums[index].receiptCount)
+	}
+	rows, _ := db.Query(ctx, selectDayTotals(scope, fromParameter), scope.Args) // ForEachRow returns the query error.
+	_, err := pgx.ForEachRow(rows, targets, func() error {
+		totals.addDay(dayIndex, sums)
+		return nil
+	})
+	return totals, err
 }
 
 // GetCollectionReport returns the range's collections by day, month and mode.
@@ -38,15 +62,7 @@ func (h Handler) GetCollectionReport(ctx context.Context, request api.GetCollect
 	if err != nil {
 		return nil, err
 	}
-	totals := newCollectionTotals(scope.Dates)
-	var day dayTotal
-	rows, _ := h.DB.Query(ctx, `
-		SELECT date - @from::date, mode, (amount * 100)::bigint, receipt_count FROM (`+selectDayTotals(scope, "@previous_from")+`) AS totals`,
-		scope.Args) // ForEachRow returns the query error.
-	_, err = pgx.ForEachRow(rows, []any{&day.index, &day.mode, &day.hundredths, &day.receiptCount}, func() error {
-		totals.addDay(day)
-		return nil
-	})
+	totals, err := loadCollectionTotals(ctx, h.DB, scope, "@previous_from")
 	return api.GetCollectionReport200JSONResponse(totals.buildReport()), err
 }
 
@@ -58,12 +74,12 @@ func (h Handler) ListCollectionReportRows(ctx context.Context, request api.ListC
 		return nil, err
 	}
 	modeFilter := reportquery.FilterEqual(scope, "mode", "mode", params.Mode)
-	page, err := database.QueryOne[api.CollectionReportPage](ctx, h.DB, `
-		SELECT coalesce(sum(receipt_count), 0) AS total_count, coalesce(sum(amount), 0) AS total
-		FROM (`+selectDayTotals(scope, "@from")+`) AS totals WHERE true`+modeFilter, scope.Args)
+	totals, err := loadCollectionTotals(ctx, h.DB, scope, "@from")
 	if err != nil {
 		return nil, err
 	}
+	sum := totals.byMode.sumModes(params.Mode)
+	page := api.CollectionReportPage{TotalCount: sum.receiptCount, Total: sum.getAmount()}
 	page.Items, page.NextCursor, err = reportquery.PageQuery[api.CollectionReportRow]{
 		SQL: `
 			SELECT page.id, receipt_no, date, amount, mode, reference, student_id, students.name, admission_no, staff.name AS collected_by_name

@@ -77,12 +77,26 @@ func TestAReleasedDatabaseKeepsItsRowsThroughAllMigrations(t *testing.T) {
 		for table := range f.hashTables() {
 			rowCounts[table] = f.CountRows(table)
 		}
+		// A migration merges this rollup's rows by date. The next test checks its totals.
+		delete(rowCounts, "collection_day_totals")
 
 		require.NoError(t, database.Migrate(t.Context(), f.DB))
 
 		for table, rowCount := range rowCounts {
 			assert.GreaterOrEqual(t, f.CountRows(table), rowCount, table)
 		}
+	})
+}
+
+func TestAReleasedDatabasesCollectionTotalsEqualItsReceiptsAfterAllMigrations(t *testing.T) {
+	t.Parallel()
+	forEachRelease(t, func(t *testing.T, f fixture) {
+		require.NoError(t, database.Migrate(t.Context(), f.DB))
+
+		assert.Zero(t, f.CountRows(`(
+			SELECT date, sum(amount), count(*) FROM fee_collections WHERE voided_at IS NULL GROUP BY date
+			EXCEPT SELECT date, amount, receipt_count FROM collection_day_totals
+		) AS differences`))
 	})
 }
 
