@@ -74,6 +74,10 @@ func (b *Broker) serveStream(ctx context.Context, w http.ResponseWriter, matches
 
 	w.Header().Set("Content-Type", "text/event-stream")
 	w.Header().Set("X-Accel-Buffering", "no")
+	// An access change between the request's authorization and subscribe sends this stream no event.
+	if b.hasLostAccess(ctx, actor) {
+		return
+	}
 	// Reusing frames keeps a burst from allocating once per stream and batch.
 	for frames := []byte(heartbeatFrame); writeFrames(w, frames) == nil; {
 		checkAccess := true

@@ -1,7 +1,10 @@
 package events_test
 
 import (
+	"log/slog"
 	"net/http"
+	"net/http/httptest"
+	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -12,6 +15,7 @@ import (
 	"rostra/api"
 	"rostra/internal/apitest"
 	"rostra/internal/events"
+	"rostra/internal/session"
 )
 
 func publishEvent(t *testing.T, college *apitest.College, topic api.Topic, ownerIDs ...uuid.UUID) uuid.UUID {
@@ -87,4 +91,26 @@ func TestStreamRequestsARefetchAfterTheListenerReconnects(t *testing.T) {
 		events.ListenerApplicationName)
 
 	assert.Equal(t, api.ChangeEvent{}, stream.ReadEvent())
+}
+
+func TestStreamEndsWhenItsSessionEndedBeforeItSubscribed(t *testing.T) {
+	t.Parallel()
+	env := apitest.NewEnvironment(t)
+	broker := events.NewBroker(env.DB, &session.Manager{DB: env.DB, Now: env.Now}, slog.New(slog.DiscardHandler))
+	var listener sync.WaitGroup
+	listener.Go(func() { broker.Run(t.Context()) })
+	t.Cleanup(listener.Wait)
+	server := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, request *http.Request) {
+		ctx := session.WithActor(request.Context(), session.Actor{SessionID: uuid.New()})
+		broker.NewStream(ctx, func(events.Event) bool { return true }).Serve(w)
+	}))
+	t.Cleanup(server.Close)
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, server.URL, nil)
+	require.NoError(t, err)
+
+	response, err := server.Client().Do(request)
+
+	require.NoError(t, err)
+	assert.Zero(t, response.ContentLength)
+	require.NoError(t, response.Body.Close())
 }
