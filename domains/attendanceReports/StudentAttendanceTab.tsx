@@ -60,7 +60,7 @@ const skeleton = (
 export function StudentAttendanceTab({ student }: { student: Student }) {
   const today = useToday();
   const { attendanceTarget: target, academicYearStart, academicYearEnd } = useMe().institution;
-  const range = getSummaryRange(student, { from: academicYearStart, to: academicYearEnd });
+  const range = getSummaryRange(student, { from: academicYearStart, to: academicYearEnd }, today);
   const resource = useResource('getStudentAttendance', { id: student.id, ...range });
   return (
     <ResourceView resource={resource} subject="attendance" skeleton={skeleton} hideOfflineNotice>

@@ -1,5 +1,6 @@
 import { describeOutlook, getDayTone, getSummaryRange } from './standing';
 
+const TODAY = '2026-10-15';
 const academicYear = { from: '2026-06-01', to: '2027-05-31' };
 const onTarget = { percentage: 90, isBelowTarget: false, classesNeeded: 0 };
 
@@ -30,9 +31,16 @@ test('a student exactly on the target is warned', () => {
 });
 
 test('a student who left this year is summarized over this year', () => {
-  expect(getSummaryRange({ leftOn: '2026-09-01' }, academicYear)).toEqual(academicYear);
+  expect(getSummaryRange({ leftOn: '2026-09-01' }, academicYear, TODAY)).toEqual(academicYear);
 });
 
 test('a student who left before this year is summarized over their last twelve months', () => {
-  expect(getSummaryRange({ leftOn: '2026-06-01' }, academicYear)).toEqual({ from: '2025-06-01', to: '2026-05-31' });
+  expect(getSummaryRange({ leftOn: '2026-06-01' }, academicYear, TODAY)).toEqual({
+    from: '2025-06-01',
+    to: '2026-05-31',
+  });
+});
+
+test('after an early rollover a student is summarized over the year that is still running', () => {
+  expect(getSummaryRange({ leftOn: null }, { from: '2027-06-01', to: '2028-05-31' }, TODAY)).toEqual(academicYear);
 });

@@ -33,8 +33,15 @@ export function describeOutlook(summary: Omit<StudentAttendanceSummary, 'subject
   return `Stays at ${target}% or more after ${pluralize(spareCount, 'absence')}`;
 }
 
-/** The academic year, or the last twelve months of a student who left before it began. */
-export function getSummaryRange({ leftOn }: Pick<Student, 'leftOn'>, academicYear: DateRange): DateRange {
-  if (leftOn === null || leftOn > academicYear.from) return academicYear;
-  return { from: shiftMonths(leftOn, -12), to: shiftDays(leftOn, -1) };
+function getTwelveMonthsBefore(date: string): DateRange {
+  return { from: shiftMonths(date, -12), to: shiftDays(date, -1) };
+}
+
+/**
+ * The running academic year, or the last twelve months of a student who left before it began.
+ * An early rollover puts `academicYear` in the future: the year before it is still running.
+ */
+export function getSummaryRange({ leftOn }: Pick<Student, 'leftOn'>, academicYear: DateRange, today: string) {
+  const runningYear = academicYear.from > today ? getTwelveMonthsBefore(academicYear.from) : academicYear;
+  return leftOn === null || leftOn > runningYear.from ? runningYear : getTwelveMonthsBefore(leftOn);
 }
