@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useState } from 'react';
 import { FlatList } from 'react-native';
 
@@ -71,8 +71,8 @@ export function PickerSheet<Value>({
             </AppText>
           )}
         </Column>
-        {isSelected && <Icon icon={multiple ? CircleCheck : Check} color="primary" />}
-        {!isSelected && multiple && <Icon icon={Circle} color="muted" />}
+        {isSelected && <Icon icon={multiple ? SquareCheck : Check} color="primary" />}
+        {!isSelected && multiple && <Icon icon={Square} color="muted" />}
       </Touchable>
     );
   }

@@ -54,7 +54,7 @@ function PeriodTimesForm({ stored }: { stored: PeriodTimeList }) {
           </Column>
         </Row>
       ))}
-      <Row align="stretch">
+      <Row wrap align="stretch">
         {periods.length > 1 && (
           <Button
             grow
