@@ -48,14 +48,13 @@ export function Sheet(props: Props) {
       {/* On Android a modal is a separate window, which the app's gesture root does not cover. */}
       <GestureHandlerRootView>
         <Coverable>
-          <Animated.View style={[styles.scrim, scrimStyle]}>
-            <Pressable aria-hidden accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-          </Animated.View>
+          <Animated.View style={[styles.scrim, scrimStyle]} />
           <KeyboardAvoidingView
             behavior="padding"
             keyboardVerticalOffset={-insets.bottom}
             style={[styles.frame, { paddingTop: insets.top + spacing.screen }]}
           >
+            <Pressable aria-hidden accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
             <Animated.View style={[styles.body, props.isFullHeight && styles.grow, entranceStyle]}>
               <Panel {...props} />
             </Animated.View>
@@ -105,7 +104,7 @@ function Panel({ title, onClose, children, footer, scrolls = true, isFullHeight,
 
 const useStyles = createStyles((colors) => ({
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
-  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     flexShrink: 1,
     borderTopLeftRadius: 28,

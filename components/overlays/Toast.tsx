@@ -65,9 +65,9 @@ function ToastView({
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.position, !action && styles.passive, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <Animated.View role="status" style={[styles.toast, !action && styles.passive, entranceStyle]}>
+      <Animated.View role="status" style={[styles.toast, entranceStyle]}>
         <Icon icon={iconsByTone[tone]} color="background" size={18} />
         <AppText variant="captionStrong" color="background" style={styles.message}>
           {message}
@@ -91,7 +91,7 @@ function ToastView({
 }
 
 const useStyles = createStyles((colors) => ({
-  position: { position: 'absolute', left: spacing.screen, right: spacing.screen, pointerEvents: 'box-none' },
+  position: { position: 'absolute', left: spacing.screen, right: spacing.screen },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -26,3 +26,13 @@ test('a tab’s screen that is opened from a pushed screen goes back to it', asy
 
   await expect(page.getByRole('heading', { name: 'B.Sc Physics 1 A' })).toBeVisible();
 });
+
+test('a tap outside a sheet closes it', async ({ college, openApp }) => {
+  const page = await openApp(college.admin, '/');
+  await page.getByRole('button', { name: 'Create', exact: true }).click();
+  await expect(page.getByText('Apply for leave')).toBeVisible();
+
+  await page.touchscreen.tap(200, 60);
+
+  await expect(page.getByText('Apply for leave')).toBeHidden();
+});
