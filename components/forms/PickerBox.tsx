@@ -33,7 +33,7 @@ export function PickerBox({ label, text, placeholder, icon, hasError, onPress, o
           onPress();
         }}
       >
-        <AppText color={text ? 'text' : 'muted'} style={styles.text}>
+        <AppText color={text ? 'text' : 'muted'} numberOfLines={4} style={styles.text}>
           {text || placeholder}
         </AppText>
         {!isClearable && <Icon icon={icon} color="muted" size={18} />}

@@ -1,6 +1,7 @@
 import { Column, Row } from '@/components/base/Stack';
-import { CardSkeleton, ListSkeleton } from '@/components/feedback/Skeleton';
+import { CardSkeleton, ListSkeleton, Placeholder } from '@/components/feedback/Skeleton';
 import { useMe } from '@/core/session/MeContext';
+import { spacing } from '@/tokens/layout';
 
 import { Shortcuts } from './Shortcuts';
 
@@ -22,6 +23,15 @@ function StatRowSkeleton() {
   );
 }
 
+function TitledListSkeleton() {
+  return (
+    <Column gap="card" style={{ marginTop: spacing.gap }}>
+      <Placeholder width="32%" height={16} />
+      <ListSkeleton rowCount={3} />
+    </Column>
+  );
+}
+
 /** Follows the role's Dashboard, so that the shortcuts, which work while it loads, stay where they are. */
 export function DashboardSkeleton() {
   const { role } = useMe().staff;
@@ -29,7 +39,7 @@ export function DashboardSkeleton() {
     return (
       <>
         <CardSkeleton height={CLASS_HERO_HEIGHT} />
-        <ListSkeleton rowCount={3} />
+        <TitledListSkeleton />
         <StatRowSkeleton />
         <Shortcuts />
       </>
@@ -48,7 +58,7 @@ export function DashboardSkeleton() {
       <CardSkeleton height={ATTENDANCE_HERO_HEIGHT} />
       <Shortcuts />
       <StatRowSkeleton />
-      <ListSkeleton rowCount={3} />
+      <TitledListSkeleton />
     </>
   );
 }

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/base/AppText';
 import { IconTile } from '@/components/base/IconTile';
 import { Row } from '@/components/base/Stack';
 import { Touchable } from '@/components/base/Touchable';
-import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
@@ -14,6 +13,9 @@ import { useMe } from '@/core/session/MeContext';
 import type { Destination } from '@/domains/shell/destinations';
 import { modules } from '@/domains/shell/modules';
 import { spacing } from '@/tokens/layout';
+
+/** The screen width, at the default text size, below which the labels of one row would overlap. */
+const MIN_ROW_WIDTH = 320;
 
 const shortcutsByRole: Record<Role, Destination[]> = {
   management: [modules.reports, modules.liveBoard, modules.staff, modules.leave, modules.more],
@@ -37,8 +39,8 @@ const shortcutsByRole: Record<Role, Destination[]> = {
 export function Shortcuts() {
   const shortcuts = shortcutsByRole[useMe().staff.role];
   const isNarrow = useIsNarrow();
-  const hasLargeText = useHasLargeText();
-  if (hasLargeText)
+  const { width, fontScale } = useWindowDimensions();
+  if (width / fontScale < MIN_ROW_WIDTH)
     return (
       <ListGroup>
         {shortcuts.map(({ label, icon, tone, route }) => (
@@ -57,7 +59,12 @@ export function Shortcuts() {
         <Touchable key={route} onPress={() => router.push(route)} style={styles.shortcut}>
           <IconTile icon={icon} tone={tone} size={isNarrow ? 44 : 52} />
           <View style={styles.label}>
-            <AppText variant={isNarrow ? 'small' : 'badge'} numberOfLines={1} align="center">
+            <AppText
+              variant={isNarrow ? 'small' : 'badge'}
+              numberOfLines={1}
+              align="center"
+              style={isNarrow && styles.narrowText}
+            >
               {label}
             </AppText>
           </View>
@@ -72,4 +79,5 @@ const styles = StyleSheet.create({
   shortcut: { flex: 1, alignItems: 'center', gap: 6 },
   // The columns are equal, so a long label extends into its neighbours' margins.
   label: { alignSelf: 'stretch', marginHorizontal: -spacing.sm },
+  narrowText: { fontSize: 10 },
 });
