@@ -1,13 +1,16 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, type ReactNode, use, useRef } from 'react';
+import { type LayoutChangeEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../base/AppText';
 import { Icon } from '../base/Icon';
 import { Touchable } from '../base/Touchable';
 import { radii, sizes, spacing } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
+
+/** Receives the layout of a ChipRow's selected chip. */
+const SelectedLayoutContext = createContext<((event: LayoutChangeEvent) => void) | undefined>(undefined);
 
 type Props = {
   label: string;
@@ -19,6 +22,7 @@ type Props = {
 
 export function Chip({ label, isSelected, onPress, opensPicker, accessibilityLabel }: Props) {
   const styles = useStyles();
+  const onSelectedLayout = use(SelectedLayoutContext);
   const color = isSelected ? 'background' : 'text';
   return (
     <Touchable
@@ -26,6 +30,7 @@ export function Chip({ label, isSelected, onPress, opensPicker, accessibilityLab
       aria-checked={opensPicker ? undefined : isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}
+      onLayout={(event) => isSelected && !opensPicker && onSelectedLayout?.(event)}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
@@ -52,18 +57,27 @@ export function IconChip({ icon, label, isSelected, isExpanded, onPress }: IconC
   );
 }
 
-/** One line of chips that scrolls to the screen's edges. */
+/** One line of chips that scrolls to the screen's edges. A chip that starts out selected is scrolled into view. */
 export function ChipRow({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function scrollChipIntoView({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const overflowWidth = layout.x + layout.width + spacing.screen - windowWidth;
+    if (overflowWidth > 0) scrollRef.current?.scrollTo({ x: overflowWidth, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.rowContent}
     >
-      {children}
+      <SelectedLayoutContext value={scrollChipIntoView}>{children}</SelectedLayoutContext>
     </ScrollView>
   );
 }

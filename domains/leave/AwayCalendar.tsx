@@ -35,7 +35,7 @@ function presentDay(requests: LeaveRequest[], maxMarkCount: number): DayState | 
     tone: pendingCount > 0 ? 'warning' : 'primary',
     mark:
       requests.length > maxMarkCount
-        ? `${requests.length}${AWAY_MARK}`
+        ? `${requests.length}${awayCount > 0 ? AWAY_MARK : PENDING_MARK}`
         : AWAY_MARK.repeat(awayCount) + PENDING_MARK.repeat(pendingCount),
     description: joinDetails(`${awayCount} away`, pendingCount > 0 && `${pendingCount} pending`),
   };

@@ -33,14 +33,7 @@ function openNewTask() {
 
 function NoTasks({ isAssignedView }: { isAssignedView: boolean }) {
   if (!isAssignedView) {
-    return (
-      <EmptyState
-        compact
-        icon={ListChecks}
-        title="No tasks yet"
-        message="You are notified when one is assigned to you."
-      />
-    );
+    return <EmptyState compact icon={ListChecks} title="No tasks yet" message="You’ll be notified when you get one." />;
   }
   return (
     <EmptyState

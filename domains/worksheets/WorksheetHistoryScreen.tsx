@@ -6,6 +6,7 @@ import { IconTile } from '@/components/base/IconTile';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ListRow } from '@/components/lists/ListRow';
 import { PagedList } from '@/components/lists/PagedList';
 import type { WorksheetEntry } from '@/core/api/generated/endpoints';
@@ -25,6 +26,7 @@ export function WorksheetHistoryScreen() {
   const worksheets = usePagedResource('listWorksheets', { staffId });
   const member = useResource('getStaff', { id: staffId ?? '' }, { skip: !staffId });
   const today = useToday();
+  const isNarrow = useIsNarrow();
   return (
     <Screen header={<NavigationHeader title="Past worksheets" subtitle={member.data?.name} />}>
       <PagedList
@@ -35,7 +37,7 @@ export function WorksheetHistoryScreen() {
           <ListRow
             title={formatRelativeDate(date, today)}
             subtitle={summarizeActivities(entries)}
-            leading={<IconTile text={formatDate(date, 'EEE')} size={44} />}
+            leading={!isNarrow && <IconTile text={formatDate(date, 'EEE')} size={44} />}
             trailing={<Badge label={formatHours(totalHours)} />}
             onPress={() => router.push(`/worksheets/${id}`)}
           />
