@@ -8847,7 +8847,7 @@ paths:
           description: One page of students.
         default:
           $ref: '#/components/responses/Problem'
-      summary: Search students by name, admission number or phone, sorted by name
+      summary: Search students by name, admission number or phone, sorted by name; names that start with q come first
       tags:
         - students
         - sections

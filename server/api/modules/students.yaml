@@ -2,7 +2,7 @@ paths:
   /students:
     get:
       operationId: listStudents
-      summary: Search students by name, admission number or phone, sorted by name
+      summary: Search students by name, admission number or phone, sorted by name; names that start with q come first
       tags: [students, sections, institution, attendance]
       x-roles: [admin, faculty, management]
       parameters:

@@ -14,12 +14,10 @@ import (
 	"rostra/internal/session"
 )
 
-// withSearchPatterns builds the patterns once. The subquery hides @q from the planner, so that it reuses
-// one plan for all searches; planning would take longer than the search.
-const withSearchPatterns = `WITH search AS MATERIALIZED (SELECT build_search_patterns((SELECT @q::text)) AS patterns)`
-
 // sortKey holds the ORDER BY columns of the list.
 type sortKey struct {
+	// SortRank is 1 for a search's match whose name does not start with the query, and otherwise 0.
+	SortRank int64
 	SortName string
 	SortID   uuid.UUID
 }
@@ -73,34 +71,63 @@ func queryPage[Row interface{ getSortKey() sortKey }](
 		"institutionId": actor.InstitutionID, "academicYear": actor.AcademicYear, "limit": page.QueryLimit(),
 		"q": filter.Q, "departmentId": filter.DepartmentID, "sectionId": filter.SectionID, "year": filter.Year, "status": filter.Status,
 	}
-	conditions := buildConditions(filter)
 	if page.After != nil {
-		conditions += ` AND (sort_name, id) > (@afterName, @afterId)`
-		args["afterName"], args["afterId"] = page.After.SortName, page.After.SortID
+		args["afterRank"], args["afterName"], args["afterId"] = page.After.SortRank, page.After.SortName, page.After.SortID
 	}
-	source := `students WHERE ` + conditions
-	if searchesText(filter) {
-		// OFFSET 0 finds the matches before sorting. The planner would otherwise walk the name index until
-		// it has a page, although matching names are adjacent and can come last.
-		source = `(` + withSearchPatterns + ` SELECT * FROM ` + source + ` OFFSET 0) AS matches`
+	buildPageSQL := buildListSQL
+	if optional.GetTrimmedOr(filter.Q, "") != "" {
+		buildPageSQL = buildSearchSQL
 	}
 	rows, err := database.QueryAll[Row](ctx, db, `
-		SELECT sort_name, students.id AS sort_id,`+columns+`
-		FROM (SELECT * FROM `+source+` ORDER BY sort_name, id LIMIT @limit) AS students`+joins+`
-		ORDER BY sort_name, students.id`, args)
+		SELECT sort_rank, sort_name, students.id AS sort_id,`+columns+`
+		FROM (`+buildPageSQL(buildConditions(filter), page.After != nil)+`) AS students`+joins+`
+		ORDER BY sort_rank, sort_name, students.id`, args)
 	rows, nextCursor := paging.Trim(page, rows, Row.getSortKey)
 	return rows, nextCursor, err
+}
+
+func buildListSQL(conditions string, hasCursor bool) string {
+	if hasCursor {
+		conditions += ` AND (sort_name, id) > (@afterName, @afterId)`
+	}
+	return `SELECT 0 AS sort_rank, * FROM students WHERE ` + conditions + ` ORDER BY sort_name, id LIMIT @limit`
+}
+
+// buildSearchSQL selects the names that start with @q, and fills the page with the other matches. The former
+// are a range of the name index, so the first letters of a common name cost one page whatever the college's size.
+//
+// The subqueries hide @q from the planner, so that it reuses one plan; planning would take longer than the search.
+// The trigram index serves the first two words; one alone can be common, as a phone's first digits are.
+// OFFSET 0 finds the other matches before sorting. The planner would otherwise walk the whole name index.
+func buildSearchSQL(conditions string, hasCursor bool) string {
+	if hasCursor {
+		conditions += ` AND (sort_rank, sort_name, id) > (@afterRank::bigint, @afterName, @afterId)`
+	}
+	return `
+		WITH search AS MATERIALIZED (
+			SELECT build_search_patterns((SELECT @q::text)) AS patterns, normalize_text(trim((SELECT @q::text))) AS prefix
+		), prefix_matches AS MATERIALIZED (
+			SELECT * FROM (SELECT 0 AS sort_rank, * FROM students) AS students
+			WHERE ` + conditions + `
+				AND sort_name >= (SELECT prefix FROM search) AND sort_name < (SELECT prefix || U&'\+10FFFF' FROM search)
+			ORDER BY sort_name, id LIMIT @limit
+		), other_matches AS (
+			SELECT * FROM (SELECT 1 AS sort_rank, * FROM students) AS students
+			WHERE ` + conditions + `
+				AND NOT starts_with(sort_name, (SELECT prefix FROM search))
+				AND search_text LIKE (SELECT patterns[1] FROM search)
+				AND search_text LIKE (SELECT coalesce(patterns[2], '%') FROM search)
+				AND search_text LIKE ALL ((SELECT patterns[3:] FROM search)::text[])
+			OFFSET 0
+		)
+		SELECT * FROM prefix_matches
+		UNION ALL
+		(SELECT * FROM other_matches ORDER BY sort_name, id LIMIT @limit - (SELECT count(*) FROM prefix_matches))`
 }
 
 // buildConditions names only the filters in use, so each combination gets a plan of its own.
 func buildConditions(filter api.ListStudentsParams) string {
 	conditions := []string{`institution_id = @institutionId`}
-	if searchesText(filter) {
-		// The trigram index serves the first two words; one alone can be common, as a phone's first digits are.
-		conditions = append(conditions, `search_text LIKE (SELECT patterns[1] FROM search)
-			AND search_text LIKE (SELECT coalesce(patterns[2], '%') FROM search)
-			AND search_text LIKE ALL ((SELECT patterns[3:] FROM search)::text[])`)
-	}
 	if filter.DepartmentID != nil || filter.Year != nil {
 		conditions = append(conditions, `section_id = ANY (ARRAY(
 			SELECT id FROM sections WHERE institution_id = @institutionId
@@ -113,8 +140,4 @@ func buildConditions(filter api.ListStudentsParams) string {
 		conditions = append(conditions, `status = @status`)
 	}
 	return strings.Join(conditions, " AND ")
-}
-
-func searchesText(filter api.ListStudentsParams) bool {
-	return optional.GetTrimmedOr(filter.Q, "") != ""
 }

@@ -53,7 +53,27 @@ func TestTwoLettersMatchTheStartOfAWord(t *testing.T) {
 		college.AddStudent(name)
 	}
 
-	assert.Equal(t, []string{"Diya Shah", "Shreya Nair"}, listNames(college, "/students?q=sh"))
+	assert.ElementsMatch(t, []string{"Diya Shah", "Shreya Nair"}, listNames(college, "/students?q=sh"))
+}
+
+func TestSearchPagesListNamesThatStartWithTheQueryFirst(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	for _, name := range []string{"Vikram Ramesh", "Ramya Nair", "Asha Raman", "Zara Ali", "Rāma Iyer"} {
+		college.AddStudent(name)
+	}
+
+	for _, limit := range []string{"1", "2", "3", "4"} {
+		var names []string
+		for cursor := new(""); cursor != nil; {
+			page := apitest.Decode[api.StudentList](college.Admin.Get("/students?q=ram&limit=" + limit + "&cursor=" + *cursor))
+			for _, student := range page.Items {
+				names = append(names, student.Name)
+			}
+			cursor = page.NextCursor
+		}
+		assert.Equal(t, []string{"Rāma Iyer", "Ramya Nair", "Asha Raman", "Vikram Ramesh"}, names, "limit=%s", limit)
+	}
 }
 
 func TestListHidesOtherInstitutions(t *testing.T) {
