@@ -13,6 +13,8 @@ import (
 const (
 	minYear = 1900
 	maxYear = 2199
+
+	secondsPerDay = 24 * 60 * 60
 )
 
 // Date is a calendar date. It is comparable with ==, encodes as YYYY-MM-DD and maps to SQL date.
@@ -47,7 +49,11 @@ func (d Date) Day() int                    { return d.midnightUTC.Day() }
 func (d Date) Before(other Date) bool      { return d.midnightUTC.Before(other.midnightUTC) }
 func (d Date) After(other Date) bool       { return d.midnightUTC.After(other.midnightUTC) }
 func (d Date) Compare(other Date) int      { return d.midnightUTC.Compare(other.midnightUTC) }
-func (d Date) AddDays(dayCount int) Date   { return Date{d.midnightUTC.AddDate(0, 0, dayCount)} }
+
+// AddDays returns the date dayCount days later, or earlier when it is negative.
+func (d Date) AddDays(dayCount int) Date {
+	return Date{time.Unix(d.midnightUTC.Unix()+int64(dayCount)*secondsPerDay, 0).UTC()}
+}
 
 // ISOWeekday returns 1 for Monday through 7 for Sunday.
 func (d Date) ISOWeekday() int {
@@ -56,7 +62,6 @@ func (d Date) ISOWeekday() int {
 
 // DaysSince returns the signed number of days from other to d.
 func (d Date) DaysSince(other Date) int {
-	const secondsPerDay = 24 * 60 * 60
 	return int((d.midnightUTC.Unix() - other.midnightUTC.Unix()) / secondsPerDay)
 }
 
@@ -65,8 +70,9 @@ func (d Date) StartIn(location *time.Location) time.Time {
 	return time.Date(d.Year(), d.Month(), d.Day(), 0, 0, 0, 0, location)
 }
 
+// MarshalText cuts the date from RFC 3339, the one layout for which package time has a fast path.
 func (d Date) MarshalText() ([]byte, error) {
-	return []byte(d.String()), nil
+	return d.midnightUTC.AppendFormat(make([]byte, 0, len(time.RFC3339)), time.RFC3339)[:len(time.DateOnly)], nil
 }
 
 func (d *Date) UnmarshalText(text []byte) (err error) {

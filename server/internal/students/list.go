@@ -105,16 +105,18 @@ func buildSearchSQL(conditions string, hasCursor bool) string {
 	}
 	return `
 		WITH search AS MATERIALIZED (
-			SELECT build_search_patterns((SELECT @q::text)) AS patterns, normalize_text(trim((SELECT @q::text))) AS prefix
+			SELECT build_search_patterns((SELECT @q::text)) AS patterns
+		), query AS MATERIALIZED (
+			SELECT normalize_text(trim((SELECT @q::text))) AS prefix
 		), prefix_matches AS MATERIALIZED (
 			SELECT * FROM (SELECT 0 AS sort_rank, * FROM students) AS students
 			WHERE ` + conditions + `
-				AND sort_name >= (SELECT prefix FROM search) AND sort_name < (SELECT prefix || U&'\+10FFFF' FROM search)
+				AND sort_name >= (SELECT prefix FROM query) AND sort_name < (SELECT prefix || U&'\+10FFFF' FROM query)
 			ORDER BY sort_name, id LIMIT @limit
 		), other_matches AS (
 			SELECT * FROM (SELECT 1 AS sort_rank, * FROM students) AS students
 			WHERE ` + conditions + `
-				AND NOT starts_with(sort_name, (SELECT prefix FROM search))
+				AND NOT starts_with(sort_name, (SELECT prefix FROM query))
 				AND search_text LIKE (SELECT patterns[1] FROM search)
 				AND search_text LIKE (SELECT coalesce(patterns[2], '%') FROM search)
 				AND search_text LIKE ALL ((SELECT patterns[3:] FROM search)::text[])
