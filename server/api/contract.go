@@ -15,7 +15,7 @@ import (
 )
 
 //go:generate go run ./bundle
-//go:generate go tool oapi-codegen -config codegen.yaml openapi.yaml
+//go:generate go run github.com/oapi-codegen/oapi-codegen/v2/cmd/oapi-codegen -config codegen.yaml openapi.yaml
 
 // Callers that x-roles can list beside the staff roles.
 const (
