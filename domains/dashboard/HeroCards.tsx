@@ -28,6 +28,7 @@ export function AttendanceHero({ summary }: { summary: AttendanceDaySummary }) {
           label={formatPercentage(summary.percentage)}
           color="onPrimary"
           size={108}
+          followsTextSize
         />
         <Column gap="xs" grow={!hasLargeText} style={hasLargeText && { width: '100%' }}>
           {isLive && <Badge tone="onPrimary" icon={Radio} label="Live" />}

@@ -57,7 +57,7 @@ export function DayTimeline({
                 {startTime}
               </AppText>
               <AppText variant="mono" color="muted">
-                {endTime}
+                {hasLargeText ? `– ${endTime}` : endTime}
               </AppText>
             </Times>
             {slot ? (
