@@ -12,7 +12,7 @@ import { phoneSchema } from '@/core/forms/fieldSchemas';
 import type { AppForm } from '@/core/forms/useAppForm';
 
 import type { enquirySchema } from './enquirySchemas';
-import { enquirySourceLabels } from './labels';
+import { enquirySourceLabels } from './wording';
 
 type Props = {
   form: AppForm<z.input<typeof enquirySchema>, z.output<typeof enquirySchema>>;

@@ -21,7 +21,7 @@ import { useToday } from '@/core/session/clock';
 
 import { EnquiryRow } from './EnquiryRow';
 import { buildFilterArgs, type EnquiryFilter, enquiryFilters } from './enquiryRules';
-import { enquiryStatusLabels } from './labels';
+import { enquiryStatusLabels } from './wording';
 
 const filterLabels: Record<EnquiryFilter, string> = { all: 'All', due: 'Due', ...enquiryStatusLabels };
 

@@ -8,7 +8,7 @@ import type { Enquiry } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 
 import { describeNextFollowUp } from './enquiryRules';
-import { enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from './labels';
+import { enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from './wording';
 
 export function EnquiryRow({ enquiry, today }: { enquiry: Enquiry; today: string }) {
   const nextFollowUp = enquiry.nextFollowUp ? describeNextFollowUp(enquiry.nextFollowUp, today) : undefined;

@@ -33,7 +33,7 @@ import { FollowUpSheet } from './FollowUpSheet';
 import { MarkLostSheet } from './MarkLostSheet';
 import { StageCard } from './StageCard';
 import { isEnquiryOpen } from './enquiryRules';
-import { enquiryErrorMessages, enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from './labels';
+import { enquiryErrorMessages, enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from './wording';
 
 export function EnquiryScreen({ enquiryId }: { enquiryId: string }) {
   const resource = useResource('getEnquiry', { id: enquiryId });

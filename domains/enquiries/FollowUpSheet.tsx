@@ -12,7 +12,7 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
 
 import { followUpSchema } from './enquirySchemas';
-import { enquiryErrorMessages } from './labels';
+import { enquiryErrorMessages } from './wording';
 
 const nextDatePresets = [
   { label: 'Tomorrow', dayCount: 1 },

@@ -5,7 +5,7 @@ import { useUpdateEnquiryMutation } from '@/core/api/generated/endpoints';
 import { useAppForm } from '@/core/forms/useAppForm';
 
 import { lostSchema } from './enquirySchemas';
-import { enquiryErrorMessages } from './labels';
+import { enquiryErrorMessages } from './wording';
 
 /** The report groups lost enquiries by reason, so the usual ones are offered in one spelling. */
 const suggestedReasons = ['Chose another college', 'Fees too high', 'No response', 'Too far from home', 'Not eligible'];

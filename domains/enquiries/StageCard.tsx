@@ -7,7 +7,7 @@ import { useHasLargeText } from '@/components/layout/useHasLargeText';
 import { ProgressBar } from '@/components/meters/ProgressBar';
 import type { EnquiryStatus } from '@/core/api/generated/endpoints';
 
-import { enquiryStatusLabels } from './labels';
+import { enquiryStatusLabels } from './wording';
 
 const stages = ['new', 'contacted', 'interested', 'converted'] as const;
 

@@ -22,7 +22,7 @@ import { AmountField, useParsedAmount } from './AmountField';
 import { PaymentFields } from './PaymentFields';
 import { findAccount } from './feeRules';
 import { createPaymentSchema } from './feeSchemas';
-import { feeErrorMessages } from './labels';
+import { feeErrorMessages } from './wording';
 
 const TITLE = 'Collect fee';
 

@@ -7,7 +7,7 @@ import { useMe } from '@/core/session/MeContext';
 
 import { AmountField } from './AmountField';
 import { createConcessionSchema } from './feeSchemas';
-import { feeErrorMessages } from './labels';
+import { feeErrorMessages } from './wording';
 
 type Props = { studentId: string; account: FeeAccount; onClose: () => void };
 

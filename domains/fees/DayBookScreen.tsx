@@ -25,7 +25,7 @@ import { useAppDispatch } from '@/core/store/hooks';
 import { DayBookTotals } from './DayBookTotals';
 import { ReceiptAmount, ReceiptRow } from './ReceiptRow';
 import { buildDayBookRows } from './dayBookRows';
-import { feeModeLabels } from './labels';
+import { feeModeLabels } from './wording';
 
 export function DayBookScreen({ requestedDate }: { requestedDate?: string }) {
   const today = useToday();

@@ -9,7 +9,7 @@ import type { DayBook } from '@/core/api/generated/endpoints';
 import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 
-import { feeModeIcons, feeModeLabels } from './labels';
+import { feeModeIcons, feeModeLabels } from './wording';
 
 export function DayBookTotals({
   dayBook: { total, receiptCount, voidCount, modes, collectors },

@@ -9,7 +9,7 @@ import { useMe } from '@/core/session/MeContext';
 import { AmountField } from './AmountField';
 import { PaymentFields } from './PaymentFields';
 import { createPaymentSchema } from './feeSchemas';
-import { feeErrorMessages } from './labels';
+import { feeErrorMessages } from './wording';
 
 export function EditReceiptSheet({ receipt, onClose }: { receipt: FeeCollection; onClose: () => void }) {
   const { id, amount, academicYear, mode, date, reference, version } = receipt;

@@ -9,7 +9,7 @@ import type { AppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
 
 import type { PaymentSchema } from './feeSchemas';
-import { feeModeLabels } from './labels';
+import { feeModeLabels } from './wording';
 
 type Props = { form: AppForm<z.input<PaymentSchema>, z.output<PaymentSchema>>; accounts: FeeAccount[] };
 

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/lists/ListRow';
 import type { FeeCollection } from '@/core/api/generated/endpoints';
 
 import { isReceiptVoid } from './feeRules';
-import { feeModeIcons } from './labels';
+import { feeModeIcons } from './wording';
 
 type Props = {
   receipt: FeeCollection;

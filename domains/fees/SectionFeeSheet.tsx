@@ -7,7 +7,7 @@ import { useMe } from '@/core/session/MeContext';
 
 import { AmountField } from './AmountField';
 import { createSectionFeeSchema } from './feeSchemas';
-import { feeErrorMessages } from './labels';
+import { feeErrorMessages } from './wording';
 
 type Props = { fee: SectionFee; academicYear: string; onClose: () => void };
 

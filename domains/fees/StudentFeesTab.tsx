@@ -18,8 +18,8 @@ import { useToday } from '@/core/session/clock';
 import { BalanceCard } from './BalanceCard';
 import { ReceiptAmount, ReceiptRow } from './ReceiptRow';
 import { listOpenAccounts } from './feeRules';
-import { feeModeLabels } from './labels';
 import { useReceiptDocument } from './useReceiptDocument';
+import { feeModeLabels } from './wording';
 
 /** The latest year's balance, each earlier year that is not settled, and all receipts. */
 export function StudentFeesTab({ student }: { student: Student }) {

@@ -2,7 +2,7 @@ import type { FeeCollection } from '@/core/api/generated/endpoints';
 import { buildRows, type Columns } from '@/core/csv/buildRows';
 
 import { isReceiptVoid } from './feeRules';
-import { feeModeLabels } from './labels';
+import { feeModeLabels } from './wording';
 
 const columns: Columns<FeeCollection> = {
   'Receipt no.': (receipt) => receipt.receiptNo,

@@ -3,7 +3,7 @@ import { formatDate } from '@/core/format/dates';
 import { lightColors } from '@/tokens/colors';
 
 import { isReceiptVoid } from './feeRules';
-import { feeModeLabels } from './labels';
+import { feeModeLabels } from './wording';
 
 // A void receipt with 60-character names fits expo-print's default page of 612 × 792.
 const styleSheet = `

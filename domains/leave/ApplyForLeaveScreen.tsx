@@ -15,7 +15,7 @@ import { useToday } from '@/core/session/clock';
 
 import { LeavePreview } from './LeavePreview';
 import { findNextWeekday, leaveSchema, normalizeDates } from './leaveRules';
-import { leaveErrorMessages, typeLabels } from './leaveText';
+import { leaveErrorMessages, typeLabels } from './wording';
 
 export function ApplyForLeaveScreen() {
   const firstDate = findNextWeekday(useToday());

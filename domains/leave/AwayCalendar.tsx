@@ -21,7 +21,7 @@ import { useToday } from '@/core/session/clock';
 
 import { LeaveStatusBadge } from './LeaveRow';
 import { isWeekday, listRequestsOn } from './leaveRules';
-import { summarizeRequest, typeLabels } from './leaveText';
+import { summarizeRequest, typeLabels } from './wording';
 
 const AWAY_MARK = '●';
 const PENDING_MARK = '○';

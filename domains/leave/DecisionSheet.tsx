@@ -17,7 +17,7 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { useToday } from '@/core/session/clock';
 
 import { findShortfall } from './leaveRules';
-import { describeShortfall, leaveErrorMessages, summarizeRequest, typeLabels } from './leaveText';
+import { describeShortfall, leaveErrorMessages, summarizeRequest, typeLabels } from './wording';
 
 const decisionSchema = z.object({ comment: createOptionalText(500) });
 

@@ -12,7 +12,7 @@ import { useMe } from '@/core/session/MeContext';
 import { useToday } from '@/core/session/clock';
 
 import { countLeaveDays, findDatesError, findShortfall, type LeaveDates, listCharges } from './leaveRules';
-import { describeCharges, describeShortfall } from './leaveText';
+import { describeCharges, describeShortfall } from './wording';
 
 type Props = { dates: LeaveDates; type: LeaveType; onMakeUnpaid: () => void };
 

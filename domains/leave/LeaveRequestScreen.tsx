@@ -27,7 +27,7 @@ import { spacing } from '@/tokens/layout';
 import { DecisionButtons, DecisionSheet, type DecisionStatus } from './DecisionSheet';
 import { LeaveStatusBadge, ReviewerComment } from './LeaveRow';
 import { ReviewDetails } from './ReviewDetails';
-import { leaveErrorMessages, statusLabels, summarizeRequest, typeLabels } from './leaveText';
+import { leaveErrorMessages, statusLabels, summarizeRequest, typeLabels } from './wording';
 
 const LONG_DATE_PATTERN = 'EEE, d MMM yyyy';
 

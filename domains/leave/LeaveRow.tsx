@@ -16,7 +16,7 @@ import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
 import { spacing } from '@/tokens/layout';
 
-import { statusLabels, statusTones, summarizeRequest, typeLabels, typeTones } from './leaveText';
+import { statusLabels, statusTones, summarizeRequest, typeLabels, typeTones } from './wording';
 
 const iconsByType = { casual: Sun, sick: Thermometer, unpaid: CalendarMinus };
 

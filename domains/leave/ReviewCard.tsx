@@ -24,7 +24,7 @@ import {
   summarizeRequest,
   typeLabels,
   typeTones,
-} from './leaveText';
+} from './wording';
 
 /** The balance that approval would leave, or why it cannot be paid leave. */
 export function BalanceNotice({ review }: { review: LeaveReview }) {

@@ -14,7 +14,7 @@ import { getWeekdayName } from '@/domains/timetable/week';
 
 import { LeaveStatusBadge } from './LeaveRow';
 import { BalanceNotice } from './ReviewCard';
-import { formatLeaveDates } from './leaveText';
+import { formatLeaveDates } from './wording';
 
 export function ReviewDetails({ review }: { review: LeaveReview }) {
   const today = useToday();

@@ -1,7 +1,7 @@
 import type { CollectionPeriod, CollectionReport } from '@/core/api/generated/endpoints';
 import { useFormat } from '@/core/format/useFormat';
 import { useMe } from '@/core/session/MeContext';
-import { feeModeLabels } from '@/domains/fees/labels';
+import { feeModeLabels } from '@/domains/fees/wording';
 
 import { BreakdownCard } from './BreakdownCard';
 import { TimeSeriesCard } from './TimeSeriesCard';

@@ -11,8 +11,8 @@ import type {
   ReportStudent,
 } from '@/core/api/generated/endpoints';
 import type { Columns } from '@/core/csv/buildRows';
-import { enquirySourceLabels, enquiryStatusLabels } from '@/domains/enquiries/labels';
-import { feeModeLabels } from '@/domains/fees/labels';
+import { enquirySourceLabels, enquiryStatusLabels } from '@/domains/enquiries/wording';
+import { feeModeLabels } from '@/domains/fees/wording';
 
 import { dimensionLabels, getGroupLabel } from './enquiryGroups';
 

@@ -1,5 +1,5 @@
 import type { EnquiryDimension, EnquiryGroup } from '@/core/api/generated/endpoints';
-import { enquirySourceLabels, enquiryStatusLabels } from '@/domains/enquiries/labels';
+import { enquirySourceLabels, enquiryStatusLabels } from '@/domains/enquiries/wording';
 
 export const dimensionLabels: Record<EnquiryDimension, string> = {
   status: 'Status',

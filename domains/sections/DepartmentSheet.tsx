@@ -11,7 +11,7 @@ import {
 import { createRequiredText } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
 
-import { departmentErrorMessages } from './sectionMessages';
+import { departmentErrorMessages } from './wording';
 
 const schema = z.object({ name: createRequiredText('Enter the department’s name'), version: z.number().optional() });
 

@@ -24,7 +24,7 @@ import { joinDetails, pluralize } from '@/core/format/text';
 import { useCan, useMe } from '@/core/session/MeContext';
 
 import { DepartmentSheet } from './DepartmentSheet';
-import { departmentErrorMessages } from './sectionMessages';
+import { departmentErrorMessages } from './wording';
 
 type OpenSheet = { kind: 'actions'; department: Department } | { kind: 'form'; department?: Department };
 

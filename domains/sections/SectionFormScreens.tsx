@@ -16,7 +16,7 @@ import { canTeach } from '@/domains/staff/staffRules';
 
 import { DepartmentField } from './DepartmentField';
 import { sectionSchema, type SectionValues, studyYears } from './sectionForm';
-import { sectionErrorMessages } from './sectionMessages';
+import { sectionErrorMessages } from './wording';
 
 export function NewSectionScreen() {
   const params = useLocalSearchParams<{ departmentId?: string }>();

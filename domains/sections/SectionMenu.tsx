@@ -14,7 +14,7 @@ import { useToast } from '@/components/overlays/Toast';
 import { type Section, useDeleteSectionMutation } from '@/core/api/generated/endpoints';
 import { useCan } from '@/core/session/MeContext';
 
-import { sectionErrorMessages } from './sectionMessages';
+import { sectionErrorMessages } from './wording';
 
 export function SectionMenu({ section: { id, label } }: { section: Section }) {
   const confirm = useConfirm();

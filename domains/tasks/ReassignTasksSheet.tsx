@@ -7,7 +7,7 @@ import { useAppForm } from '@/core/forms/useAppForm';
 import { StaffField } from '@/domains/staff/StaffField';
 
 import { taskSchema } from './taskRules';
-import { taskErrorMessages } from './taskText';
+import { taskErrorMessages } from './wording';
 
 export function ReassignTasksSheet({ staffId, onClose }: { staffId: string; onClose: () => void }) {
   const [reassignTasks] = useReassignTasksMutation();

@@ -18,7 +18,7 @@ import { useToday } from '@/core/session/clock';
 import { StaffField } from '@/domains/staff/StaffField';
 
 import { taskSchema, type TaskValues } from './taskRules';
-import { priorityLabels, taskErrorMessages } from './taskText';
+import { priorityLabels, taskErrorMessages } from './wording';
 
 function TaskFields({ form }: { form: AppForm<TaskValues, TaskValues> }) {
   const today = useToday();

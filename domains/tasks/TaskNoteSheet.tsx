@@ -7,7 +7,7 @@ import { useUpdateTaskMutation } from '@/core/api/generated/endpoints';
 import { noteSchema } from '@/core/forms/fieldSchemas';
 import { useAppForm } from '@/core/forms/useAppForm';
 
-import { taskErrorMessages } from './taskText';
+import { taskErrorMessages } from './wording';
 
 const noteFormSchema = z.object({ note: noteSchema.min(1, 'Write a note') });
 const cancellationSchema = z.object({ note: noteSchema });

@@ -13,7 +13,7 @@ import type { ColorName } from '@/tokens/colors';
 import { spacing } from '@/tokens/layout';
 
 import { COMPLETE_PROGRESS, isOverdue, isUnfinished } from './taskRules';
-import { describeDueDate, priorityLabels, statusLabels, statusTones } from './taskText';
+import { describeDueDate, priorityLabels, statusLabels, statusTones } from './wording';
 
 type RingProps = { task: Task; progress?: number; size: number; isAnimated?: boolean };
 

@@ -33,8 +33,8 @@ import {
   deriveStatus,
   isUnfinished,
 } from './taskRules';
-import { statusLabels } from './taskText';
 import { useProgressEditor } from './useProgressEditor';
+import { statusLabels } from './wording';
 
 const statusOptions = (['open', 'in_progress', 'done'] as const).map((value) => ({
   value,

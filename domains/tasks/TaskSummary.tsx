@@ -17,7 +17,7 @@ import { useToday } from '@/core/session/clock';
 
 import { TaskRing } from './TaskRow';
 import { isOverdue, isUnfinished } from './taskRules';
-import { describeDueDate, priorityLabels, statusLabels, statusTones, taskErrorMessages } from './taskText';
+import { describeDueDate, priorityLabels, statusLabels, statusTones, taskErrorMessages } from './wording';
 
 export function TaskSummary({ task, progress }: { task: Task; progress: number }) {
   const today = useToday();

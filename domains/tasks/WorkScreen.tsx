@@ -23,7 +23,7 @@ import { TodayWorksheetCard } from '@/domains/worksheets/TodayWorksheetCard';
 
 import { NoMatchingTasks, TaskFilterChips, TaskList } from './TaskList';
 import { buildFilterArgs, parseTaskFilter } from './taskFilters';
-import { summarizeCounts } from './taskText';
+import { summarizeCounts } from './wording';
 
 const viewLabels = { mine: 'My tasks', assigned: 'Assigned by me' };
 

@@ -1,7 +1,7 @@
 import { listOptions } from '@/components/controls/options';
 import type { ListTasksArgs, TaskStatus } from '@/core/api/generated/endpoints';
 
-import { statusLabels } from './taskText';
+import { statusLabels } from './wording';
 
 export type TaskFilter = 'all' | 'due' | TaskStatus;
 

@@ -1,5 +1,5 @@
 import { deriveProgress, deriveStatus } from './taskRules';
-import { describeDueDate } from './taskText';
+import { describeDueDate } from './wording';
 
 test.each([
   [0, 'open'],

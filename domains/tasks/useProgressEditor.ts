@@ -8,7 +8,7 @@ import { useToast } from '@/components/overlays/Toast';
 import { type Task, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
 
 import { COMPLETE_PROGRESS } from './taskRules';
-import { taskErrorMessages } from './taskText';
+import { taskErrorMessages } from './wording';
 
 /** The progress that the assignee has chosen. It is separate from the task's, and leaving it unsaved asks first. */
 export function useProgressEditor(task: Task) {

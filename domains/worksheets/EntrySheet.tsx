@@ -14,7 +14,7 @@ import { useResource } from '@/core/api/useResource';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useMe } from '@/core/session/MeContext';
 import { useAppDispatch } from '@/core/store/hooks';
-import { statusLabels } from '@/domains/tasks/taskText';
+import { statusLabels } from '@/domains/tasks/wording';
 
 import { saveEntries } from './worksheetActions';
 import type { WorksheetDay } from './worksheetDay';

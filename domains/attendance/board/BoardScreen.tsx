@@ -31,8 +31,8 @@ import { AbsenteeList } from './AbsenteeList';
 import { BoardSectionRow } from './BoardSectionRow';
 import { BoardSummary } from './BoardSummary';
 import { SectionClassesSheet } from './SectionClassesSheet';
-import { isWaiting } from './boardText';
 import { useBoard } from './useBoard';
+import { isWaiting } from './wording';
 
 type BoardView = 'all' | 'waiting' | 'absentees';
 

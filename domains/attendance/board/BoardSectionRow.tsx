@@ -11,7 +11,7 @@ import type { BoardClass, BoardSection } from '@/core/api/generated/endpoints';
 import { spacing } from '@/tokens/layout';
 import { useColors } from '@/tokens/theme';
 
-import { describeSection } from './boardText';
+import { describeSection } from './wording';
 
 const tonesByState = { marked: 'success', waiting: 'warning', upcoming: 'neutral' } as const;
 

@@ -11,7 +11,7 @@ import { formatShortDate } from '@/core/format/dates';
 import { formatPercentage, joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
-import { enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from '@/domains/enquiries/labels';
+import { enquirySourceLabels, enquiryStatusLabels, enquiryStatusTones } from '@/domains/enquiries/wording';
 
 export function EnquiryRowsScreen() {
   const { formatCount } = useFormat();

@@ -12,7 +12,7 @@ import { formatShortDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useToday } from '@/core/session/clock';
-import { feeModeIcons, feeModeLabels } from '@/domains/fees/labels';
+import { feeModeIcons, feeModeLabels } from '@/domains/fees/wording';
 
 export function ReceiptRowsScreen() {
   const { formatCount, formatMoney } = useFormat();

@@ -1,6 +1,6 @@
 import { describeError } from '@/core/api/errors';
 
-import { departmentErrorMessages } from './sectionMessages';
+import { departmentErrorMessages } from './wording';
 
 test.each([
   [{ sectionCount: 3, staffCount: 1 }, '3 sections and 1 staff member'],
