@@ -59,6 +59,11 @@ export function isTransientError({ status, code }: ApiError) {
   return status === null || status === 408 || status === 429 || status >= 500;
 }
 
+/** Whether the member may not make this request, so that a retry would be refused too. */
+export function isAccessDenied(error: unknown) {
+  return isApiError(error) && error.status === 403 && !isTransientError(error);
+}
+
 /** The users' wording for why a read shows stored data. It has no closing full stop. */
 export function describeOutage({ status }: ApiError) {
   return status === null ? 'You are offline' : 'The server isn’t answering';
