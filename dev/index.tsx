@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { createFakePushService } from './services/fakePushService';
+import { installFontScaleSwitch } from './services/fontScale';
 import { previewServices } from './services/previewServices';
 import { readSwitch } from './services/switches';
 
@@ -15,6 +16,8 @@ function getApiUrl() {
   if (isPreview) return readSwitch('apiUrl') ?? `http://${window.location.hostname}:${apiPort}`;
   return `http://${Constants.expoConfig?.hostUri?.split(':')[0]}:${apiPort}`;
 }
+
+if (isPreview) installFontScaleSwitch();
 
 registerApp({
   apiUrl: getApiUrl(),

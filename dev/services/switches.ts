@@ -2,8 +2,9 @@
  * The preview's settings, stored in localStorage as `rostra.dev.<name>`.
  * - location: `granted` (default), `undetermined`, `denied`, `blocked` or `slow`
  * - biometrics: `succeed` (default), `fail` or `unavailable`
+ * - fontScale: the number that layouts read as the system's font scale; 1 by default
  */
-type SwitchName = 'apiUrl' | 'credentials' | 'location' | 'biometrics';
+type SwitchName = 'apiUrl' | 'credentials' | 'location' | 'biometrics' | 'fontScale';
 
 export function readSwitch(name: SwitchName) {
   return localStorage.getItem(`rostra.dev.${name}`);

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { selectMenuAction } from '../support/actionMenu';
+import { admitStudent, type College } from '../support/college';
 import { TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
@@ -31,6 +32,19 @@ function createMenuSteps(actionName: string) {
   };
 }
 
+async function collectOneFee(college: College) {
+  const student = await admitStudent(college, 'Aarav Shah');
+  await college.admin.api.post(`/students/${student.id}/fees`, { amount: 12500, date: TODAY, mode: 'cash' });
+}
+
+async function voidFirstReceipt(page: Page) {
+  await page.getByRole('button', { name: /R-2026-0001/ }).click();
+  await selectMenuAction(page, 'Void receipt');
+  await page.getByRole('radio', { name: 'Wrong student' }).click();
+  await page.getByRole('button', { name: 'Void receipt' }).click();
+  await page.getByText('Void: Wrong student').waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'student', role: 'admin', path: findFeesTabPath },
   {
@@ -48,6 +62,13 @@ export const scenes: Scene[] = [
   { name: 'receipt', role: 'admin', path: findReceiptPath },
   { name: 'edit-receipt', role: 'admin', path: findReceiptPath, steps: createMenuSteps('Edit receipt') },
   { name: 'void-receipt', role: 'admin', path: findReceiptPath, steps: createMenuSteps('Void receipt') },
+  {
+    name: 'voided-receipt',
+    role: 'admin',
+    path: '/fees/day-book',
+    setUpCollege: collectOneFee,
+    steps: voidFirstReceipt,
+  },
   { name: 'day-book', role: 'admin', path: '/fees/day-book' },
   { name: 'structure', role: 'admin', path: '/fees/structure' },
   {

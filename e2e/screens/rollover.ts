@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { addSection, admitStudent, type College } from '../support/college';
 import type { Scene } from '../support/scene';
 import { searchWithoutResults } from '../support/search';
 
@@ -17,6 +18,19 @@ async function openHoldBackPicker(page: Page) {
   await page.getByRole('button', { name: /^B\.Com 1 A/ }).click();
 }
 
+async function admitTwoYears(college: College) {
+  await admitStudent(college, 'Aarav Shah');
+  await admitStudent(college, 'Bhavna Iyer');
+  await admitStudent(college, 'Chirag Patel', { sectionId: await addSection(college, { year: 2 }) });
+}
+
+async function startNextYear(page: Page) {
+  await openStep(page, 'review');
+  await page.getByRole('button', { name: 'Start 2027-28' }).click();
+  await page.getByRole('button', { name: 'Start the year' }).click();
+  await page.getByRole('heading', { name: '2027-28 is set up' }).waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'year', role: 'management', path: '/rollover' },
   ...stepNames.map((stepName): Scene => ({
@@ -26,6 +40,7 @@ export const scenes: Scene[] = [
     steps: (page) => openStep(page, stepName),
   })),
   { name: 'hold-back-picker', role: 'management', path: '/rollover', steps: openHoldBackPicker },
+  { name: 'result', role: 'management', path: '/rollover', setUpCollege: admitTwoYears, steps: startNextYear },
   {
     name: 'no-results',
     role: 'management',

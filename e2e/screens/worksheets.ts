@@ -1,5 +1,16 @@
+import type { Page } from '@playwright/test';
+
 import type { Scene } from '../support/scene';
+import { addEntry, submitWorksheet } from '../support/worksheetSteps';
 import type { WorksheetList } from '@/core/api/generated/endpoints';
+
+/** The phone stays offline, so the demo college never receives the worksheet. */
+async function submitOffline(page: Page) {
+  await addEntry(page, 'Graded assignments', '1.5');
+  await page.context().setOffline(true);
+  await submitWorksheet(page);
+  await page.getByText('Pending sync').filter({ visible: true }).waitFor();
+}
 
 export const scenes: Scene[] = [
   { name: 'today', role: 'admin', path: '/worksheet' },
@@ -15,6 +26,7 @@ export const scenes: Scene[] = [
     path: '/worksheet',
     steps: (page) => page.getByRole('button', { name: 'Add entry' }).click(),
   },
+  { name: 'pending', role: 'faculty', path: '/worksheet', steps: submitOffline },
   { name: 'submitted', role: 'faculty', path: '/worksheet?date=2026-10-14' },
   { name: 'history', role: 'faculty', path: '/worksheets' },
   {

@@ -25,7 +25,7 @@ function readList<Value extends string>(name: string, allowed: readonly Value[],
 
 export const STATES = readList('STATES', ['filled', 'long-names', 'empty', 'loading', 'failed', 'offline'], 'filled');
 export const SCHEMES = readList('SCHEMES', ['light', 'dark'], 'all');
-// large-text is last, because scaled text is not restored.
 export const SIZES = readList('SIZES', ['phone', 'small', 'tall', 'large-text'], 'phone');
 
 export type State = (typeof STATES)[number];
+export type Size = (typeof SIZES)[number];
