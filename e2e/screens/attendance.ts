@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { selectMenuAction } from '../support/actionMenu';
 import { API_URL, TODAY } from '../support/environment';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
@@ -42,11 +43,11 @@ async function submitChanges(page: Page) {
 }
 
 async function queueAndRefuseSubmits(page: Page) {
-  await pressButton(page, /^P1/);
+  await pressButton(page, /^P1|Period 1/);
   await submitChanges(page);
   await page.getByText('Choose a mark for each').waitFor();
   await pressButton(page, 'Back');
-  await pressButton(page, /^P2/);
+  await pressButton(page, /^P2|Period 2/);
   await submitChanges(page);
   await pressButton(page, 'Done');
 }
@@ -56,8 +57,10 @@ async function requestCorrection(page: Page) {
   await pressButton(page, 'Request correction');
 }
 
+/** With large text, Search is in the menu instead of the header. */
 async function searchForNobody(page: Page) {
-  await pressButton(page, 'Search');
+  if (await page.getByRole('button', { name: 'Search' }).isVisible()) await pressButton(page, 'Search');
+  else await selectMenuAction(page, 'Search');
   await page.getByRole('searchbox').fill('Zzyzx');
 }
 
