@@ -14,12 +14,12 @@ const untranspiledPackages = [
   'standard-navigation',
 ];
 
-function createProject(platform) {
+function createProject(platform, testFilePattern) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/**/${testFilePattern}`],
     modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '<rootDir>/server/'],
     resolver: 'react-native-worklets/jest/resolver.js',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^axios$': require.resolve('axios') },
@@ -29,4 +29,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: [createProject('ios'), createProject('android')], testTimeout: 60_000 };
+module.exports = {
+  // A .test.ts file tests rules that do not depend on the platform, so it runs once.
+  projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
+  testTimeout: 60_000,
+};
