@@ -23,7 +23,13 @@ export function startFakeServer(routes) {
   httpClient.defaults.adapter = async (config) => {
     const route = `${config.method.toUpperCase()} ${config.url}`;
     const body = typeof config.data === 'string' ? JSON.parse(config.data) : config.data;
-    const request = { route, body, params: config.params ?? {}, authorization: config.headers.Authorization };
+    const request = {
+      route,
+      body,
+      params: config.params ?? {},
+      authorization: config.headers.Authorization,
+      timeoutMs: config.timeout,
+    };
     try {
       if (server.isOffline) throw NO_RESPONSE;
       server.requests.push(request);

@@ -6,12 +6,7 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { StepButtons } from '@/components/forms/StepButtons';
 import { ProgressBar } from '@/components/meters/ProgressBar';
 import { useConfirm } from '@/components/overlays/ConfirmSheet';
-import {
-  type RolloverPlan,
-  type RolloverResult,
-  usePreviewRolloverMutation,
-  useRollOverYearMutation,
-} from '@/core/api/generated/endpoints';
+import { type RolloverPlan, type RolloverResult, usePreviewRolloverMutation } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
 import { joinDetails, pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
@@ -23,6 +18,7 @@ import { FeesStep } from './FeesStep';
 import { HoldBackStep } from './HoldBackStep';
 import { ReviewStep, type RolloverPreview } from './RolloverSummary';
 import { YearStep } from './YearStep';
+import { rolloverApi } from './rolloverApi';
 import { createRolloverSchema, createRolloverValues, rolloverErrorMessages, type RolloverValues } from './rolloverForm';
 
 export const ROLLOVER_TITLE = 'New academic year';
@@ -42,7 +38,7 @@ export function RolloverWizard({ plan, resource, onFinished }: Props) {
   const { formatNumber } = useFormat();
   const schema = createRolloverSchema(plan, useMe().institution.numberLocale);
   const [previewRollover] = usePreviewRolloverMutation();
-  const [rollOverYear] = useRollOverYearMutation();
+  const [rollOverYear] = rolloverApi.useRollOverYearMutation();
   const [stepIndex, setStepIndex] = useState(0);
   const [preview, setPreview] = useState<RolloverPreview>();
   const form = useAppForm({
