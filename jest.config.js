@@ -32,5 +32,6 @@ function createProject(platform, testFilePattern) {
 module.exports = {
   // A .test.ts file tests rules that do not depend on the platform, so it runs once.
   projects: [createProject('ios', '*.test.{ts,tsx}'), createProject('android', '*.test.tsx')],
-  testTimeout: 60_000,
+  // With an empty cache, the first test that renders the app also waits for Babel to transform every route.
+  testTimeout: 180_000,
 };
