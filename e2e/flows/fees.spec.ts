@@ -100,7 +100,7 @@ test('an edited receipt is shared with its new amount', async ({ college, openAp
   await selectMenuAction(page, 'Edit receipt');
   await page.getByLabel('Amount').fill('5,000');
   await page.getByRole('button', { name: 'Save changes' }).click();
-  await page.getByText('₹500', { exact: true }).waitFor({ state: 'hidden' });
+  await expect(page.getByText('₹500', { exact: true }).filter({ visible: true })).toHaveCount(0);
 
   expect(await readSharedFile(page, 'Share PDF')).toContain('₹5,000');
 });
