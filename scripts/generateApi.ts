@@ -10,7 +10,13 @@ const ENDPOINTS_FILE = 'core/api/generated/endpoints.ts';
 const OPERATIONS_FILE = 'core/api/generated/operations.ts';
 const HEADER = `// Generated from ${SCHEMA_FILE} by npm run generate. Do not edit.\n`;
 
-type Operation = { operationId?: string; tags?: string[]; 'x-roles'?: string[]; 'x-pinned'?: boolean };
+type Operation = {
+  operationId?: string;
+  tags?: string[];
+  'x-roles'?: string[];
+  'x-pinned'?: boolean;
+  'x-response-version'?: number;
+};
 type Contract = { paths: Record<string, Record<string, Operation>> };
 
 async function writeSource(path: string, source: string) {
@@ -39,7 +45,12 @@ async function writeOperations() {
     .filter((operation) => operation.operationId)
     .map((operation) => [
       operation.operationId,
-      { roles: operation['x-roles'], topics: operation.tags ?? [], isPinned: operation['x-pinned'] ?? false },
+      {
+        roles: operation['x-roles'],
+        topics: operation.tags ?? [],
+        isPinned: operation['x-pinned'] ?? false,
+        responseVersion: operation['x-response-version'],
+      },
     ]);
   await writeSource(
     OPERATIONS_FILE,

@@ -15,7 +15,7 @@ const MAX_ENTRY_LENGTH = 200_000;
 const MAX_PINNED_ENTRY_LENGTH = 1_000_000;
 
 /** `json` is parsed only when a screen needs it. A pinned entry is never evicted. */
-type CacheEntry = { json: string; fetchedAt: number; isPinned: boolean };
+type CacheEntry = { json: string; fetchedAt: number; isPinned: boolean; responseVersion?: number };
 
 type CacheState = Record<string, CacheEntry>;
 
@@ -25,8 +25,15 @@ type QuerySettledAction<Payload> = PayloadAction<
   { arg: { endpointName: string; originalArgs: unknown } }
 >;
 
-function isIntactEntry(entry: unknown): entry is CacheEntry {
-  return typeof (entry as CacheEntry | null)?.json === 'string';
+function getResponseVersion(endpointName: string) {
+  return (operations[endpointName as OperationName] as { responseVersion?: number } | undefined)?.responseVersion;
+}
+
+/** Refuses a corrupt entry, and one that an earlier release stored in another shape. */
+function isReadableEntry(pair: [string, unknown]): pair is [string, CacheEntry] {
+  const [key, entry] = pair as [string, CacheEntry | null];
+  const endpointName = key.slice(0, key.indexOf('('));
+  return typeof entry?.json === 'string' && entry.responseVersion === getResponseVersion(endpointName);
 }
 
 export const cacheSlice = createSlice({
@@ -44,9 +51,7 @@ export const cacheSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionStarted, (_state, { payload }) =>
-        Object.fromEntries(
-          Object.entries(payload.data.cache).filter((pair): pair is [string, CacheEntry] => isIntactEntry(pair[1])),
-        ),
+        Object.fromEntries(Object.entries(payload.data.cache).filter(isReadableEntry)),
       )
       .addCase(sessionEnded, () => ({})),
 });
@@ -90,7 +95,12 @@ export function persistResponse(endpointName: string, args: unknown, data: unkno
     if (!accountId || !(endpointName in operations) || searchQuery || cursor) return;
 
     const isPinned: boolean = operations[endpointName as OperationName].isPinned;
-    const entry = { json: JSON.stringify(data), fetchedAt: Date.now(), isPinned };
+    const entry = {
+      json: JSON.stringify(data),
+      fetchedAt: Date.now(),
+      isPinned,
+      responseVersion: getResponseVersion(endpointName),
+    };
     if (entry.json.length > (isPinned ? MAX_PINNED_ENTRY_LENGTH : MAX_ENTRY_LENGTH)) return;
 
     const evictedKeys = listEvictedKeys({ ...getState().cache, [key]: entry });

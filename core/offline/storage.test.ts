@@ -6,6 +6,7 @@ import { Refusal, startFakeServer } from '@/testing/fakeServer';
 import { createFakeServices } from '@/testing/fakeServices';
 import { startTestStore, testCredentials } from '@/testing/testStore';
 
+import { writeValue } from './accountStorage';
 import { createCacheKey, MAX_CACHE_LENGTH } from './cache';
 import { draftValues } from './storedValues';
 
@@ -61,6 +62,21 @@ test('a corrupt cache row is skipped and drafts still open', async () => {
   await AsyncStorage.setItem(`rostra/cache/${testCredentials.accountId}/${departmentsKey}`, '{"version":1,"val');
 
   expect(await readStateAfterRestart()).toMatchObject({ cache: {}, drafts: { admission: { name: 'Diya' } } });
+});
+
+test('a response with a version is in the cache after a restart', async () => {
+  startFakeServer({ 'GET /reports/results': { items: [], nextCursor: null } });
+  await (await startTestStore()).dispatch(fetchQuery('getResultsReport', {}));
+  await waitForStorage();
+
+  expect((await readStateAfterRestart()).cache[createCacheKey('getResultsReport', {})]).toBeDefined();
+});
+
+test('a response stored in an earlier shape is skipped', async () => {
+  const entry = { json: '{"items":[]}', fetchedAt: 0, isPinned: false };
+  await writeValue('cache', testCredentials.accountId, createCacheKey('getResultsReport', {}), entry);
+
+  expect((await readStateAfterRestart()).cache).toEqual({});
 });
 
 test('when storage is full the cache makes room for a draft', async () => {
