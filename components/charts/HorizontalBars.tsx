@@ -66,25 +66,43 @@ export function HorizontalBarRow({ bar, maximum, target, labelVariant }: RowProp
   );
 }
 
+type Props = Partial<Scale> & {
+  bars: HorizontalBar[];
+  /** For `bars` that are the loaded pages of a longer list. */
+  paging?: { totalCount: number; hasMore: boolean; isLoadingMore: boolean; loadMore: () => void };
+};
+
 /** Labelled bars, scaled to the longest unless `maximum` is given. A long list starts collapsed. */
-export function HorizontalBars({ bars, maximum, target }: Partial<Scale> & { bars: HorizontalBar[] }) {
+export function HorizontalBars({ bars, maximum, target, paging }: Props) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (bars.length === 0) return <NoChartData />;
   const isCollapsed = !isExpanded && bars.length > COLLAPSED_COUNT + 1;
   const fullValue = maximum ?? (Math.max(...bars.map((bar) => bar.value)) || 1);
+  const visibleBars = isCollapsed ? bars.slice(0, COLLAPSED_COUNT) : bars;
+  const totalCount = paging?.totalCount ?? bars.length;
+  const hasButton = isCollapsed || !!paging?.hasMore;
   return (
-    <View style={[styles.list, isCollapsed && styles.collapsedList]}>
-      {(isCollapsed ? bars.slice(0, COLLAPSED_COUNT) : bars).map((bar) => (
+    <View style={[styles.list, hasButton && styles.listWithButton]}>
+      {visibleBars.map((bar) => (
         <HorizontalBarRow key={bar.key} bar={bar} maximum={fullValue} target={target} />
       ))}
-      {isCollapsed && <Button variant="link" label={`Show all ${bars.length}`} onPress={() => setIsExpanded(true)} />}
+      {hasButton && (
+        <Button
+          variant="link"
+          label={
+            totalCount > bars.length ? `Show more (${totalCount - visibleBars.length} left)` : `Show all ${totalCount}`
+          }
+          isBusy={paging?.isLoadingMore}
+          onPress={() => (isCollapsed ? setIsExpanded(true) : paging?.loadMore())}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { marginTop: -spacing.xs, marginBottom: -2 },
-  collapsedList: { marginBottom: -spacing.gap },
+  listWithButton: { marginBottom: -spacing.gap },
   row: { minHeight: sizes.touchTarget, gap: 5, paddingVertical: 6 },
   text: { rowGap: 0 },
   value: { flexShrink: 0 },

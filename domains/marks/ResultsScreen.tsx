@@ -14,9 +14,12 @@ import { LoadingRegion } from '@/components/feedback/Skeleton';
 import { useCsvExport } from '@/components/feedback/useCsvExport';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
-import type { ExamLabel, GetResultsReportArgs, ResultsReport } from '@/core/api/generated/endpoints';
+import { fetchAllItems } from '@/core/api/fetchAllItems';
+import type { ExamLabel, GetResultsReportArgs } from '@/core/api/generated/endpoints';
+import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
 import { useMe } from '@/core/session/MeContext';
+import { useAppDispatch } from '@/core/store/hooks';
 import { DepartmentFilter } from '@/domains/sections/DepartmentFilter';
 import { SectionFilter } from '@/domains/sections/SectionFilter';
 
@@ -36,20 +39,23 @@ const skeleton = (
 
 export function ResultsScreen() {
   const currentYear = useMe().institution.academicYear;
+  const dispatch = useAppDispatch();
   const params = useLocalSearchParams<{ departmentId?: string }>();
   const [filters, setFilters] = useState<GetResultsReportArgs>({ departmentId: params.departmentId });
   const { academicYear, term, exam, departmentId, sectionId } = filters;
-  const report = useResource('getResultsReport', filters);
+  const report = usePagedResource('getResultsReport', filters);
   const earlierYears =
     useResource('listMarkLabels', {}).data?.academicYears.filter((year) => year !== currentYear) ?? [];
   const exams = useResource('listMarkLabels', { academicYear }).data?.exams ?? [];
   const examName = term && exam && formatExam({ term, exam });
   const isFiltered = !!(examName || departmentId || sectionId);
   const enterMarks = () => router.push({ pathname: '/marks/entry', params: sectionId ? { sectionId } : {} });
-  const csvExport = useCsvExport((_onProgress, data: ResultsReport) => ({
-    name: 'results',
-    rows: listResultRows(data, examName ?? 'All exams'),
-  }));
+  const csvExport = useCsvExport(async () => {
+    // The loaded pages can be exported offline.
+    const isComplete = report.items.length === report.data?.sectionCount;
+    const sections = isComplete ? report.items : await dispatch(fetchAllItems('getResultsReport', filters));
+    return { name: 'results', rows: listResultRows(sections, academicYear ?? currentYear, examName ?? 'All exams') };
+  });
 
   function selectExam(name: string | undefined) {
     const selected = exams.find((candidate) => formatExam(candidate) === name);
@@ -70,7 +76,7 @@ export function ResultsScreen() {
                 label="Export CSV"
                 disabled={!report.data?.items.length}
                 isBusy={csvExport.isBusy}
-                onPress={() => report.data && csvExport.run(report.data)}
+                onPress={() => csvExport.run()}
               />
             </>
           }
@@ -110,7 +116,7 @@ export function ResultsScreen() {
       <ResourceView resource={report} subject="results" skeleton={skeleton}>
         {(data) =>
           data.items.length > 0 ? (
-            <ResultsView report={data} />
+            <ResultsView report={data} sections={report} />
           ) : (
             <EmptyState
               icon={NotebookText}

@@ -9,13 +9,12 @@ import { HorizontalBars } from '@/components/charts/HorizontalBars';
 import { RingSummary } from '@/components/meters/RingSummary';
 import { Sheet } from '@/components/overlays/Sheet';
 import type { ResultsReport, ResultSummary, SectionResult } from '@/core/api/generated/endpoints';
+import type { PagedResource } from '@/core/api/usePagedResource';
 import { formatPercentage, joinDetails, pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 
 import { LOW_PERCENTAGE, selectMarkColor } from './markRules';
-import { bandLabels, listWeakestSubjects } from './resultRows';
-
-const WEAKEST_SUBJECT_COUNT = 5;
+import { bandLabels } from './resultRows';
 
 function createBar(label: string, { percentage }: ResultSummary) {
   return {
@@ -53,10 +52,12 @@ function SubjectBars({ section }: { section: SectionResult }) {
   return <HorizontalBars maximum={100} bars={bars} />;
 }
 
-export function ResultsView({ report: { summary, items } }: { report: ResultsReport }) {
+type Props = { report: ResultsReport; sections: PagedResource<SectionResult> };
+
+export function ResultsView({ report: { summary, sectionCount, weakestSubjects }, sections }: Props) {
   const { formatNumber } = useFormat();
   const [openSection, setOpenSection] = useState<SectionResult>();
-  const onlySection = items.length === 1 ? items[0] : undefined;
+  const onlySection = sectionCount === 1 ? sections.items[0] : undefined;
   const [lowCount] = summary.bandCounts;
   return (
     <>
@@ -71,7 +72,7 @@ export function ResultsView({ report: { summary, items } }: { report: ResultsRep
           )}
           <AppText variant="bodyStrong">Average result</AppText>
           <AppText variant="caption" color="muted">
-            {`From ${formatNumber(summary.markCount)} ${summary.markCount === 1 ? 'mark' : 'marks'} in ${onlySection?.sectionLabel ?? `${items.length}\u00A0sections`}`}
+            {`From ${formatNumber(summary.markCount)} ${summary.markCount === 1 ? 'mark' : 'marks'} in ${onlySection?.sectionLabel ?? `${formatNumber(sectionCount)}\u00A0sections`}`}
           </AppText>
         </RingSummary>
       </Card>
@@ -84,7 +85,8 @@ export function ResultsView({ report: { summary, items } }: { report: ResultsRep
           <ResultCard title="By section, lowest first">
             <HorizontalBars
               maximum={100}
-              bars={items.map((section) => ({
+              paging={{ ...sections, totalCount: sectionCount }}
+              bars={sections.items.map((section) => ({
                 ...createBar(section.sectionLabel, section.summary),
                 onPress: () => setOpenSection(section),
               }))}
@@ -93,14 +95,12 @@ export function ResultsView({ report: { summary, items } }: { report: ResultsRep
           <ResultCard title="Weakest subjects">
             <HorizontalBars
               maximum={100}
-              bars={listWeakestSubjects(items, WEAKEST_SUBJECT_COUNT).map(
-                ({ section, subject, summary: subjectSummary }) => ({
-                  ...createBar(subject, subjectSummary),
-                  key: `${section.sectionId} ${subject}`,
-                  detail: joinDetails(section.sectionLabel, describeLowMarks(subjectSummary)),
-                  onPress: () => setOpenSection(section),
-                }),
-              )}
+              bars={weakestSubjects.map(({ section, result }) => ({
+                ...createBar(result.subject, result.summary),
+                key: `${section.sectionId} ${result.subject}`,
+                detail: joinDetails(section.sectionLabel, describeLowMarks(result.summary)),
+                onPress: () => setOpenSection(section),
+              }))}
             />
           </ResultCard>
         </>

@@ -1,4 +1,4 @@
-import type { ResultsReport, ResultSummary, SectionResult } from '@/core/api/generated/endpoints';
+import type { ResultSummary, SectionResult } from '@/core/api/generated/endpoints';
 import type { CsvCell } from '@/core/csv/encodeCsv';
 
 /** In the order of a summary's `bandCounts`. */
@@ -9,7 +9,7 @@ function listSummaryCells({ markCount, percentage, highestPercentage, lowestPerc
 }
 
 /** The report as CSV rows: a header, then one row per section and subject. */
-export function listResultRows({ academicYear, items }: ResultsReport, examName: string): CsvCell[][] {
+export function listResultRows(sections: SectionResult[], academicYear: string, examName: string): CsvCell[][] {
   return [
     [
       'Academic year',
@@ -22,7 +22,7 @@ export function listResultRows({ academicYear, items }: ResultsReport, examName:
       'Lowest %',
       ...bandLabels.map((label) => `Scored ${label}`),
     ],
-    ...items.flatMap(({ sectionLabel, subjects }) =>
+    ...sections.flatMap(({ sectionLabel, subjects }) =>
       subjects.map(({ subject, summary }) => [
         academicYear,
         examName,
@@ -32,12 +32,4 @@ export function listResultRows({ academicYear, items }: ResultsReport, examName:
       ]),
     ),
   ];
-}
-
-/** The `count` subjects with the lowest percentage across all sections. */
-export function listWeakestSubjects(sections: SectionResult[], count: number) {
-  return sections
-    .flatMap((section) => section.subjects.map((result) => ({ ...result, section })))
-    .sort((first, second) => (first.summary.percentage ?? 0) - (second.summary.percentage ?? 0))
-    .slice(0, count);
 }

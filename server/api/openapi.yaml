@@ -4102,12 +4102,26 @@ components:
           items:
             $ref: '#/components/schemas/SectionResult'
           type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+        sectionCount:
+          description: The sections that have marks.
+          example: 1
+          type: integer
         summary:
           $ref: '#/components/schemas/ResultSummary'
+        weakestSubjects:
+          description: The five lowest percentages of a subject in a section.
+          items:
+            $ref: '#/components/schemas/WeakSubject'
+          type: array
       required:
         - academicYear
         - summary
+        - sectionCount
+        - weakestSubjects
         - items
+        - nextCursor
       type: object
     Role:
       enum:
@@ -5530,6 +5544,16 @@ components:
       maximum: 2147483647
       minimum: 1
       type: integer
+    WeakSubject:
+      properties:
+        result:
+          $ref: '#/components/schemas/SubjectResult'
+        section:
+          $ref: '#/components/schemas/SectionResult'
+      required:
+        - result
+        - section
+      type: object
     Worksheet:
       properties:
         date:
@@ -7979,6 +8003,7 @@ paths:
         - management
   /reports/results:
     get:
+      description: '`items` is a page of the sections. The other fields cover all pages.'
       operationId: getResultsReport
       parameters:
         - $ref: '#/components/parameters/MarksYear'
@@ -7992,6 +8017,8 @@ paths:
             $ref: '#/components/schemas/MarkExam'
         - $ref: '#/components/parameters/DepartmentFilter'
         - $ref: '#/components/parameters/SectionFilter'
+        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/PageCursor'
       responses:
         "200":
           content:
@@ -8006,6 +8033,7 @@ paths:
         - marks
         - sections
         - institution
+      x-response-version: 2
       x-roles:
         - admin
         - management

@@ -73,14 +73,18 @@ paths:
     get:
       operationId: getResultsReport
       summary: Report an academic year's results by section and subject
+      description: '`items` is a page of the sections. The other fields cover all pages.'
       tags: [marks, sections, institution]
       x-roles: [admin, management]
+      x-response-version: 2
       parameters:
         - { $ref: '#/components/parameters/MarksYear' }
         - { name: term, in: query, schema: { $ref: '#/components/schemas/MarkTerm' } }
         - { name: exam, in: query, schema: { $ref: '#/components/schemas/MarkExam' } }
         - { $ref: '#/components/parameters/DepartmentFilter' }
         - { $ref: '#/components/parameters/SectionFilter' }
+        - { $ref: '#/components/parameters/PageLimit' }
+        - { $ref: '#/components/parameters/PageCursor' }
       responses:
         '200': { description: The results., content: { application/json: { schema: { $ref: '#/components/schemas/ResultsReport' } } } }
 components:
@@ -222,10 +226,19 @@ components:
         sectionLabel: { type: string, example: B.Sc Physics 2 A }
         summary: { $ref: '#/components/schemas/ResultSummary' }
         subjects: { type: array, description: Lowest percentage first., items: { $ref: '#/components/schemas/SubjectResult' } }
+    WeakSubject:
+      type: object
+      required: [result, section]
+      properties:
+        result: { $ref: '#/components/schemas/SubjectResult' }
+        section: { $ref: '#/components/schemas/SectionResult' }
     ResultsReport:
       type: object
-      required: [academicYear, summary, items]
+      required: [academicYear, summary, sectionCount, weakestSubjects, items, nextCursor]
       properties:
         academicYear: { $ref: '#/components/schemas/MarkYear' }
         summary: { $ref: '#/components/schemas/ResultSummary' }
+        sectionCount: { type: integer, description: The sections that have marks., example: 1 }
+        weakestSubjects: { type: array, description: The five lowest percentages of a subject in a section., items: { $ref: '#/components/schemas/WeakSubject' } }
         items: { type: array, description: Lowest percentage first., items: { $ref: '#/components/schemas/SectionResult' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }

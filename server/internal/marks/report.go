@@ -1,84 +1,22 @@
 package marks
 
 import (
+	"bytes"
 	"cmp"
 	"context"
 	"slices"
-	"strings"
+	"sort"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"rostra/api"
 	"rostra/internal/database"
-	"rostra/internal/percentage"
+	"rostra/internal/paging"
 	"rostra/internal/session"
 )
 
-// markTotals sums any number of exam_results rows. Marks are counted in hundredths.
-type markTotals struct {
-	markCount                           int
-	marks, maxMarks                     int64
-	highestPercentage, lowestPercentage float64
-	bandCounts                          [5]int
-}
-
-func (t *markTotals) add(other markTotals) {
-	if t.markCount == 0 {
-		*t = other
-		return
-	}
-	t.markCount, t.marks, t.maxMarks = t.markCount+other.markCount, t.marks+other.marks, t.maxMarks+other.maxMarks
-	t.highestPercentage, t.lowestPercentage = max(t.highestPercentage, other.highestPercentage), min(t.lowestPercentage, other.lowestPercentage)
-	for band, count := range other.bandCounts {
-		t.bandCounts[band] += count
-	}
-}
-
-func (t *markTotals) buildSummary() api.ResultSummary {
-	summary := api.ResultSummary{MarkCount: t.markCount, BandCounts: t.bandCounts[:]}
-	if t.markCount > 0 {
-		summary.Percentage = new(percentage.Compute(t.marks, t.maxMarks))
-		summary.HighestPercentage, summary.LowestPercentage = &t.highestPercentage, &t.lowestPercentage
-	}
-	return summary
-}
-
-type subjectTotals struct {
-	markTotals
-	name string
-}
-
-// subjectsBySection holds the totals of each section's subjects.
-type subjectsBySection map[uuid.UUID][]subjectTotals
-
-// add merges the spellings of a subject that differ only in case.
-func (s subjectsBySection) add(sectionID uuid.UUID, added subjectTotals) {
-	subjects := s[sectionID]
-	for index := range subjects {
-		if subject := &subjects[index]; strings.EqualFold(subject.name, added.name) {
-			subject.name = min(subject.name, added.name)
-			subject.add(added.markTotals)
-			return
-		}
-	}
-	s[sectionID] = append(subjects, added)
-}
-
-// scanRows reads the rows of selectExamResults.
-func (s subjectsBySection) scanRows(rows pgx.Rows) error {
-	var sectionID uuid.UUID
-	var row subjectTotals
-	targets := []any{&sectionID, &row.name, &row.markCount, &row.marks, &row.maxMarks, &row.highestPercentage, &row.lowestPercentage}
-	for band := range row.bandCounts {
-		targets = append(targets, &row.bandCounts[band])
-	}
-	_, err := pgx.ForEachRow(rows, targets, func() error {
-		s.add(sectionID, row)
-		return nil
-	})
-	return err
-}
+const weakestSubjectCount = 5
 
 // selectExamResults returns the rows ungrouped: PostgreSQL takes three times as long as Go to total them at three levels.
 const selectExamResults = `
@@ -90,6 +28,10 @@ const selectExamResults = `
 // GetResultsReport summarizes an academic year's marks by section and subject.
 func (h Handler) GetResultsReport(ctx context.Context, request api.GetResultsReportRequestObject) (api.GetResultsReportResponseObject, error) {
 	actor, filter := session.GetActor(ctx), request.Params
+	page, err := paging.Parse[sectionKey](filter.Limit, filter.Cursor)
+	if err != nil {
+		return nil, err
+	}
 	academicYear := getAcademicYear(actor, filter.AcademicYear)
 	args := pgx.NamedArgs{
 		"institution": actor.InstitutionID, "year": academicYear, "term": filter.Term, "exam": filter.Exam,
@@ -109,11 +51,17 @@ func (h Handler) GetResultsReport(ctx context.Context, request api.GetResultsRep
 	if err := h.DB.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, err
 	}
-	return api.GetResultsReport200JSONResponse(buildReport(academicYear, sections, subjects)), nil
+	sections, summary := summarizeSections(sections, subjects)
+	report := api.ResultsReport{AcademicYear: academicYear, Summary: summary, SectionCount: len(sections), WeakestSubjects: listWeakestSubjects(sections)}
+	if page.After != nil {
+		sections = slices.DeleteFunc(sections, func(section api.SectionResult) bool { return getSortKey(section).compare(*page.After) <= 0 })
+	}
+	report.Items, report.NextCursor = paging.Trim(page, sections, getSortKey)
+	return api.GetResultsReport200JSONResponse(report), nil
 }
 
-// buildReport leaves out the sections that have no marks, and lists the lowest percentage first.
-func buildReport(academicYear string, sections []api.SectionResult, subjects subjectsBySection) api.ResultsReport {
+// summarizeSections leaves out the sections that have no marks, and lists the lowest percentage first.
+func summarizeSections(sections []api.SectionResult, subjects subjectsBySection) ([]api.SectionResult, api.ResultSummary) {
 	sections = slices.DeleteFunc(sections, func(section api.SectionResult) bool { return subjects[section.SectionID] == nil })
 	var collegeTotals markTotals
 	for index := range sections {
@@ -129,8 +77,36 @@ func buildReport(academicYear string, sections []api.SectionResult, subjects sub
 		section.Summary = sectionTotals.buildSummary()
 		collegeTotals.add(sectionTotals)
 	}
-	slices.SortFunc(sections, func(first, second api.SectionResult) int {
-		return cmp.Or(cmp.Compare(*first.Summary.Percentage, *second.Summary.Percentage), cmp.Compare(first.SectionLabel, second.SectionLabel))
-	})
-	return api.ResultsReport{AcademicYear: academicYear, Summary: collegeTotals.buildSummary(), Items: sections}
+	slices.SortFunc(sections, func(first, second api.SectionResult) int { return getSortKey(first).compare(getSortKey(second)) })
+	return sections, collegeTotals.buildSummary()
+}
+
+// sectionKey holds the values that the sections are sorted by.
+type sectionKey struct {
+	Percentage float64
+	Label      string
+	ID         uuid.UUID
+}
+
+func getSortKey(section api.SectionResult) sectionKey {
+	return sectionKey{*section.Summary.Percentage, section.SectionLabel, section.SectionID}
+}
+
+func (k sectionKey) compare(other sectionKey) int {
+	return cmp.Or(cmp.Compare(k.Percentage, other.Percentage), cmp.Compare(k.Label, other.Label), bytes.Compare(k.ID[:], other.ID[:]))
+}
+
+// listWeakestSubjects keeps the order of sections among equal percentages.
+func listWeakestSubjects(sections []api.SectionResult) []api.WeakSubject {
+	weakest := []api.WeakSubject{}
+	for _, section := range sections {
+		for _, result := range section.Subjects {
+			index := sort.Search(len(weakest), func(index int) bool {
+				return *weakest[index].Result.Summary.Percentage > *result.Summary.Percentage
+			})
+			weakest = slices.Insert(weakest, index, api.WeakSubject{Result: result, Section: section})
+			weakest = weakest[:min(len(weakest), weakestSubjectCount)]
+		}
+	}
+	return weakest
 }

@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"rostra/api"
 	"rostra/internal/apitest"
@@ -52,6 +53,53 @@ func TestSectionsAndSubjectsAreListedLowestFirst(t *testing.T) {
 	}
 
 	assert.Equal(t, []string{"B.Sc Physics 2 A: Optics 40", "B.Sc Physics 2 A: Mechanics 60", "B.Sc Physics 1 A: Optics 80"}, rows)
+}
+
+// addSectionsScoring adds one section per element of marks, named A, B and so on, each with that one mark.
+func addSectionsScoring(college *apitest.College, marks ...int) {
+	for index, mark := range marks {
+		sectionID := college.AddSection("B.Com", 1, string(rune('A'+index)))
+		addMark(college, college.AddStudentTo(sectionID, "Diya Menon", "2026-06-01"), apitest.Object{"marks": mark})
+	}
+}
+
+func TestResultsContinueOnTheNextPageAmongEqualPercentages(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	addSectionsScoring(college, 30, 30, 20)
+
+	secondPage := getResults(college, "limit=2&cursor="+*getResults(college, "limit=2").NextCursor)
+
+	require.Len(t, secondPage.Items, 1)
+	assert.Equal(t, "B.Com 1 B", secondPage.Items[0].SectionLabel)
+	assert.Nil(t, secondPage.NextCursor)
+}
+
+func TestResultTotalsCoverAllPages(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	addSectionsScoring(college, 40, 30, 20)
+
+	firstPage := getResults(college, "limit=1")
+
+	assert.Equal(t, 3, firstPage.SectionCount)
+	assert.Equal(t, new(60.0), firstPage.Summary.Percentage)
+}
+
+func TestWeakestSubjectsAreTheLowestFiveOfAllPages(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	addSectionsScoring(college, 45, 15, 40, 25, 30)
+	studentID := college.AddStudent("Aarav Shah")
+	addMark(college, studentID, apitest.Object{"marks": 50})
+	addMark(college, studentID, apitest.Object{"subject": "Mechanics", "marks": 10})
+
+	var rows []string
+	for _, weak := range getResults(college, "limit=1").WeakestSubjects {
+		rows = append(rows, weak.Section.SectionLabel+": "+weak.Result.Subject)
+	}
+
+	assert.Equal(t, []string{"B.Sc Physics 1 A: Mechanics", "B.Com 1 B: Optics", "B.Com 1 D: Optics", "B.Com 1 E: Optics", "B.Com 1 C: Optics"}, rows)
 }
 
 func TestResultsFilterByExam(t *testing.T) {
