@@ -7085,7 +7085,13 @@ paths:
     get:
       operationId: listLeaveQueue
       parameters:
-        - $ref: '#/components/parameters/PageLimit'
+        - in: query
+          name: limit
+          schema:
+            default: 20
+            maximum: 2000
+            minimum: 1
+            type: integer
         - $ref: '#/components/parameters/PageCursor'
       responses:
         "200":

@@ -70,7 +70,9 @@ paths:
       summary: List pending requests with what each would affect, earliest start date first
       tags: [leave, staff, timetable]
       x-roles: [hr, management]
-      parameters: [{ $ref: '#/components/parameters/PageLimit' }, { $ref: '#/components/parameters/PageCursor' }]
+      parameters:
+        - { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 2000, default: 20 } }
+        - { $ref: '#/components/parameters/PageCursor' }
       responses:
         '200': { description: One page., content: { application/json: { schema: { $ref: '#/components/schemas/LeaveQueue' } } } }
   /leave-calendar:

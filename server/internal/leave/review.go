@@ -1,6 +1,7 @@
 package leave
 
 import (
+	"cmp"
 	"context"
 
 	"github.com/google/uuid"
@@ -15,6 +16,9 @@ import (
 // maxQueuedColleagueCount bounds colleaguesAway in the queue, whose size would otherwise grow with the
 // square of a department's requests.
 const maxQueuedColleagueCount = 3
+
+// defaultQueueLimit is below the usual page size, because each review reads a timetable and fills half a screen.
+const defaultQueueLimit = 20
 
 // SelectReviewerIDs is the query of the members of institution $1 who can decide leave.
 const SelectReviewerIDs = `SELECT id FROM staff WHERE institution_id = $1 AND role IN ('hr', 'management') AND active AND NOT invitation_pending`
@@ -66,7 +70,7 @@ type reviewRow struct {
 // ListLeaveQueue returns one page of the pending requests, earliest start date first.
 func (h Handler) ListLeaveQueue(ctx context.Context, request api.ListLeaveQueueRequestObject) (api.ListLeaveQueueResponseObject, error) {
 	actor := session.GetActor(ctx)
-	page, err := paging.Parse[pageKey](request.Params.Limit, request.Params.Cursor)
+	page, err := paging.Parse[pageKey](cmp.Or(request.Params.Limit, new(defaultQueueLimit)), request.Params.Cursor)
 	if err != nil {
 		return nil, err
 	}
