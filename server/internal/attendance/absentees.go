@@ -31,22 +31,22 @@ func (h Handler) ListAbsentees(ctx context.Context, request api.ListAbsenteesReq
 	// Names order only the students with equal counts, so they are read for the counts that reach the page.
 	// absence_count counts distinct periods, as the cursor does: a transferred student can miss one period in two sections.
 	rows, err := database.QueryAll[api.Absentee](ctx, h.DB, `
-		WITH absences AS (
-			SELECT student_id, bit_count(bit_or(1 << period)::bit(9)) AS absence_count, bit_or(1 << period) AS period_bits,
-				min(label COLLATE "C") AS section_label
-			FROM attendance_sessions AS sessions
-			JOIN sections ON sections.institution_id = $1 AND sections.id = section_id
-			CROSS JOIN LATERAL (
-				SELECT student_id FROM attendance_entries WHERE institution_id = $1 AND session_id = sessions.id AND status = 'absent' OFFSET 0
-			) AS entries
-			WHERE sessions.institution_id = $1 AND date = $2 AND absent_count > 0 AND ($3::uuid IS NULL OR department_id = $3)
-			GROUP BY student_id
+		WITH section_absences AS NOT MATERIALIZED (
+			SELECT * FROM attendance_absences WHERE institution_id = $1 AND date = $2 AND period_bits <> 0
+				AND ($3::uuid IS NULL OR section_id IN (SELECT id FROM sections WHERE institution_id = $1 AND department_id = $3))
+		), absences AS (
+			SELECT student_id, bit_count(bit_or(period_bits)::bit(9)) AS absence_count, bit_or(period_bits) AS period_bits
+			FROM section_absences GROUP BY student_id
 		), candidates AS (
 			SELECT * FROM absences WHERE absence_count = $4
 			UNION ALL
 			(SELECT * FROM absences WHERE $5::text IS NULL OR absence_count < $4 ORDER BY absence_count DESC FETCH FIRST $7 ROWS WITH TIES)
 		)
-		SELECT student_id, name, guardian_name, guardian_phone, section_label,
+		SELECT student_id, name, guardian_name, guardian_phone,
+			(
+				SELECT min((SELECT label FROM sections WHERE institution_id = $1 AND id = section_absences.section_id) COLLATE "C")
+				FROM section_absences WHERE student_id = candidates.student_id
+			) AS section_label,
 			ARRAY(SELECT period FROM generate_series(1, 8) AS period WHERE period_bits & (1 << period) <> 0) AS absent_periods
 		FROM candidates`+joinStudent+`
 		WHERE absence_count <> $4 OR (sort_name, student_id) > (normalize_text($5) COLLATE "C", $6)

@@ -197,11 +197,13 @@ func TestDeletedSessionLeavesTheRollups(t *testing.T) {
 func TestDeletedInstitutionLeavesNoRollups(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	markClass(college, "2026-06-10", 1, "present", college.AddStudent("Diya Menon"))
+	markClass(college, "2026-06-10", 1, "absent", college.AddStudent("Diya Menon"))
 
 	college.Exec(`SET CONSTRAINTS ALL DEFERRED; DELETE FROM institutions`)
 
-	assert.Zero(t, college.CountRows("attendance_bitmaps")+college.CountRows("attendance_months")+college.CountRows("attendance_day_totals"))
+	for _, table := range []string{"attendance_absences", "attendance_bitmaps", "attendance_months", "attendance_day_totals"} {
+		assert.Zero(t, college.CountRows(table), table)
+	}
 }
 
 func TestStudentOfAnotherInstitutionIsUnknown(t *testing.T) {

@@ -37,7 +37,7 @@ const escapeText = `CASE WHEN ascii(%[1]s) NOT BETWEEN ascii('A') AND ascii('z')
 
 // excludedTables hold device tokens, and rollups of the exported records.
 var excludedTables = []string{
-	"push_tokens", "attendance_bitmaps", "attendance_day_totals", "attendance_marked_periods", "attendance_months",
+	"push_tokens", "attendance_absences", "attendance_bitmaps", "attendance_day_totals", "attendance_marked_periods", "attendance_months",
 	"collection_day_totals", "outstanding_balances", "pending_balance_refreshes",
 }
 

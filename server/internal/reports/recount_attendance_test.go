@@ -70,6 +70,7 @@ func (r *recount) checkAttendance() {
 	r.checkMarkedClasses(entries)
 	r.checkStudentAttendance()
 	r.checkRegister()
+	r.checkAbsentees()
 	r.checkUnmarkedClasses()
 }
 
@@ -157,6 +158,20 @@ func (r *recount) checkRegister() {
 	}
 	entries := r.listEntries(calendar.Range{From: register.From, To: register.To}, func(candidate entry) bool { return candidate.Section == registered })
 	assert.Equal(r.t, countAttendance(entries, func(counted entry) any { return fmt.Sprint(counted.StudentID, counted.Date) }), actual)
+}
+
+func (r *recount) checkAbsentees() {
+	date := pickRandom(r.history, r.classes).Date
+	expected, actual := map[uuid.UUID][]int{}, map[uuid.UUID][]int{}
+	for _, counted := range r.listDepartmentEntries(calendar.Range{From: date, To: date}) {
+		if counted.Statuses[counted.StudentID] == "absent" {
+			expected[counted.StudentID] = slices.Compact(slices.Sorted(slices.Values(append(expected[counted.StudentID], counted.Period))))
+		}
+	}
+	for _, absentee := range listAllRows[api.Absentee](r.Admin, "/attendance/absentees"+r.formatQuery()+"&date="+date.String()) {
+		actual[absentee.StudentID] = absentee.AbsentPeriods
+	}
+	assert.Equal(r.t, expected, actual)
 }
 
 // listScheduledSlots leaves out today: the history's periods have no times, so they end at midnight.

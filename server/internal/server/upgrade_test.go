@@ -116,6 +116,19 @@ func TestAReleasedDatabasesRollupsEqualItsEntriesAfterAllMigrations(t *testing.T
 	})
 }
 
+func TestAReleasedDatabasesAbsencesEqualItsEntriesAfterAllMigrations(t *testing.T) {
+	t.Parallel()
+	forEachRelease(t, func(t *testing.T, f fixture) {
+		require.NoError(t, database.Migrate(t.Context(), f.DB))
+
+		absenceCount := f.CountRows(`attendance_entries WHERE status = 'absent'`)
+		require.Positive(t, absenceCount)
+		assert.Equal(t, absenceCount, f.CountRows(`attendance_entries AS entries
+			JOIN attendance_sessions ON id = session_id JOIN attendance_absences USING (date, student_id, section_id)
+			WHERE period_bits & (1 << period) <> 0`))
+	})
+}
+
 func TestAReleasedDatabaseServesEveryReadAfterAllMigrations(t *testing.T) {
 	t.Parallel()
 	forEachRelease(t, func(t *testing.T, f fixture) {
