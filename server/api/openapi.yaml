@@ -90,6 +90,14 @@ components:
       name: sectionId
       schema:
         $ref: '#/components/schemas/Id'
+    SectionPageLimit:
+      in: query
+      name: limit
+      schema:
+        default: 100
+        maximum: 2000
+        minimum: 1
+        type: integer
     SessionDate:
       in: path
       name: date
@@ -1245,6 +1253,21 @@ components:
       required:
         - amount
       type: object
+    Course:
+      properties:
+        departmentId:
+          $ref: '#/components/schemas/Id'
+        departmentName:
+          example: Physics
+          type: string
+        name:
+          example: B.Sc Physics
+          type: string
+      required:
+        - name
+        - departmentId
+        - departmentName
+      type: object
     CourseAdmissions:
       properties:
         count:
@@ -1256,6 +1279,18 @@ components:
       required:
         - course
         - count
+      type: object
+    CourseList:
+      properties:
+        items:
+          items:
+            $ref: '#/components/schemas/Course'
+          type: array
+        nextCursor:
+          $ref: '#/components/schemas/NextCursor'
+      required:
+        - items
+        - nextCursor
       type: object
     Credentials:
       additionalProperties: false
@@ -4452,11 +4487,16 @@ components:
           type: array
         nextCursor:
           $ref: '#/components/schemas/NextCursor'
+        unsetCount:
+          description: The sections of all pages that have no fee.
+          example: 0
+          type: integer
       required:
         - academicYear
         - academicYears
         - items
         - nextCursor
+        - unsetCount
       type: object
     SectionList:
       properties:
@@ -4466,9 +4506,14 @@ components:
           type: array
         nextCursor:
           $ref: '#/components/schemas/NextCursor'
+        totalCount:
+          description: The matching sections of all pages.
+          example: 1
+          type: integer
       required:
         - items
         - nextCursor
+        - totalCount
       type: object
     SectionMembership:
       properties:
@@ -4965,6 +5010,14 @@ components:
         - isBelowTarget
         - classesNeeded
         - subjects
+      type: object
+    StudentCount:
+      properties:
+        activeCount:
+          example: 48
+          type: integer
+      required:
+        - activeCount
       type: object
     StudentEdit:
       additionalProperties: false
@@ -6339,6 +6392,28 @@ paths:
       summary: Turn two-step sign-in off, and end the caller's other sessions
       tags:
         - staff
+      x-roles:
+        - admin
+        - faculty
+        - hr
+        - management
+  /courses:
+    get:
+      description: A course is listed once for each department that has a section of it.
+      operationId: listCourses
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CourseList'
+          description: The courses.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: List all courses that have a section, by name
+      tags:
+        - sections
+        - institution
       x-roles:
         - admin
         - faculty
@@ -8115,6 +8190,7 @@ paths:
         - management
   /section-fees:
     get:
+      description: A page has 100 sections by default.
       operationId: listSectionFees
       parameters:
         - description: The default is the current year.
@@ -8123,16 +8199,18 @@ paths:
           schema:
             maxLength: 120
             type: string
+        - $ref: '#/components/parameters/SectionPageLimit'
+        - $ref: '#/components/parameters/PageCursor'
       responses:
         "200":
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/SectionFeeList'
-          description: The sections.
+          description: One page of sections.
         default:
           $ref: '#/components/responses/Problem'
-      summary: List every section with its fee for an academic year
+      summary: List sections with their fee for an academic year, by course, year and name
       tags:
         - fees
         - sections
@@ -8143,17 +8221,35 @@ paths:
         - management
   /sections:
     get:
+      description: A page has 100 sections by default. Each word of `q` must occur in the label or the department's name, ignoring case, accents and apostrophes.
       operationId: listSections
+      parameters:
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/StudyYearFilter'
+        - description: A course's exact name.
+          in: query
+          name: course
+          schema:
+            maxLength: 120
+            type: string
+        - description: A member whom the section lists as faculty.
+          in: query
+          name: facultyId
+          schema:
+            $ref: '#/components/schemas/Id'
+        - $ref: '#/components/parameters/SectionPageLimit'
+        - $ref: '#/components/parameters/PageCursor'
       responses:
         "200":
           content:
             application/json:
               schema:
                 $ref: '#/components/schemas/SectionList'
-          description: The sections.
+          description: One page of sections.
         default:
           $ref: '#/components/responses/Problem'
-      summary: List all sections by course, year and name
+      summary: List sections by course, year and name
       tags:
         - sections
         - institution
@@ -9208,6 +9304,25 @@ paths:
         - students
       x-roles:
         - admin
+        - management
+  /students/count:
+    get:
+      operationId: countStudents
+      responses:
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StudentCount'
+          description: The count.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: Count the institution's active students
+      tags:
+        - students
+      x-roles:
+        - admin
+        - faculty
         - management
   /students/duplicates:
     get:

@@ -2,13 +2,16 @@ paths:
   /section-fees:
     get:
       operationId: listSectionFees
-      summary: List every section with its fee for an academic year
+      summary: List sections with their fee for an academic year, by course, year and name
+      description: A page has 100 sections by default.
       tags: [fees, sections, institution]
       x-roles: [admin, faculty, management]
       parameters:
         - { name: academicYear, in: query, description: The default is the current year., schema: { type: string, maxLength: 120 } }
+        - $ref: '#/components/parameters/SectionPageLimit'
+        - $ref: '#/components/parameters/PageCursor'
       responses:
-        '200': { description: The sections., content: { application/json: { schema: { $ref: '#/components/schemas/SectionFeeList' } } } }
+        '200': { description: One page of sections., content: { application/json: { schema: { $ref: '#/components/schemas/SectionFeeList' } } } }
   /sections/{id}/fee:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     put:
@@ -45,12 +48,13 @@ components:
         version: { $ref: '#/components/schemas/Version' }
     SectionFeeList:
       type: object
-      required: [academicYear, academicYears, items, nextCursor]
+      required: [academicYear, academicYears, items, nextCursor, unsetCount]
       properties:
         academicYear: { type: string, example: 2026-27 }
         academicYears: { type: array, description: 'All years of the institution, latest first.', items: { type: string, example: 2026-27 } }
         items: { type: array, items: { $ref: '#/components/schemas/SectionFee' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        unsetCount: { type: integer, description: The sections of all pages that have no fee., example: 0 }
     SectionFeeEdit:
       type: object
       additionalProperties: false

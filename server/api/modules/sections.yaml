@@ -2,11 +2,22 @@ paths:
   /sections:
     get:
       operationId: listSections
-      summary: List all sections by course, year and name
+      summary: List sections by course, year and name
+      description: >-
+        A page has 100 sections by default. Each word of `q` must occur in the label or the department's name,
+        ignoring case, accents and apostrophes.
       tags: [sections, institution, students]
       x-roles: [admin, faculty, hr, management]
+      parameters:
+        - $ref: '#/components/parameters/SearchQuery'
+        - $ref: '#/components/parameters/DepartmentFilter'
+        - $ref: '#/components/parameters/StudyYearFilter'
+        - { name: course, in: query, description: A course's exact name., schema: { type: string, maxLength: 120 } }
+        - { name: facultyId, in: query, description: A member whom the section lists as faculty., schema: { $ref: '#/components/schemas/Id' } }
+        - $ref: '#/components/parameters/SectionPageLimit'
+        - $ref: '#/components/parameters/PageCursor'
       responses:
-        '200': { description: The sections., content: { application/json: { schema: { $ref: '#/components/schemas/SectionList' } } } }
+        '200': { description: One page of sections., content: { application/json: { schema: { $ref: '#/components/schemas/SectionList' } } } }
     post:
       operationId: createSection
       summary: Add a section
@@ -43,7 +54,18 @@ paths:
       x-roles: [admin, management]
       responses:
         '204': { description: Deleted. }
+  /courses:
+    get:
+      operationId: listCourses
+      summary: List all courses that have a section, by name
+      description: A course is listed once for each department that has a section of it.
+      tags: [sections, institution]
+      x-roles: [admin, faculty, hr, management]
+      responses:
+        '200': { description: The courses., content: { application/json: { schema: { $ref: '#/components/schemas/CourseList' } } } }
 components:
+  parameters:
+    SectionPageLimit: { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 2000, default: 100 } }
   schemas:
     Section:
       type: object
@@ -61,9 +83,23 @@ components:
         version: { $ref: '#/components/schemas/Version' }
     SectionList:
       type: object
-      required: [items, nextCursor]
+      required: [items, nextCursor, totalCount]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Section' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+        totalCount: { type: integer, description: The matching sections of all pages., example: 1 }
+    Course:
+      type: object
+      required: [name, departmentId, departmentName]
+      properties:
+        name: { type: string, example: B.Sc Physics }
+        departmentId: { $ref: '#/components/schemas/Id' }
+        departmentName: { type: string, example: Physics }
+    CourseList:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Course' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
     NewSection:
       type: object

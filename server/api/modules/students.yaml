@@ -41,6 +41,14 @@ paths:
         - $ref: '#/components/parameters/PageCursor'
       responses:
         '200': { description: One page of records., content: { application/json: { schema: { $ref: '#/components/schemas/StudentRecordList' } } } }
+  /students/count:
+    get:
+      operationId: countStudents
+      summary: Count the institution's active students
+      tags: [students]
+      x-roles: [admin, faculty, management]
+      responses:
+        '200': { description: The count., content: { application/json: { schema: { $ref: '#/components/schemas/StudentCount' } } } }
   /students/duplicates:
     get:
       operationId: listLikelyDuplicates
@@ -162,6 +170,11 @@ components:
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/StudentSummary' } }
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    StudentCount:
+      type: object
+      required: [activeCount]
+      properties:
+        activeCount: { type: integer, example: 48 }
     NewStudent:
       type: object
       additionalProperties: false

@@ -82,6 +82,14 @@ func (c *College) AddSection(course string, year int, name string, facultyIDs ..
 	return id
 }
 
+// AddNumberedSections adds count first-year sections of course to the Physics department, named from "1".
+func (c *College) AddNumberedSections(course string, count int) {
+	c.Exec(`
+		INSERT INTO sections (institution_id, id, department_id, course, year, name)
+		SELECT $1, gen_random_uuid(), $2, $3, 1, number::text FROM generate_series(1, $4) AS number`,
+		c.ID, c.DepartmentID, course, count)
+}
+
 // AddStudent adds an active student to the college's section, admitted on 1 June 2026.
 func (c *College) AddStudent(name string) uuid.UUID {
 	return c.AddStudentTo(c.SectionID, name, "2026-06-01")

@@ -10,7 +10,9 @@ import (
 	"rostra/internal/audit"
 	"rostra/internal/database"
 	"rostra/internal/optional"
+	"rostra/internal/paging"
 	"rostra/internal/problem"
+	"rostra/internal/sections"
 	"rostra/internal/session"
 )
 
@@ -19,16 +21,35 @@ const selectSectionFees = `
 	LEFT JOIN section_fees AS fees ON (fees.institution_id, academic_year, section_id) = ($1, $2, id)
 	WHERE sections.institution_id = $1`
 
-// ListSectionFees returns all sections with their fee for one academic year, in one page.
+// Each fee belongs to one section, so the difference of two index-only counts needs no join.
+const selectUnsetFeeCount = `
+	SELECT (SELECT count(*) FROM sections WHERE institution_id = $1)
+		- (SELECT count(*) FROM section_fees WHERE institution_id = $1 AND academic_year = $2)`
+
+// ListSectionFees returns one page of sections with their fee for one academic year.
 func (h Handler) ListSectionFees(ctx context.Context, request api.ListSectionFeesRequestObject) (api.ListSectionFeesResponseObject, error) {
 	actor := session.GetActor(ctx)
-	academicYear, academicYears, err := resolveAcademicYear(ctx, h.DB, actor, request.Params.AcademicYear)
+	page, err := sections.ParsePage(request.Params.Limit, request.Params.Cursor)
 	if err != nil {
 		return nil, err
 	}
-	items, err := database.QueryAll[api.SectionFee](ctx, h.DB,
-		selectSectionFees+` ORDER BY lower(course), year, lower(name)`, actor.InstitutionID, academicYear)
-	return api.ListSectionFees200JSONResponse{AcademicYear: academicYear, AcademicYears: academicYears, Items: items}, err
+	var list api.ListSectionFees200JSONResponse
+	list.AcademicYear, list.AcademicYears, err = resolveAcademicYear(ctx, h.DB, actor, request.Params.AcademicYear)
+	if err != nil {
+		return nil, err
+	}
+	args := []any{actor.InstitutionID, list.AcademicYear}
+	pageSQL, pageArgs := sections.BuildPageQuery(selectSectionFees, args, page)
+	batch := &pgx.Batch{}
+	batch.Queue(pageSQL, pageArgs...).Query(database.ScanAllInto(&list.Items))
+	batch.Queue(selectUnsetFeeCount, args...).QueryRow(func(row pgx.Row) error { return row.Scan(&list.UnsetCount) })
+	if err := h.DB.SendBatch(ctx, batch).Close(); err != nil {
+		return nil, err
+	}
+	list.Items, list.NextCursor = paging.Trim(page, list.Items, func(fee api.SectionFee) sections.SortKey {
+		return sections.SortKey{Course: fee.Course, Year: fee.Year, Name: fee.Name}
+	})
+	return list, nil
 }
 
 // SetSectionFee replaces a section's fee for one academic year.

@@ -19,13 +19,6 @@ const selectSections = `
 	JOIN departments ON (departments.institution_id, departments.id) = (sections.institution_id, department_id)
 	WHERE sections.institution_id = $1`
 
-// ListSections returns all sections in one page.
-func (h Handler) ListSections(ctx context.Context, _ api.ListSectionsRequestObject) (api.ListSectionsResponseObject, error) {
-	items, err := database.QueryAll[api.Section](ctx, h.DB, selectSections+` ORDER BY lower(course), year, lower(sections.name)`,
-		session.GetActor(ctx).InstitutionID)
-	return api.ListSections200JSONResponse{Items: items}, err
-}
-
 // GetSection returns one section.
 func (h Handler) GetSection(ctx context.Context, request api.GetSectionRequestObject) (api.GetSectionResponseObject, error) {
 	section, err := Get(ctx, h.DB, session.GetActor(ctx).InstitutionID, request.ID)

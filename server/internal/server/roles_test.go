@@ -29,7 +29,7 @@ var accessRules = []struct{ pattern, callers string }{
 	{` /(auth/.*|me|events|search|dashboard|notification.*|push-tokens.*)$`, allStaff},
 	{` /(institution|rollover)\b|/erasure$`, "management"},
 
-	{`GET /(departments|holidays|period-times|sections(/\{id\})?|staff(/\{id\})?|.*/timetable)$`, allStaff},
+	{`GET /(courses|departments|holidays|period-times|sections(/\{id\})?|staff(/\{id\})?|.*/timetable)$`, allStaff},
 	{`GET /staff/\{id\}/leave-balances$`, allStaff},
 	{` /staff\b`, personnel},
 
