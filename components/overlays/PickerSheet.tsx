@@ -10,9 +10,8 @@ import { Column } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
 import { Button } from '../controls/Button';
 import { SearchField } from '../controls/SearchField';
-import type { Option } from '../controls/options';
+import { filterOptions, type Option } from '../controls/options';
 import { NoResults } from '../feedback/EmptyState';
-import { matchesQuery } from '@/core/format/text';
 import { radii, spacing } from '@/tokens/layout';
 import { createStyles } from '@/tokens/theme';
 
@@ -31,6 +30,11 @@ type Props<Value> = {
   multiple?: boolean;
   /** Shown when there are no options: an empty state, or a ResourcePlaceholder while they load. */
   placeholder?: ReactNode;
+  /** For options that the caller searches, such as on the server. The sheet then does not filter them. */
+  search?: { text: string; setText: (text: string) => void };
+  /** Follows the last option. */
+  listFooter?: ReactNode;
+  onEndReached?: () => void;
 };
 
 export function PickerSheet<Value>({
@@ -41,11 +45,14 @@ export function PickerSheet<Value>({
   onClose,
   multiple,
   placeholder,
+  search,
+  listFooter,
+  onEndReached,
 }: Props<Value>) {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const isSearchable = options.length >= MIN_SEARCHABLE_COUNT;
-  const matches = options.filter(({ label, detail = '' }) => matchesQuery(`${label} ${detail}`, query));
+  const isSearchable = search !== undefined || options.length >= MIN_SEARCHABLE_COUNT;
+  const matches = search ? options : filterOptions(options, query);
 
   function selectValue(value: Value) {
     onSelect(value);
@@ -85,13 +92,17 @@ export function PickerSheet<Value>({
       isFullHeight={isSearchable}
       footer={multiple && <Button label="Done" onPress={onClose} />}
     >
-      {isSearchable && <SearchField placeholder="Search" value={query} onChange={setQuery} />}
+      {isSearchable && (
+        <SearchField placeholder="Search" value={search?.text ?? query} onChange={search?.setText ?? setQuery} />
+      )}
       <FlatList
         data={matches}
         extraData={selectedValues}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         ListEmptyComponent={<>{options.length === 0 ? placeholder : <NoResults criteria="search" />}</>}
+        ListFooterComponent={<>{listFooter}</>}
+        onEndReached={onEndReached}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         style={styles.list}

@@ -12,24 +12,23 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { ResourceView } from '@/components/feedback/ResourceView';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen, useContentInsets } from '@/components/layout/Screen';
-import { PickerSheet } from '@/components/overlays/PickerSheet';
 import type { Section } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { type DateRange, formatDate, getMonthRange, listDates, shiftMonths } from '@/core/format/dates';
-import { useMe } from '@/core/session/MeContext';
 import { useToday } from '@/core/session/clock';
 import { ExportButton } from '@/domains/reports/ExportButton';
 import { combineResources } from '@/domains/reports/combineResources';
 import { createLoadedSource } from '@/domains/reports/csvSources';
-import { listSectionOptions } from '@/domains/sections/SectionField';
+import { SectionPicker } from '@/domains/sections/SectionPicker';
 import { spacing } from '@/tokens/layout';
 
 import { DayLegend } from './DayLegend';
 import { RegisterGrid } from './RegisterGrid';
 import { RegisterSkeleton } from './RegisterSkeleton';
 import { createRegisterColumns } from './csvColumns';
+import { useRegisterSection } from './useRegisterSection';
 
-function RegisterToolbar({ sections, section, month }: { sections?: Section[]; section: Section; month: DateRange }) {
+function RegisterToolbar({ section, month }: { section: Section; month: DateRange }) {
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   const changeMonth = (offset: number) => router.setParams({ month: shiftMonths(month.from, offset) });
@@ -47,10 +46,9 @@ function RegisterToolbar({ sections, section, month }: { sections?: Section[]; s
       <IconButton icon={ChevronLeft} label="Previous month" onPress={() => changeMonth(-1)} />
       <IconButton icon={ChevronRight} label="Next month" disabled={month.to >= today} onPress={() => changeMonth(1)} />
       {isPicking && (
-        <PickerSheet
+        <SectionPicker
           title="Section"
-          options={listSectionOptions(sections)}
-          selectedValues={[section.id]}
+          selectedId={section.id}
           onSelect={(sectionId) => router.setParams({ sectionId })}
           onClose={() => setIsPicking(false)}
         />
@@ -59,19 +57,13 @@ function RegisterToolbar({ sections, section, month }: { sections?: Section[]; s
   );
 }
 
-/** Opens on the section of the route, or else on one that the member teaches, or else on the first. */
 export function RegisterScreen() {
   const params = useLocalSearchParams<{ sectionId?: string; month?: string }>();
-  const staffId = useMe().staff.id;
   const today = useToday();
   const month = getMonthRange(z.iso.date().catch(today).parse(params.month));
   const isPastMonth = month.to < today;
-  const sectionList = useResource('listSections', undefined);
-  const sections = sectionList.data?.items;
-  const section =
-    sections?.find(({ id }) => id === params.sectionId) ??
-    sections?.find(({ facultyIds }) => facultyIds.includes(staffId)) ??
-    sections?.[0];
+  const sectionResource = useRegisterSection(params.sectionId);
+  const section = sectionResource.data;
   const register = useResource(
     'getAttendanceRegister',
     { id: section?.id ?? '', month: month.from },
@@ -93,10 +85,10 @@ export function RegisterScreen() {
           actions={<ExportButton range={month} sources={[csvSource]} />}
         />
       }
-      toolbar={section && <RegisterToolbar sections={sections} section={section} month={month} />}
+      toolbar={section && <RegisterToolbar section={section} month={month} />}
     >
       <Column grow style={{ ...insets, paddingBottom: insets.paddingBottom - spacing.section }}>
-        {sections?.length === 0 ? (
+        {section === null ? (
           <EmptyState
             icon={Users}
             title="No sections yet"
@@ -105,7 +97,7 @@ export function RegisterScreen() {
           />
         ) : (
           <ResourceView
-            resource={combineResources({ sectionList, register })}
+            resource={combineResources({ sectionResource, register })}
             subject="the register"
             skeleton={<RegisterSkeleton />}
           >

@@ -10,6 +10,7 @@ import { TextField } from '@/components/forms/TextField';
 import { useResource } from '@/core/api/useResource';
 import { phoneSchema } from '@/core/forms/fieldSchemas';
 import type { AppForm } from '@/core/forms/useAppForm';
+import { useCourses } from '@/domains/sections/useCourses';
 
 import type { enquirySchema } from './enquirySchemas';
 import { enquirySourceLabels } from './wording';
@@ -21,8 +22,7 @@ type Props = {
 };
 
 export function EnquiryFields({ form, enquiryId }: Props) {
-  const sections = useResource('listSections', undefined).data?.items ?? [];
-  const courses = [...new Set(sections.map((section) => section.course))];
+  const courses = [...new Set(useCourses().data?.map((course) => course.name))];
   return (
     <>
       <TextField form={form} name="name" label="Full name" kind="name" next="phone" />

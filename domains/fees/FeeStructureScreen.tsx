@@ -15,7 +15,6 @@ import { PagedList } from '@/components/lists/PagedList';
 import type { SectionFee } from '@/core/api/generated/endpoints';
 import { usePagedResource } from '@/core/api/usePagedResource';
 import { useResource } from '@/core/api/useResource';
-import { pluralize } from '@/core/format/text';
 import { useFormat } from '@/core/format/useFormat';
 import { useCan, useMe } from '@/core/session/MeContext';
 
@@ -24,13 +23,14 @@ import { SectionFeeSheet } from './SectionFeeSheet';
 export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }) {
   const currentYear = useMe().institution.academicYear;
   const academicYear = requestedYear ?? currentYear;
-  const { formatMoney } = useFormat();
+  const { formatCount, formatMoney } = useFormat();
   const canEdit = useCan('setSectionFee');
   const [editedFee, setEditedFee] = useState<SectionFee>();
   const fees = usePagedResource('listSectionFees', { academicYear });
   // A read of its own keeps the chips in place while another year loads.
   const academicYears = useResource('listSectionFees', { academicYear: currentYear }).data?.academicYears ?? [];
-  const unsetCount = fees.items.filter((fee) => fee.amount === null).length;
+  // A response that version 1.0.0 cached has every section and no unsetCount.
+  const unsetCount = fees.data?.unsetCount ?? fees.items.filter((fee) => fee.amount === null).length;
 
   return (
     <Screen
@@ -56,7 +56,7 @@ export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }
         getKey={(fee) => fee.sectionId}
         header={
           unsetCount > 0 && (
-            <Notice tone="warning" message={`${pluralize(unsetCount, 'section has', 'sections have')} no fee yet`} />
+            <Notice tone="warning" message={`${formatCount(unsetCount, 'section has', 'sections have')} no fee yet`} />
           )
         }
         renderItem={(fee) => (

@@ -45,3 +45,28 @@ test('a section fee is saved with the version that it edited', async () => {
 
   expect(setFee.mock.calls[0][0].body).toMatchObject({ amount: 500, version: 3 });
 });
+
+const unsetFee = { sectionId: 'section-1', course: 'B.Com', year: 1, name: 'A', amount: null, version: 1 };
+
+test('the notice counts the sections without a fee on all pages', async () => {
+  await renderApp('/fees/structure', {
+    routes: {
+      'GET /section-fees': ({ params }) => ({
+        items: params.cursor ? [] : [unsetFee],
+        academicYears: [],
+        nextCursor: params.cursor ? null : 'page-2',
+        unsetCount: 120,
+      }),
+    },
+  });
+
+  expect(await screen.findByText('120 sections have no fee yet')).toBeOnTheScreen();
+});
+
+test('the notice counts the rows of a response in the shape of version 1.0.0', async () => {
+  await renderApp('/fees/structure', {
+    routes: { 'GET /section-fees': { items: [unsetFee], academicYears: [], nextCursor: null } },
+  });
+
+  expect(await screen.findByText('1 section has no fee yet')).toBeOnTheScreen();
+});

@@ -17,7 +17,6 @@ import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { useToast } from '@/components/overlays/Toast';
 import type { ImportReport } from '@/core/api/generated/endpoints';
-import { useResource } from '@/core/api/useResource';
 import { useServices } from '@/core/device/ServicesContext';
 import type { PickedFile } from '@/core/device/services';
 import { useFormat } from '@/core/format/useFormat';
@@ -25,7 +24,7 @@ import { useFormat } from '@/core/format/useFormat';
 import { ImportPreview } from './ImportPreview';
 import { RowErrorList } from './RowErrorList';
 import { type ImportKind, staffImport, studentImport } from './importKinds';
-import { MAX_FILE_BYTES } from './upload';
+import { MAX_FILE_BYTES, useSectionsKey } from './upload';
 import { TOO_LARGE_MESSAGE } from './wording';
 
 function ImportIntroduction({ kind, onPickFile }: { kind: ImportKind; onPickFile: () => void }) {
@@ -81,8 +80,8 @@ function ImportResult({ kind, report }: { kind: ImportKind; report: ImportReport
 function ImportFlow({ kind }: { kind: ImportKind }) {
   const { documents } = useServices();
   const showToast = useToast();
-  // Loaded while the user picks a file, so that their arrival does not repeat the first upload.
-  useResource('listSections', undefined);
+  // The sections load while the user picks a file, so that their arrival does not repeat the first upload.
+  useSectionsKey();
   // A corrected file can have the same name, so `pickCount` restarts the preview.
   const [picked, setPicked] = useState<{ file: PickedFile; pickCount: number }>();
   const [result, setResult] = useState<ImportReport>();

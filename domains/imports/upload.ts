@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
+import { MAX_PAGE_LIMIT } from '@/core/api/fetchAllItems';
 import type { ImportReport } from '@/core/api/generated/endpoints';
 import { transferFile } from '@/core/api/requests';
-import { useResource } from '@/core/api/useResource';
 import type { PickedFile } from '@/core/device/services';
 import { useAppDispatch } from '@/core/store/hooks';
+import { useSectionList } from '@/domains/sections/useSectionList';
 
 import type { ImportKind } from './importKinds';
 import type { ImportOptions } from './importOptions';
@@ -30,6 +31,12 @@ export function uploadFile({ kind, file, options, dryRun }: Upload, onProgress: 
   });
 }
 
+/** Changes when a section is added, renamed or deleted. Beyond MAX_PAGE_LIMIT sections, only the count is compared. */
+export function useSectionsKey() {
+  const { data } = useSectionList({ limit: MAX_PAGE_LIMIT });
+  return data && JSON.stringify([data.totalCount, data.items.map((section) => section.label)]);
+}
+
 type Outcome = { requestKey: string; report?: ImportReport; error?: unknown };
 
 /** Runs a dry run whenever `options` or the college's sections change. The last report stays until the next one arrives. */
@@ -43,8 +50,8 @@ export function usePreview(
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState<Outcome>();
   const optionsJson = JSON.stringify(options);
-  const sectionLabels = useResource('listSections', undefined).data?.items.map((section) => section.label);
-  const requestKey = JSON.stringify([attempt, options, sectionLabels]);
+  const sectionsKey = useSectionsKey();
+  const requestKey = JSON.stringify([attempt, options, sectionsKey]);
 
   useEffect(() => {
     let isCurrent = true;

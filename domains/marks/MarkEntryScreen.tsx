@@ -7,12 +7,12 @@ import { FieldFrame } from '@/components/forms/FieldFrame';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
-import { useResource } from '@/core/api/useResource';
 import { joinDetails } from '@/core/format/text';
 import { useAppForm } from '@/core/forms/useAppForm';
 import { useMe } from '@/core/session/MeContext';
 import { useAppSelector } from '@/core/store/hooks';
 import { SectionField } from '@/domains/sections/SectionField';
+import { useSection } from '@/domains/sections/useSection';
 
 import { ExamLabelFields } from './ExamLabelFields';
 import { createSheetDraftKey, listDraftSelections, type SheetSelection, sheetSelectionSchema } from './markSheet';
@@ -48,25 +48,26 @@ export function MarkEntryScreen() {
 
 function SheetDrafts() {
   const selections = listDraftSelections(Object.keys(useAppSelector((state) => state.drafts)));
-  const sections = useResource('listSections', undefined).data?.items;
   if (selections.length === 0) return null;
   return (
     <FieldFrame label="Not saved yet">
       <ListGroup>
         {selections.map((selection) => (
-          <ListRow
-            key={createSheetDraftKey(selection)}
-            title={selection.subject}
-            subtitle={joinDetails(
-              sections?.find((section) => section.id === selection.sectionId)?.label,
-              selection.exam,
-              selection.term,
-            )}
-            leading={<IconTile icon={History} tone="warning" />}
-            onPress={() => openSheet(selection)}
-          />
+          <SheetDraftRow key={createSheetDraftKey(selection)} selection={selection} />
         ))}
       </ListGroup>
     </FieldFrame>
+  );
+}
+
+function SheetDraftRow({ selection }: { selection: SheetSelection }) {
+  const section = useSection(selection.sectionId).data;
+  return (
+    <ListRow
+      title={selection.subject}
+      subtitle={joinDetails(section?.label, selection.exam, selection.term)}
+      leading={<IconTile icon={History} tone="warning" />}
+      onPress={() => openSheet(selection)}
+    />
   );
 }

@@ -7,6 +7,7 @@ import { useResource } from '@/core/api/useResource';
 import { type DateRange, formatDateRange } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useToday } from '@/core/session/clock';
+import { useSection } from '@/domains/sections/useSection';
 
 export type ReportFilter = DateRange & { departmentId?: string; sectionId?: string };
 
@@ -40,7 +41,7 @@ function useDepartmentName(departmentId: string | undefined) {
 export function useFilterDescription(filter: ReportFilter) {
   const today = useToday();
   const departmentName = useDepartmentName(filter.departmentId);
-  const sections = useResource('listSections', undefined, { skip: !filter.sectionId }).data?.items;
-  const scope = filter.sectionId ? sections?.find(({ id }) => id === filter.sectionId)?.label : departmentName;
+  const section = useSection(filter.sectionId, { skip: !filter.sectionId }).data;
+  const scope = filter.sectionId ? section?.label : departmentName;
   return joinDetails(formatDateRange(filter, today), scope);
 }

@@ -1,53 +1,44 @@
-import Layers from 'lucide-react-native/icons/layers';
-import type { FieldValues } from 'react-hook-form';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
 
-import type { Option } from '@/components/controls/options';
-import { EmptyState } from '@/components/feedback/EmptyState';
-import { ResourceView } from '@/components/feedback/ResourceView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
-import type { FieldProps } from '@/components/forms/FieldFrame';
-import { SelectField } from '@/components/forms/SelectField';
-import type { Section } from '@/core/api/generated/endpoints';
-import { useResource } from '@/core/api/useResource';
-import { joinDetails, pluralize } from '@/core/format/text';
+import { FieldFrame, type FieldProps } from '@/components/forms/FieldFrame';
+import { PickerBox } from '@/components/forms/PickerBox';
 
-export function listSectionOptions(sections: Section[] = []): Option<string>[] {
-  return sections.map(({ id, label, departmentName, studentCount }) => ({
-    value: id,
-    label,
-    detail: joinDetails(departmentName, pluralize(studentCount, 'student')),
-  }));
-}
+import { SectionPicker } from './SectionPicker';
+import { useSection } from './useSection';
 
 type Props<Input extends FieldValues, Output> = FieldProps<Input, Output> & {
-  /** Offers only the sections for which it returns true. */
-  filter?: (section: Section) => boolean;
-  clearable?: boolean;
+  /** A section that is not offered. */
+  excludedId?: string;
 };
 
 /** The value is a section id, or '' when empty. */
-export function SectionField<Input extends FieldValues, Output>({
-  filter = () => true,
-  ...fieldProps
-}: Props<Input, Output>) {
-  const sections = useResource('listSections', undefined);
+export function SectionField<Input extends FieldValues, Output>(props: Props<Input, Output>) {
+  const { form, name, label, hint, excludedId } = props;
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { ref: focusRef } = field;
+  const [isOpen, setIsOpen] = useState(false);
+  const selected = useSection(field.value).data;
   return (
-    <SelectField
-      {...fieldProps}
-      options={listSectionOptions(sections.data?.items.filter(filter))}
-      placeholder="Choose a section"
-      emptyContent={
-        <ResourceView resource={sections} subject="sections" skeleton={<ListSkeleton rowCount={3} />}>
-          {() => (
-            <EmptyState
-              compact
-              icon={Layers}
-              title="No sections to choose"
-              message="Admin and Management add sections under More, then Sections."
-            />
-          )}
-        </ResourceView>
-      }
-    />
+    <FieldFrame label={label} hint={hint} error={fieldState.error?.message} focusRef={focusRef}>
+      <PickerBox
+        label={label}
+        text={selected?.label}
+        placeholder="Choose a section"
+        icon={ChevronDown}
+        hasError={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SectionPicker
+          title={label}
+          selectedId={field.value}
+          excludedId={excludedId}
+          onSelect={field.onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </FieldFrame>
   );
 }

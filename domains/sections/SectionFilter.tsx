@@ -1,7 +1,11 @@
-import { FilterChip } from '@/components/controls/FilterChip';
-import { useResource } from '@/core/api/useResource';
+import { useState } from 'react';
 
-import { listSectionOptions } from './SectionField';
+import { Chip } from '@/components/controls/Chip';
+
+import { SectionPicker } from './SectionPicker';
+import { useSection } from './useSection';
+
+const allOption = { value: '', label: 'All sections' };
 
 type Props = {
   value: string | undefined;
@@ -10,9 +14,29 @@ type Props = {
   departmentId?: string;
 };
 
-export function SectionFilter({ departmentId, ...chipProps }: Props) {
-  const sections = useResource('listSections', undefined).data?.items.filter(
-    (section) => !departmentId || section.departmentId === departmentId,
+export function SectionFilter({ value, onChange, departmentId }: Props) {
+  const [isOpen, setIsOpen] = useState(false);
+  const section = useSection(value).data;
+  const selectedLabel = value ? (section?.label ?? 'One section') : undefined;
+  return (
+    <>
+      <Chip
+        label={selectedLabel ?? 'Section'}
+        accessibilityLabel={`Section: ${selectedLabel ?? allOption.label}`}
+        isSelected={!!value}
+        opensPicker
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <SectionPicker
+          title="Section"
+          selectedId={value ?? allOption.value}
+          departmentId={departmentId}
+          leadingOptions={[allOption]}
+          onSelect={(sectionId) => onChange(sectionId || undefined)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
   );
-  return <FilterChip {...chipProps} label="Section" allLabel="All sections" options={listSectionOptions(sections)} />;
 }

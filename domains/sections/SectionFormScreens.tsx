@@ -16,6 +16,7 @@ import { canTeach } from '@/domains/staff/staffRules';
 
 import { DepartmentField } from './DepartmentField';
 import { sectionSchema, type SectionValues, studyYears } from './sectionForm';
+import { useCourses } from './useCourses';
 import { sectionErrorMessages } from './wording';
 
 export function NewSectionScreen() {
@@ -83,8 +84,7 @@ function SectionForm({ title, ...formOptions }: Props) {
     control: form.control,
     name: ['departmentId', 'course', 'year', 'name'],
   });
-  const departmentSections =
-    useResource('listSections', undefined).data?.items.filter((section) => section.departmentId === departmentId) ?? [];
+  const departmentCourses = useCourses().data?.filter((offered) => offered.departmentId === departmentId) ?? [];
   return (
     <FormScreen form={form} title={title} subtitle={course && `${course} ${year} ${name}`} submitLabel="Save section">
       <DepartmentField form={form} name="departmentId" label="Department" />
@@ -92,7 +92,7 @@ function SectionForm({ title, ...formOptions }: Props) {
         form={form}
         name="course"
         label="Course"
-        suggestions={[...new Set(departmentSections.map((section) => section.course))]}
+        suggestions={departmentCourses.map((offered) => offered.name)}
       />
       <ChoiceField
         form={form}

@@ -11,28 +11,29 @@ import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { NavigationHeader } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { PagedList } from '@/components/lists/PagedList';
-import { usePagedResource } from '@/core/api/usePagedResource';
-import { matchesQuery, pluralize } from '@/core/format/text';
+import { useFormat } from '@/core/format/useFormat';
+import { useSearchText } from '@/core/forms/useSearchText';
 import { useCan } from '@/core/session/MeContext';
 
 import { DepartmentFilter } from './DepartmentFilter';
 import { SectionRow } from './SectionRow';
 import { yearOptions } from './sectionForm';
+import { useSectionList } from './useSectionList';
 
 export function SectionsScreen() {
   const params = useLocalSearchParams<{ departmentId?: string }>();
   const canEdit = useCan('createSection');
-  const sections = usePagedResource('listSections', undefined);
-  const [query, setQuery] = useState('');
+  const { formatCount } = useFormat();
+  const search = useSearchText();
   const [departmentId, setDepartmentId] = useState(params.departmentId);
   const [year, setYear] = useState<number>();
+  const sections = useSectionList();
+  // Only a search on the server waits for a pause in typing.
+  const filter = { departmentId, year, q: sections.isPaged ? search.query : search.text };
+  const matches = useSectionList(filter);
   const hasSections = sections.items.length > 0;
-  const matches = sections.items.filter(
-    (section) =>
-      matchesQuery(`${section.label} ${section.departmentName}`, query) &&
-      (!departmentId || section.departmentId === departmentId) &&
-      (!year || section.year === year),
-  );
+  // The line stays while a search loads, so that the search field does not move.
+  const countText = matches.data ? formatCount(matches.data.totalCount, 'section') : '…';
   const addAction = {
     label: 'Add section',
     icon: Plus,
@@ -40,20 +41,18 @@ export function SectionsScreen() {
   };
 
   function clearFilters() {
-    setQuery('');
+    search.setText('');
     setDepartmentId(undefined);
     setYear(undefined);
   }
 
   return (
     <Screen
-      header={
-        <NavigationHeader title="Sections" subtitle={hasSections ? pluralize(matches.length, 'section') : undefined} />
-      }
+      header={<NavigationHeader title="Sections" subtitle={hasSections ? countText : undefined} />}
       toolbar={
         (hasSections || !sections.data) && (
           <>
-            <SearchField placeholder="Course or section" value={query} onChange={setQuery} />
+            <SearchField placeholder="Course or section" value={search.text} onChange={search.setText} />
             <ChipRow>
               <DepartmentFilter value={departmentId} onChange={setDepartmentId} />
               <FilterChip label="Year" allLabel="All years" options={yearOptions} value={year} onChange={setYear} />
@@ -64,13 +63,15 @@ export function SectionsScreen() {
       footer={canEdit && hasSections && <Button {...addAction} />}
     >
       <PagedList
-        resource={{ ...sections, items: matches }}
+        // A new search on the server starts at the top of its results.
+        key={sections.isPaged ? JSON.stringify(filter) : undefined}
+        resource={matches}
         subject="sections"
         getKey={(section) => section.id}
         renderItem={(section) => <SectionRow section={section} />}
         empty={
           hasSections ? (
-            <NoResults criteria={query ? 'both' : 'filters'} onClear={clearFilters} />
+            <NoResults criteria={search.text ? 'both' : 'filters'} onClear={clearFilters} />
           ) : (
             <EmptyState
               icon={Layers}

@@ -1,9 +1,10 @@
+import { MAX_PAGE_LIMIT } from '@/core/api/fetchAllItems';
 import type { Section } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
-import { useResource } from '@/core/api/useResource';
+import { useSectionList } from '@/domains/sections/useSectionList';
 
 /** The sections that list the member as faculty. */
 export function useStaffSections(staffId: string): Resource<Section[]> {
-  const sections = useResource('listSections', undefined);
-  return { ...sections, data: sections.data?.items.filter((section) => section.facultyIds.includes(staffId)) };
+  const sections = useSectionList({ facultyId: staffId, limit: MAX_PAGE_LIMIT });
+  return { ...sections, data: sections.data?.items };
 }

@@ -9,7 +9,7 @@ import { StepButtons } from '@/components/forms/StepButtons';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { ProgressBar } from '@/components/meters/ProgressBar';
-import { type Enquiry, type Section, useAdmitStudentMutation } from '@/core/api/generated/endpoints';
+import { type Course, type Enquiry, useAdmitStudentMutation } from '@/core/api/generated/endpoints';
 import { formatDate } from '@/core/format/dates';
 import { joinDetails } from '@/core/format/text';
 import { useAppForm } from '@/core/forms/useAppForm';
@@ -40,7 +40,7 @@ function AdmissionSummary({ details }: { details: Admission }) {
   );
 }
 
-export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enquiry?: Enquiry }) {
+export function AdmissionForm({ courses, enquiry }: { courses: Course[]; enquiry?: Enquiry }) {
   const showCreatedToast = useCreatedToast();
   const [admitStudent] = useAdmitStudentMutation();
   const form = useAppForm({
@@ -54,7 +54,7 @@ export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enqu
       address: '',
       guardianName: '',
       guardianPhone: '',
-      course: findOfferedCourse(sections, enquiry?.course),
+      course: findOfferedCourse(courses, enquiry?.course),
       sectionId: '',
       admissionDate: useToday(),
     },
@@ -97,7 +97,7 @@ export function AdmissionForm({ sections, enquiry }: { sections: Section[]; enqu
       {step.id === 'guardian' && <GuardianFields form={form} />}
       {step.id === 'course' && (
         <>
-          <CourseFields form={form} sections={sections} />
+          <CourseFields form={form} courses={courses} />
           <AdmissionDateField form={form} hint="The student is on class rosters from this date." />
           <AdmissionSummary details={form.getValues()} />
         </>

@@ -7,23 +7,23 @@ import { FormSkeleton } from '@/components/feedback/Skeleton';
 import { NavigationHeader } from '@/components/layout/Header';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { useResource } from '@/core/api/useResource';
+import { useCourses } from '@/domains/sections/useCourses';
 
 import { AdmissionForm } from './AdmissionForm';
 
-/** Mounts the form once its sections, and any enquiry to convert, have loaded. */
+/** Mounts the form once its courses, and any enquiry to convert, have loaded. */
 export function AdmissionScreen() {
   const { enquiryId = '' } = useLocalSearchParams<{ enquiryId?: string }>();
-  const sections = useResource('listSections', undefined);
+  const courses = useCourses();
   const enquiry = useResource('getEnquiry', { id: enquiryId }, { skip: !enquiryId });
   const isEnquiryPending = !!enquiryId && !enquiry.data;
 
-  if (sections.data?.items.length && !isEnquiryPending)
-    return <AdmissionForm sections={sections.data.items} enquiry={enquiry.data} />;
+  if (courses.data?.length && !isEnquiryPending) return <AdmissionForm courses={courses.data} enquiry={enquiry.data} />;
   return (
     <ScrollScreen header={<NavigationHeader closes title="New admission" />}>
       {isEnquiryPending ? (
         <ResourcePlaceholder resource={enquiry} subject="the enquiry" skeleton={<FormSkeleton />} />
-      ) : sections.data ? (
+      ) : courses.data ? (
         <EmptyState
           icon={Layers}
           title="Add a section first"
@@ -31,7 +31,7 @@ export function AdmissionScreen() {
           action={{ label: 'Open sections', onPress: () => router.push('/sections') }}
         />
       ) : (
-        <ResourcePlaceholder resource={sections} subject="sections" skeleton={<FormSkeleton />} />
+        <ResourcePlaceholder resource={courses} subject="sections" skeleton={<FormSkeleton />} />
       )}
     </ScrollScreen>
   );

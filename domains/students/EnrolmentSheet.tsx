@@ -83,12 +83,7 @@ export function EnrolmentSheet({ student, memberships, change, onClose }: Props)
     >
       <AppText color="muted">{effect}</AppText>
       {change === 'transfer' && (
-        <SectionField
-          form={form}
-          name="sectionId"
-          label="New section"
-          filter={(section) => section.id !== student.sectionId}
-        />
+        <SectionField form={form} name="sectionId" label="New section" excludedId={student.sectionId} />
       )}
       {change === 'readmit' && <SectionField form={form} name="sectionId" label="Section" />}
       <DateField form={form} name="date" label="From" {...dateLimits} />

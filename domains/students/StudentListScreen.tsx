@@ -31,6 +31,7 @@ import { yearOptions } from '@/domains/sections/sectionForm';
 
 import { StudentRow } from './StudentRow';
 import { buildStudentRows } from './exportRows';
+import { useActiveCount } from './useActiveCount';
 import { statusLabels } from './wording';
 
 type Filters = Pick<ListStudentsArgs, 'departmentId' | 'year' | 'status'>;
@@ -83,10 +84,7 @@ export function StudentListScreen() {
     q: search.query,
   };
   const students = usePagedResource('listStudents', args);
-  const sections = useResource('listSections', undefined).data?.items;
-  const activeCount = sections
-    ?.filter((section) => !sectionId || section.id === sectionId)
-    .reduce((sum, section) => sum + section.studentCount, 0);
+  const activeCount = useActiveCount(sectionId);
   const isFiltered =
     !!(args.q || args.departmentId || args.year || sectionId) || (args.status ?? 'active') !== 'active';
 

@@ -37,5 +37,5 @@ test.each([
   ['bsc physics', 'B.Sc Physics'],
   ['Law', ''],
 ])('the enquiry course %s selects "%s"', (enquiryCourse, expected) => {
-  expect(findOfferedCourse([{ course: 'B.Com' }, { course: 'B.Sc Physics' }], enquiryCourse)).toBe(expected);
+  expect(findOfferedCourse([{ name: 'B.Com' }, { name: 'B.Sc Physics' }], enquiryCourse)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import type { Section, SectionMembership, Student } from '@/core/api/generated/endpoints';
+import type { Course, SectionMembership, Student } from '@/core/api/generated/endpoints';
 
 const expectedDetails = [
   ['dob', 'date of birth'],
@@ -28,9 +28,9 @@ export function getLeavingDateLimits(memberships: SectionMembership[], today: st
 }
 
 /** The offered course that an enquiry names, or the only course there is, or ''. */
-export function findOfferedCourse(sections: Section[], enquiryCourse = '') {
+export function findOfferedCourse(offeredCourses: Course[], enquiryCourse = '') {
   const buildKey = (course: string) => course.toLowerCase().replace(/[\s.]/g, '');
-  const courses = [...new Set(sections.map((section) => section.course))];
+  const courses = [...new Set(offeredCourses.map((course) => course.name))];
   const onlyCourse = courses.length === 1 ? courses[0] : undefined;
   return courses.find((course) => buildKey(course) === buildKey(enquiryCourse)) ?? onlyCourse ?? '';
 }

@@ -21,11 +21,12 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { DatePickerSheet } from '@/components/overlays/DatePickerSheet';
-import { PickerSheet } from '@/components/overlays/PickerSheet';
-import { useResource } from '@/core/api/useResource';
 import { formatDate } from '@/core/format/dates';
 import { useToday } from '@/core/session/clock';
 import { useAppSelector } from '@/core/store/hooks';
+import { SectionPicker } from '@/domains/sections/SectionPicker';
+import { useSection } from '@/domains/sections/useSection';
+import { useSectionList } from '@/domains/sections/useSectionList';
 
 import { useSectionDay } from './useSectionDay';
 
@@ -61,27 +62,27 @@ function PeriodList({ sectionId, date }: { sectionId: string; date: string }) {
 /** Opens any section, date and period. The member's own sections come first and are known offline. */
 export function ChooseClassScreen(initial: { sectionId?: string; date?: string }) {
   const today = useToday();
-  const sections = useResource('listSections', undefined);
+  const sections = useSectionList();
   const ownSections = useAppSelector(selectPrefetch)?.sections ?? [];
   const [chosenId, setChosenId] = useState(initial.sectionId);
   const [date, setDate] = useState(initial.date ?? today);
   const [openPicker, setOpenPicker] = useState<'section' | 'date' | null>(null);
 
-  const otherSections = sections.data?.items.filter(({ id }) => !ownSections.some((own) => own.id === id)) ?? [];
-  const options = [
-    ...ownSections.map(({ id, label }) => ({ value: id, label, detail: 'Your section' })),
-    ...otherSections.map(({ id, label, departmentName }) => ({ value: id, label, detail: departmentName })),
-  ];
-  const section = options.find(({ value }) => value === chosenId) ?? options[0];
+  const chosen = useSection(chosenId);
+  const ownChosen = ownSections.find(({ id }) => id === chosenId);
+  // There is no default while the getSection request for chosenId is pending or has failed.
+  const isChosenMissing = sections.isPaged && chosen.data === undefined;
+  const defaultSection = isChosenMissing ? undefined : (ownSections[0] ?? sections.items[0]);
+  const section = ownChosen ?? chosen.data ?? defaultSection;
   const closePicker = () => setOpenPicker(null);
 
   return (
     <ScrollScreen header={<NavigationHeader title="Choose a class" />} refreshes={sections}>
       <OfflineNotice resource={sections} />
-      {!section && !sections.data && (
-        <ResourcePlaceholder resource={sections} subject="the sections" skeleton={<FormSkeleton />} />
+      {!section && chosen.data === undefined && (
+        <ResourcePlaceholder resource={chosen} subject="the sections" skeleton={<FormSkeleton />} />
       )}
-      {!section && sections.data && (
+      {!section && chosen.data === null && (
         <EmptyState
           icon={Users}
           title="No sections yet"
@@ -110,12 +111,13 @@ export function ChooseClassScreen(initial: { sectionId?: string; date?: string }
             />
           </FieldFrame>
           <SectionHeader title="Period" />
-          <PeriodList sectionId={section.value} date={date} />
+          <PeriodList sectionId={section.id} date={date} />
           {openPicker === 'section' && (
-            <PickerSheet
+            <SectionPicker
               title="Section"
-              options={options}
-              selectedValues={[section.value]}
+              selectedId={section.id}
+              leadingOptions={ownSections.map(({ id, label }) => ({ value: id, label, detail: 'Your section' }))}
+              describeSection={({ departmentName }) => departmentName}
               onSelect={setChosenId}
               onClose={closePicker}
             />
