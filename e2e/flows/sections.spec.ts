@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { addSection, admitStudent, type College } from '../support/college';
+import { addSection, admitStudent, type College, fillFirstSectionPage } from '../support/college';
 import { expect, test } from '../support/fixtures';
 
 /** Gives the college's section Optics on Thursday in period 1. */
@@ -108,4 +108,17 @@ test('the timetable of a section without faculty leads to choosing them', async 
   await page.getByRole('button', { name: 'Choose faculty' }).click();
 
   await expect(page.getByRole('heading', { name: 'Edit section' })).toBeVisible();
+});
+
+test('a section beyond the first page is found by search and keeps its label', async ({ college, openApp }) => {
+  await fillFirstSectionPage(college);
+  const page = await openApp(college.admin, '/reports/register');
+  await page.getByRole('button', { name: 'Section: B.Com 1 001' }).click();
+  await page.getByRole('searchbox').fill('a b.sc');
+  await page.getByRole('radio', { name: 'B.Sc Physics 1 A' }).click();
+  await expect(page).toHaveURL(new RegExp(college.sectionId));
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: 'Section: B.Sc Physics 1 A' })).toBeVisible();
 });

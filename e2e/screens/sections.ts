@@ -1,3 +1,6 @@
+import { expect } from '@playwright/test';
+
+import { fillFirstSectionPage } from '../support/college';
 import type { HttpClient } from '../support/http';
 import type { Scene } from '../support/scene';
 import { searchWithoutResults } from '../support/search';
@@ -47,4 +50,35 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'no-results', role: 'admin', path: '/sections', steps: searchWithoutResults },
+  { name: 'paged-list', role: 'admin', path: '/sections', setUpCollege: fillFirstSectionPage },
+  {
+    name: 'paged-picker-failed',
+    role: 'admin',
+    path: '/marks/entry',
+    setUpCollege: fillFirstSectionPage,
+    async steps(page) {
+      await page.route(
+        (url) => url.pathname === '/sections' && url.searchParams.has('cursor'),
+        (route) => route.abort(),
+      );
+      await page.getByRole('button', { name: 'Section:' }).click();
+      const notice = page.getByText('Couldn’t load more sections.');
+      await expect(async () => {
+        await page.getByRole('radio', { name: 'B.Com' }).last().scrollIntoViewIfNeeded();
+        await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded({ timeout: 200 });
+        await expect(notice).toBeInViewport({ timeout: 200 });
+      }).toPass({ intervals: [100] });
+    },
+  },
+  {
+    name: 'paged-picker-search',
+    role: 'admin',
+    path: '/marks/entry',
+    setUpCollege: fillFirstSectionPage,
+    async steps(page) {
+      await page.getByRole('button', { name: 'Section:' }).click();
+      await page.getByRole('searchbox').fill('b.sc');
+      await page.getByRole('radio', { name: 'B.Sc Physics 1 A' }).waitFor();
+    },
+  },
 ];

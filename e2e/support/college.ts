@@ -68,6 +68,12 @@ export async function addSection(college: EmptyCollege, fields: object = {}): Pr
   return section.id;
 }
 
+/** Adds B.Com 1 001 to B.Com 1 100, which move the college's own section to the second page. */
+export async function fillFirstSectionPage(college: College) {
+  const names = Array.from({ length: 100 }, (_, index) => String(index + 1).padStart(3, '0'));
+  await Promise.all(names.map((name) => addSection(college, { course: 'B.Com', name, facultyIds: [] })));
+}
+
 export async function createCollege(): Promise<College> {
   const college = await createEmptyCollege();
   return { ...college, sectionId: await addSection(college) };
