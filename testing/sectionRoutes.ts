@@ -3,7 +3,7 @@ const PAGE_LIMIT = 100;
 const commerce = { departmentId: 'commerce', departmentName: 'Commerce', course: 'B.Com' };
 
 /** The last section of the list. The signed-in member teaches it. */
-export const zoologySection = {
+const zoologySection = {
   id: 'zoology-1',
   departmentId: 'biology',
   departmentName: 'Biology',
