@@ -3,6 +3,7 @@ package imports
 import (
 	"context"
 	"slices"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -39,6 +40,8 @@ func (h Handler) ImportStaff(ctx context.Context, request api.ImportStaffRequest
 	err = runImport(ctx, h.DB, file, params.DryRun,
 		func(tx pgx.Tx) ([]api.NewStaff, error) { return checkStaffRows(ctx, tx, actor, file, params.Role) },
 		func(tx pgx.Tx, invitees []api.NewStaff) error {
+			// Institutions share each recipient's throttle counter, so all imports lock them in one order.
+			slices.SortFunc(invitees, func(first, second api.NewStaff) int { return strings.Compare(first.Email, second.Email) })
 			for _, invitee := range invitees {
 				if _, err := staff.Invite(ctx, tx, actor, h.PublicURL, invitee); err != nil {
 					return err

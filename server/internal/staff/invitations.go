@@ -15,7 +15,15 @@ import (
 	"rostra/internal/session"
 )
 
+// lockEmails serializes the transactions that write the institution's staff emails. It is the lock that an
+// import holds. Without it, an import waits for an email's index entry while its writer waits for the
+// institution's throttle counter. Call it before locking any staff row.
+func lockEmails(ctx context.Context, tx pgx.Tx, actor session.Actor) error {
+	return database.LockID(ctx, tx, actor.InstitutionID)
+}
+
 // Invite adds a member whose invitation is pending and queues its mail. It generates an id when invitee.ID is nil.
+// tx must hold database.LockID of the institution's id.
 func Invite(ctx context.Context, tx pgx.Tx, actor session.Actor, publicURL string, invitee api.NewStaff) (api.Staff, error) {
 	if err := CheckManagesRole(actor, invitee.Role); err != nil {
 		return api.Staff{}, err
@@ -50,6 +58,9 @@ func (h Handler) InviteStaff(ctx context.Context, request api.InviteStaffRequest
 	member, created, err := database.CreateOnce(ctx, h.DB, request.Body.ID,
 		func(tx pgx.Tx, id uuid.UUID) (api.Staff, error) { return Get(ctx, tx, actor, id) },
 		func(tx pgx.Tx, _ uuid.UUID) (api.Staff, error) {
+			if err := lockEmails(ctx, tx, actor); err != nil {
+				return api.Staff{}, err
+			}
 			return Invite(ctx, tx, actor, h.PublicURL, *request.Body)
 		})
 	if created {

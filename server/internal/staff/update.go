@@ -20,6 +20,11 @@ import (
 func (h Handler) UpdateStaff(ctx context.Context, request api.UpdateStaffRequestObject) (api.UpdateStaffResponseObject, error) {
 	actor := session.GetActor(ctx)
 	member, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (api.Staff, error) {
+		if request.Body.Email != nil {
+			if err := lockEmails(ctx, tx, actor); err != nil {
+				return api.Staff{}, err
+			}
+		}
 		isLastManagement, err := LockLastManagement(ctx, tx, actor.InstitutionID, request.ID)
 		if err != nil {
 			return api.Staff{}, err
