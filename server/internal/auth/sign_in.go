@@ -25,6 +25,10 @@ func (h Handler) SignIn(ctx context.Context, request api.SignInRequestObject) (a
 	if err != nil {
 		return nil, err
 	}
+	// This precedes the second step, so that a refused sign-in consumes no code.
+	if err := session.CheckEnabled(ctx, h.DB, stored.ID); err != nil {
+		return nil, err
+	}
 	err = h.Authenticators.VerifyCode(ctx, h.Now(), stored.ID, optional.GetOr(request.Body.Code, ""))
 	if errors.Is(err, authenticator.ErrCodeRequired) {
 		return nil, problem.Unauthorized("two_step_code_required", "the account has two-step sign-in; send code with email and password")

@@ -46,6 +46,12 @@ func (s Store) ConfirmSetup(ctx context.Context, tx pgx.Tx, actor session.Actor,
 	if !ok {
 		return newWrongCodeError()
 	}
+	// Guesses at an earlier secret reveal nothing about this one, so its throttles start from zero.
+	for _, counter := range listCodeCounters(actor.ID) {
+		if err := counter.Reset(ctx, tx); err != nil {
+			return err
+		}
+	}
 	_, err = tx.Exec(ctx, `
 		INSERT INTO authenticators (account_id, encrypted_secret, last_used_step) VALUES ($1, $2, $3)
 		ON CONFLICT (account_id) DO UPDATE SET encrypted_secret = $2, last_used_step = $3`, actor.ID, encryptedSecret, step)

@@ -65,7 +65,7 @@ func (s Store) consumeTOTP(ctx context.Context, now time.Time, accountID uuid.UU
 	if !ok {
 		return problem.Conflict("authenticator_unreadable", "the secret was encrypted under another JWT_SECRET; only a recovery code is accepted")
 	}
-	counters := []throttle.Counter{codeBurstLimit.NewCounter(accountID.String()), codeDailyLimit.NewCounter(accountID.String())}
+	counters := listCodeCounters(accountID)
 	if err := throttle.Consume(ctx, s.DB, now, counters...); err != nil {
 		return err
 	}
@@ -81,6 +81,10 @@ func (s Store) consumeTOTP(ctx context.Context, now time.Time, accountID uuid.UU
 		return newWrongCodeError()
 	}
 	return throttle.Refund(ctx, s.DB, counters...)
+}
+
+func listCodeCounters(accountID uuid.UUID) []throttle.Counter {
+	return []throttle.Counter{codeBurstLimit.NewCounter(accountID.String()), codeDailyLimit.NewCounter(accountID.String())}
 }
 
 // findStep returns the time step near now whose TOTP is code. totp.Validate does not report the step,

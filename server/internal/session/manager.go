@@ -88,7 +88,7 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 		return Actor{}, fmt.Errorf("load session: %w", err)
 	}
 	if !active {
-		return Actor{}, problem.Forbidden("account_disabled", "Account disabled")
+		return Actor{}, newAccountDisabledError()
 	}
 	if err := m.extendSession(ctx, sessionID, createdAt, expiresAt); err != nil {
 		return Actor{}, fmt.Errorf("extend session: %w", err)
@@ -104,6 +104,18 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 	return actor, nil
 }
 
+// CheckEnabled returns the 403 that LoadActor would return for a session of accountID, if there is one.
+func CheckEnabled(ctx context.Context, db database.Querier, accountID uuid.UUID) error {
+	isDisabled, err := database.QueryValue[bool](ctx, db, `
+		SELECT EXISTS (
+			SELECT FROM staff JOIN institutions ON institutions.id = staff.institution_id
+			WHERE staff.id = $1 AND NOT (staff.active AND institutions.deleted_at IS NULL))`, accountID)
+	if isDisabled {
+		return newAccountDisabledError()
+	}
+	return err
+}
+
 // extendSession restarts the idle timeout, up to the session's Lifetime.
 func (m *Manager) extendSession(ctx context.Context, sessionID uuid.UUID, createdAt, expiresAt time.Time) error {
 	now := m.Now()
@@ -117,4 +129,8 @@ func (m *Manager) extendSession(ctx context.Context, sessionID uuid.UUID, create
 
 func newInvalidTokenError() error {
 	return problem.Unauthorized("invalid_token", "the bearer token is missing, invalid or expired")
+}
+
+func newAccountDisabledError() error {
+	return problem.Forbidden("account_disabled", "Account disabled")
 }

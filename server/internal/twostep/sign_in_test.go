@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"rostra/api"
 	"rostra/internal/apitest"
 	"rostra/internal/authenticator"
 	"rostra/internal/server"
@@ -175,4 +176,32 @@ func TestOnlyRecoveryCodesWorkAfterJWTSecretIsLost(t *testing.T) {
 	signIn(replica, member.Email, "").ExpectProblem(http.StatusUnauthorized, "two_step_code_required")
 	signIn(replica, member.Email, member.getCode()).ExpectProblem(http.StatusConflict, "authenticator_unreadable")
 	signIn(replica, member.Email, member.recoveryCodes[0]).ExpectStatus(http.StatusOK)
+}
+
+func TestADeactivatedMembersSignInConsumesNoCode(t *testing.T) {
+	t.Parallel()
+	college, member := newEnrolledFaculty(t)
+
+	for kind, code := range map[string]string{"TOTP": member.getCode(), "recovery code": member.recoveryCodes[0]} {
+		college.Exec(`UPDATE staff SET active = false WHERE id = $1`, member.ID)
+		member.signIn(code).ExpectProblem(http.StatusForbidden, "account_disabled")
+		college.Exec(`UPDATE staff SET active = true WHERE id = $1`, member.ID)
+
+		assert.Equal(t, http.StatusOK, member.signIn(code).Status, kind)
+	}
+}
+
+func TestANewKeyAfterAResetIsNotThrottledByEarlierWrongCodes(t *testing.T) {
+	t.Parallel()
+	college, member := newEnrolledFaculty(t)
+	for range 4 {
+		college.Advance(time.Hour)
+		failCodes(member, 5)
+	}
+	resetMember(college.HR, member.ID, "").ExpectStatus(http.StatusNoContent)
+	member.Token = apitest.Decode[api.SignInResult](member.signIn("")).Token
+
+	member = enrolMember(t, college, member.Client)
+
+	member.signIn(member.getCode()).ExpectStatus(http.StatusOK)
 }
