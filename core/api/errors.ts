@@ -12,9 +12,11 @@ export type ApiError = {
 /** Users' wording for problem codes. A function receives the error, to quote its members. */
 export type ErrorMessages = Record<string, string | ((error: ApiError) => string)>;
 
+export const ROLE_FORBIDDEN_MESSAGE = 'Your role doesn’t have access to this.';
+
 const sharedMessages: ErrorMessages = {
   no_response: 'You are offline, or the server didn’t answer. Check your connection and try again.',
-  role_forbidden: 'Your role doesn’t have access to this.',
+  role_forbidden: ROLE_FORBIDDEN_MESSAGE,
   unknown_record: 'This record no longer exists.',
   version_outdated: 'Someone else changed this record after you opened it. Close this form to see their changes.',
   record_in_use: 'Other records still use this, so it can’t be deleted.',

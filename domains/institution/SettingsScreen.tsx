@@ -1,34 +1,18 @@
-import Lock from 'lucide-react-native/icons/lock';
-
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
-import { goBack, NavigationHeader } from '@/components/layout/Header';
-import { ScrollScreen } from '@/components/layout/Screen';
+import { goBack } from '@/components/layout/Header';
 import { SectionHeader } from '@/components/layout/SectionHeader';
 import { useToast } from '@/components/overlays/Toast';
 import { sendMutation } from '@/core/api/requests';
 import { useAppForm } from '@/core/forms/useAppForm';
-import { useCan, useMe } from '@/core/session/MeContext';
+import { useMe } from '@/core/session/MeContext';
 import { useAppDispatch } from '@/core/store/hooks';
 
 import { RegionFields } from './RegionFields';
 import { institutionMessages, settingsSchema } from './institutionRules';
 
-const TITLE = 'Institution settings';
-
 export function SettingsScreen() {
-  const canEdit = useCan('updateInstitution');
-  if (canEdit) return <SettingsForm />;
-  return (
-    <ScrollScreen header={<NavigationHeader title={TITLE} />}>
-      <EmptyState icon={Lock} title="For Management only" message="Ask Management to change these settings." />
-    </ScrollScreen>
-  );
-}
-
-function SettingsForm() {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { institution } = useMe();
@@ -45,7 +29,7 @@ function SettingsForm() {
     },
   });
   return (
-    <FormScreen form={form} title={TITLE} submitLabel="Save settings">
+    <FormScreen form={form} title="Institution settings" submitLabel="Save settings">
       <TextField form={form} name="name" label="Institution name" kind="name" next="attendanceTarget" />
       <TextField
         form={form}

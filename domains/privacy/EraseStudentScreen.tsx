@@ -20,7 +20,6 @@ import { useToast } from '@/components/overlays/Toast';
 import type { Student } from '@/core/api/generated/endpoints';
 import { sendMutation } from '@/core/api/requests';
 import { useResource } from '@/core/api/useResource';
-import { useCan } from '@/core/session/MeContext';
 import { useAppDispatch } from '@/core/store/hooks';
 
 import { type Fact, FactRow } from './FactRow';
@@ -42,9 +41,8 @@ const erasedData: Fact[] = [
 ];
 
 /** Why the student cannot be erased, if there is a reason. */
-function findRestriction(student: Student, canErase: boolean) {
+function findRestriction(student: Student) {
   if (student.erasedAt) return { title: 'Details erased', message: 'Only the admission number and totals remain.' };
-  if (!canErase) return { title: 'For Management only', message: 'Ask Management to erase these details.' };
   if (student.status === 'active') return { title: 'Still a student here', message: STILL_ACTIVE_MESSAGE };
   return undefined;
 }
@@ -72,10 +70,9 @@ function useErasure() {
 
 export function EraseStudentScreen({ id }: { id: string }) {
   const resource = useResource('getStudent', { id });
-  const canErase = useCan('eraseStudent');
   const erasure = useErasure();
   const student = resource.data;
-  const restriction = student && findRestriction(student, canErase);
+  const restriction = student && findRestriction(student);
 
   return (
     <ScrollScreen

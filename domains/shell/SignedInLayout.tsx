@@ -19,6 +19,8 @@ import { SetupScreen } from '@/domains/institution/SetupScreen';
 import { usePushMessages } from '@/domains/notifications/usePushMessages';
 import { RequiredSetupScreen } from '@/domains/twoStep/RequiredSetupScreen';
 
+import { RouteGuard } from './RouteGuard';
+
 /** Rounding keeps network latency from changing the clock context on each refetch. */
 const SKEW_PRECISION_MS = 5000;
 
@@ -64,7 +66,10 @@ function MemberRoutes({ me: { staff, institution, now, utcOffsetMinutes }, fetch
         <BiometricLock>
           <SessionWorkers />
           <ConfirmProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ route, children }) => <RouteGuard routePath={route.name}>{children}</RouteGuard>}
+            />
           </ConfirmProvider>
         </BiometricLock>
       </ClockContext>

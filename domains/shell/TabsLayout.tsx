@@ -6,6 +6,7 @@ import { TabRoutesContext } from '@/components/layout/Header';
 import { BottomBarContext } from '@/components/layout/Screen';
 import { useMe } from '@/core/session/MeContext';
 
+import { RouteGuard } from './RouteGuard';
 import { TabBar } from './TabBar';
 import { tabNamesByRole } from './tabs';
 
@@ -23,6 +24,7 @@ export function TabsLayout() {
         <Tabs
           backBehavior="history"
           screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => <RouteGuard routePath={`(tabs)/${route.name}`}>{children}</RouteGuard>}
           tabBar={(props) => isStackRoot && <TabBar {...props} tabNames={tabNames} />}
         >
           <Tabs.Screen name="index" />

@@ -2,25 +2,28 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { FormScreen } from '@/components/forms/FormScreen';
 import { goBack } from '@/components/layout/Header';
+import { NoAccessScreen } from '@/components/layout/NoAccessScreen';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { useToast } from '@/components/overlays/Toast';
 import { type Staff, useUpdateStaffMutation } from '@/core/api/generated/endpoints';
 import { useResource } from '@/core/api/useResource';
 import { useAppForm } from '@/core/forms/useAppForm';
+import { useMe } from '@/core/session/MeContext';
 
 import { StaffFormFields } from './StaffFormFields';
 import { staffErrorFields, staffErrorMessages, staffSchema } from './staffForm';
+import { canManageRole } from './staffRules';
 
 const TITLE = 'Edit profile';
 
 export function EditStaffScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const member = useResource('getStaff', { id });
-  return member.data ? (
-    <EditStaffForm member={member.data} />
-  ) : (
-    <PendingScreen title={TITLE} resource={member} subject="this profile" />
-  );
+  const viewer = useMe().staff;
+  if (!member.data) return <PendingScreen title={TITLE} resource={member} subject="this profile" />;
+  if (!canManageRole(viewer.role, member.data.role))
+    return <NoAccessScreen message="Only Management can change a Management account." />;
+  return <EditStaffForm member={member.data} />;
 }
 
 function EditStaffForm({ member }: { member: Staff }) {

@@ -8,16 +8,18 @@ import { DateField } from '@/components/forms/DateField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { goBack } from '@/components/layout/Header';
+import { NoAccessScreen } from '@/components/layout/NoAccessScreen';
 import { PendingScreen } from '@/components/layout/PendingScreen';
 import { useToast } from '@/components/overlays/Toast';
 import { type Task, useCreateTaskMutation, useUpdateTaskMutation } from '@/core/api/generated/endpoints';
 import type { Resource } from '@/core/api/resource';
 import { useResource } from '@/core/api/useResource';
 import { type AppForm, useAppForm } from '@/core/forms/useAppForm';
+import { useMe } from '@/core/session/MeContext';
 import { useToday } from '@/core/session/clock';
 import { StaffField } from '@/domains/staff/StaffField';
 
-import { taskSchema, type TaskValues } from './taskRules';
+import { canEditTask, taskSchema, type TaskValues } from './taskRules';
 import { priorityLabels, taskErrorMessages } from './wording';
 
 function TaskFields({ form }: { form: AppForm<TaskValues, TaskValues> }) {
@@ -82,6 +84,9 @@ function EditTaskForm({ task, resource }: { task: Task; resource: Resource<Task>
 export function EditTaskScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const task = useResource('getTask', { id });
-  if (task.data) return <EditTaskForm task={task.data} resource={task} />;
-  return <PendingScreen title="Edit task" resource={task} subject="the task" />;
+  const { staff } = useMe();
+  if (!task.data) return <PendingScreen title="Edit task" resource={task} subject="the task" />;
+  if (!canEditTask(task.data, staff.id))
+    return <NoAccessScreen message="Only the person who assigned a task can edit it, and not once it is cancelled." />;
+  return <EditTaskForm task={task.data} resource={task} />;
 }
