@@ -26,6 +26,7 @@ const wordingByIdentifier: Record<string, string> = {
   'two_step.required': 'Two-step sign-in required',
   'two_step.made_optional': 'Two-step sign-in made optional',
   'staff.signed_out': 'Signed out everywhere',
+  'institution.signed_out': 'Everyone else signed out',
   'institution.exported': 'Data exported',
 };
 

@@ -11,6 +11,7 @@ import { useToast } from '@/components/overlays/Toast';
 import type { Reauthentication, TwoStepStatus } from '@/core/api/generated/endpoints';
 import { sendMutation } from '@/core/api/requests';
 import { useAppDispatch } from '@/core/store/hooks';
+import { SignOutEveryoneRow } from '@/domains/auth/SignOutEveryoneRow';
 
 import { ReauthenticationSheet } from './ReauthenticationSheet';
 
@@ -26,7 +27,7 @@ const makeOptionalWording = {
   submitLabel: 'Make it optional',
 };
 
-/** Management's switch that requires two-step sign-in of the whole institution. */
+/** Management's controls over the whole institution's sign-in: requiring two steps, and ending all sessions. */
 export function PolicySection({ status }: { status: TwoStepStatus }) {
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -61,6 +62,7 @@ export function PolicySection({ status }: { status: TwoStepStatus }) {
             leading={<IconTile icon={Users} tone="neutral" />}
           />
         )}
+        <SignOutEveryoneRow />
       </ListGroup>
       {requested && (
         <ReauthenticationSheet

@@ -107,3 +107,25 @@ test('a submit that is refused until setup is sent after it', async () => {
   await waitFor(() => expect(selectQueueItems(store.getState())).toEqual([]));
   expect(server.requests.filter(({ route }) => route === 'POST /departments')).toHaveLength(1);
 });
+
+test('Management signs out everyone else with their password', async () => {
+  const routes = { ...setupRoutes, 'POST /institution/sign-out': {} };
+  const { server } = await renderApp('/profile/two-step', { role: 'management', routes });
+
+  await userEvent.press(await screen.findByText('Sign out everyone else'));
+  await fillField('Your password', 'a password for tests');
+  await pressButton('Sign them out');
+
+  expect(await screen.findByText('Everyone else is signed out')).toBeOnTheScreen();
+  expect(server.requests.find(({ route }) => route === 'POST /institution/sign-out').body).toEqual({
+    password: 'a password for tests',
+  });
+});
+
+test('HR is not offered to sign out everyone else', async () => {
+  await renderApp('/profile/two-step', { role: 'hr', routes: setupRoutes });
+
+  await screen.findByText('Protect your account');
+
+  expect(screen.queryByText('Sign out everyone else')).toBeNull();
+});

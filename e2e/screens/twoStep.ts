@@ -61,6 +61,12 @@ async function showDevices(page: Page) {
 
 export const scenes: Scene[] = [
   { name: 'off', role: 'management', path: '/profile/two-step' },
+  {
+    name: 'sign-out-everyone',
+    role: 'management',
+    path: '/profile/two-step',
+    steps: (page) => pressButton(page, 'Sign out everyone else'),
+  },
   createScene('key', showKey),
   createScene('recovery-codes', async (page) => confirmShownKey(page, await showKey(page))),
   createScene('on', showEnabled),

@@ -6978,6 +6978,26 @@ paths:
       summary: Export all of the institution's data as a ZIP of CSV files
       x-roles:
         - management
+  /institution/sign-out:
+    post:
+      description: The caller's own sessions stay. Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      operationId: signOutAllMembers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordConfirmation'
+        required: true
+      responses:
+        "204":
+          description: Signed out.
+        default:
+          $ref: '#/components/responses/Problem'
+      summary: End each session of every other member
+      tags:
+        - institution
+      x-roles:
+        - management
   /institution/two-step:
     put:
       description: |

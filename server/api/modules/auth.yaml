@@ -57,6 +57,16 @@ paths:
       x-roles: [hr, management]
       responses:
         '204': { description: Signed out. }
+  /institution/sign-out:
+    post:
+      operationId: signOutAllMembers
+      summary: End each session of every other member
+      description: The caller's own sessions stay. Refused with `wrong_password` (400) or `too_many_attempts` (429).
+      tags: [institution]
+      x-roles: [management]
+      requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordConfirmation' } } } }
+      responses:
+        '204': { description: Signed out. }
   /auth/sign-up:
     post:
       operationId: signUp

@@ -38,6 +38,7 @@ var adjustments = map[string]adjustment{
 
 	"signOutDevice":        endOwnSession,
 	"signOutMember":        func(b *Builder, r *Request) { r.Parameters["id"] = b.createMember().ID.String() },
+	"signOutAllMembers":    signOutNewInstitution,
 	"startTwoStepSetup":    combine(callAsNewMember, confirmPassword),
 	"confirmTwoStepSetup":  confirmNewKey,
 	"replaceRecoveryCodes": combine(callAsNewMember, confirmBothFactors),

@@ -64,3 +64,12 @@ func callAsFounder(b *Builder, r *Request) {
 	r.AccountID = b.createAccount().ID
 	b.post(r.AccountID, "/institutions", Object{"name": newUniqueText(), "academicYear": b.College.AcademicYear, "departments": []string{}})
 }
+
+// signOutNewInstitution ends one colleague's session in an institution of its own, so the demo college's tokens stay valid.
+func signOutNewInstitution(b *Builder, r *Request) {
+	callAsFounder(b, r)
+	confirmPassword(b, r)
+	colleagueID := b.createMember().ID
+	b.execute(`UPDATE staff SET institution_id = (SELECT institution_id FROM staff WHERE id = $2) WHERE id = $1`, colleagueID, r.AccountID)
+	b.createSession(colleagueID)
+}

@@ -64,3 +64,28 @@ func (h Handler) SignOutMember(ctx context.Context, request api.SignOutMemberReq
 		return audit.Record(ctx, tx, actor, audit.Entry{Topic: api.TopicStaff, Action: "staff.signed_out", RecordID: member.ID, RecordLabel: member.Name})
 	})
 }
+
+// SignOutAllMembers deletes each session of the caller's active colleagues. A deactivated member's sessions
+// grant nothing and stay, because their "Account disabled" makes the app delete its cached records.
+func (h Handler) SignOutAllMembers(ctx context.Context, request api.SignOutAllMembersRequestObject) (api.SignOutAllMembersResponseObject, error) {
+	actor := session.GetActor(ctx)
+	if err := VerifyPassword(ctx, h.DB, actor, "password", request.Body.Password); err != nil {
+		return nil, err
+	}
+	return api.SignOutAllMembers204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
+		// A member's own changes also lock the account before its sessions, so the two cannot deadlock.
+		accountIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
+			SELECT id FROM accounts JOIN staff USING (id) WHERE institution_id = $1 AND id <> $2 AND active
+			ORDER BY id FOR NO KEY UPDATE OF accounts`, actor.InstitutionID, actor.ID)
+		if err != nil {
+			return err
+		}
+		if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE account_id = ANY($1)`, accountIDs); err != nil {
+			return err
+		}
+		// An event that carries the institution's id makes each of its open streams check its access.
+		return audit.Record(ctx, tx, actor, audit.Entry{
+			Topic: api.TopicInstitution, Action: "institution.signed_out", RecordID: actor.InstitutionID, RecordLabel: "All staff",
+		})
+	})
+}
