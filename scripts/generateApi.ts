@@ -10,7 +10,13 @@ const ENDPOINTS_FILE = 'core/api/generated/endpoints.ts';
 const OPERATIONS_FILE = 'core/api/generated/operations.ts';
 const HEADER = `// Generated from ${SCHEMA_FILE} by npm run generate. Do not edit.\n`;
 
-type Operation = { operationId?: string; tags?: string[]; 'x-roles'?: string[]; 'x-pinned'?: boolean };
+type Operation = {
+  operationId?: string;
+  tags?: string[];
+  'x-roles'?: string[];
+  'x-pinned'?: boolean;
+  'x-replaces-token'?: boolean;
+};
 type Contract = { paths: Record<string, Record<string, Operation>> };
 
 async function writeSource(path: string, source: string) {
@@ -34,16 +40,21 @@ async function writeEndpoints() {
 
 async function writeOperations() {
   const contract: Contract = parse(await readFile(SCHEMA_FILE, 'utf8'));
-  const entries = Object.values(contract.paths)
+  const operations = Object.values(contract.paths)
     .flatMap((pathItem) => Object.values(pathItem))
-    .filter((operation) => operation.operationId)
-    .map((operation) => [
-      operation.operationId,
-      { roles: operation['x-roles'], topics: operation.tags ?? [], isPinned: operation['x-pinned'] ?? false },
-    ]);
+    .filter((operation) => operation.operationId);
+  const tokenReplacingNames = operations
+    .filter((operation) => operation['x-replaces-token'])
+    .map(({ operationId }) => operationId);
+  const entries = operations.map((operation) => [
+    operation.operationId,
+    { roles: operation['x-roles'], topics: operation.tags ?? [], isPinned: operation['x-pinned'] ?? false },
+  ]);
   await writeSource(
     OPERATIONS_FILE,
-    `export const operations = ${JSON.stringify(Object.fromEntries(entries))} as const;`,
+    `export const operations = ${JSON.stringify(Object.fromEntries(entries))} as const;
+
+    export const tokenReplacingOperations = ${JSON.stringify(tokenReplacingNames)};`,
   );
 }
 

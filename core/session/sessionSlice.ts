@@ -12,9 +12,17 @@ export type SessionState = {
   /** Whether the credentials came from storage and not from a password typed in this run. */
   isResumed: boolean;
   endReason: SessionEndReason | null;
+  /** Increases when a session starts or ends, and not when its token is replaced. */
+  generation: number;
 };
 
-const initialState: SessionState = { isRestored: false, credentials: null, isResumed: false, endReason: null };
+const initialState: SessionState = {
+  isRestored: false,
+  credentials: null,
+  isResumed: false,
+  endReason: null,
+  generation: 0,
+};
 
 /** The server refused the current token. */
 export const sessionRevoked = createAction<'expired' | 'disabled'>('session/revoked');
@@ -24,18 +32,23 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     sessionStarted(
-      _state,
-      { payload }: PayloadAction<{ credentials: Credentials; isResumed: boolean; data: AccountData }>,
+      state,
+      {
+        payload: { credentials, isResumed },
+      }: PayloadAction<{ credentials: Credentials; isResumed: boolean; data: AccountData }>,
     ) {
-      return { isRestored: true, credentials: payload.credentials, isResumed: payload.isResumed, endReason: null };
+      return { isRestored: true, credentials, isResumed, endReason: null, generation: state.generation + 1 };
     },
-    sessionEnded(_state, { payload: endReason }: PayloadAction<SessionEndReason | null>) {
-      return { ...initialState, isRestored: true, endReason };
+    credentialsReplaced(state, { payload: credentials }: PayloadAction<Credentials>) {
+      state.credentials = credentials;
+    },
+    sessionEnded(state, { payload: endReason }: PayloadAction<SessionEndReason | null>) {
+      return { ...initialState, isRestored: true, endReason, generation: state.generation + 1 };
     },
   },
 });
 
-export const { sessionStarted, sessionEnded } = sessionSlice.actions;
+export const { sessionStarted, credentialsReplaced, sessionEnded } = sessionSlice.actions;
 
 export function selectAccountId(state: { session: SessionState }) {
   return state.session.credentials?.accountId;

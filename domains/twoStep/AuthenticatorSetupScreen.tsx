@@ -46,7 +46,8 @@ function KeyStep({ authenticatorKey, onClose, onConfirmed }: Props & { onConfirm
     schema,
     defaultValues: { code: '' },
     errorMessages: twoStepMessages,
-    async onSubmit(authenticatorConfirmation) {
+    async onSubmit({ code }) {
+      const authenticatorConfirmation = { code, acceptsNewToken: true };
       const { recoveryCodes } = await dispatch(sendMutation('confirmTwoStepSetup', { authenticatorConfirmation }));
       onConfirmed(recoveryCodes);
     },

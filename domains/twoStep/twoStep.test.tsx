@@ -90,6 +90,18 @@ test('neither the key nor a recovery code stays in the store', async () => {
   expect(JSON.stringify(store.getState())).not.toMatch(new RegExp(`${authenticatorKey.key}|${RECOVERY_CODE}`));
 });
 
+test('turning it on asks for a new token and stores it', async () => {
+  const confirm = ({ body }) => ({ recoveryCodes: [RECOVERY_CODE], token: body.acceptsNewToken && 'new-token' });
+  const routes = { ...setupRoutes, 'POST /auth/two-step/confirm': confirm };
+  const { services } = await renderApp('/profile/two-step', { routes });
+  await startSetup('Turn on');
+
+  await confirmSetup();
+
+  await screen.findByText(RECOVERY_CODE);
+  expect(await services.credentialStorage.read()).toEqual({ ...testCredentials, token: 'new-token' });
+});
+
 test('a submit that is refused until setup is sent after it', async () => {
   const refusedRoutes = { 'GET /me': refuseUntilSetup, 'POST /departments': refuseUntilSetup };
   startFakeServer(refusedRoutes);

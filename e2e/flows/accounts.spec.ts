@@ -59,6 +59,19 @@ test('a changed password signs in', async ({ college, openApp }) => {
   expect((await signIn(college.hr.email, NEW_PASSWORD)).id).toBe(college.hr.id);
 });
 
+test('a password change replaces the token and keeps the phone signed in', async ({ college, openApp }) => {
+  const page = await openApp(college.hr, '/profile/password');
+  await page.getByLabel('Current password').fill(college.hr.password);
+  await page.getByLabel('New password').fill(NEW_PASSWORD);
+
+  await page.getByRole('button', { name: 'Save password' }).click();
+
+  await page.waitForResponse((response) => response.url().endsWith('/events') && response.ok());
+  await page.goto('/profile/devices');
+  await expect(page.getByText('This phone')).toBeVisible();
+  expect((await college.hr.api.send('GET', '/me')).status).toBe(401);
+});
+
 test('signing out ends the session on the server', async ({ college, openApp }) => {
   const page = await openApp(college.hr, '/profile');
 

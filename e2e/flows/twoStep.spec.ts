@@ -18,7 +18,7 @@ test('a required setup interrupts a form, keeps its draft, and guards the next s
   await page.getByRole('button', { name: 'I’ve saved them' }).click();
   await expect(page.getByText('Two-step sign-in is required')).toBeHidden();
 
-  await hr.api.post('/auth/sign-out');
+  await management.api.post('/institution/sign-out', { password: management.password });
   await submitSignIn(page, hr.email, hr.password);
   await page.getByRole('button', { name: 'Use a recovery code' }).click();
   await page.getByLabel('Recovery code').fill(recoveryCode!);

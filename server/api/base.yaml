@@ -6,6 +6,7 @@ info:
     `x-roles` lists who may call an operation: a staff role, `account` (signed in, no institution
     yet) or `public`. An operation's tags are the topics that it reads or changes.
     `x-pinned` marks a read whose response the app never evicts from its offline cache.
+    `x-replaces-token` marks a write whose response has the `token` that the session uses from then on.
     A create accepts a client-made `id`; repeating it returns the same resource with 200.
     An edit that carries an outdated `version` is refused with 409.
     The pattern `[^\p{Z}\p{C}]` requires a visible character: no Unicode space, control or format character.

@@ -159,3 +159,15 @@ func TestRequestExamplesAreValidRequests(t *testing.T) {
 		}
 	}
 }
+
+// The app stores a response's token only for the operations that have x-replaces-token.
+func TestAProtectedOperationThatReturnsATokenDeclaresIt(t *testing.T) {
+	for _, operation := range loadOperations(t) {
+		returnsToken := false
+		if success := operation.Operation.Responses.Status(http.StatusOK); success != nil && !operation.Allows(api.CallerPublic) {
+			content := success.Value.Content["application/json"]
+			returnsToken = content != nil && content.Schema.Value.Properties["token"] != nil
+		}
+		assert.Equal(t, returnsToken, operation.Operation.Extensions["x-replaces-token"] == true, operation.ID)
+	}
+}

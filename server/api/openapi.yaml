@@ -994,6 +994,10 @@ components:
     AuthenticatorConfirmation:
       additionalProperties: false
       properties:
+        acceptsNewToken:
+          description: Replaces the session's token. App 1.0.0 omits it, because a 401 would close its screen of recovery codes.
+          example: true
+          type: boolean
         code:
           example: "482913"
           maxLength: 6
@@ -1244,6 +1248,20 @@ components:
           $ref: '#/components/schemas/Version'
       required:
         - amount
+      type: object
+    ConfirmedSetup:
+      properties:
+        recoveryCodes:
+          items:
+            example: 7QJ4M2-XKD5TB-W3ZRN6-HYCFLP
+            type: string
+          type: array
+        token:
+          description: The session's new token, when `acceptsNewToken` was true.
+          example: header.payload.signature
+          type: string
+      required:
+        - recoveryCodes
       type: object
     CourseAdmissions:
       properties:
@@ -4013,6 +4031,15 @@ components:
         - entryCounts
         - attendedCounts
       type: object
+    ReplacementToken:
+      description: The session's new token. The token of this request no longer works, and its streams close.
+      properties:
+        token:
+          example: header.payload.signature
+          type: string
+      required:
+        - token
+      type: object
     ReportStudent:
       properties:
         admissionDate:
@@ -5636,6 +5663,7 @@ info:
     `x-roles` lists who may call an operation: a staff role, `account` (signed in, no institution
     yet) or `public`. An operation's tags are the topics that it reads or changes.
     `x-pinned` marks a read whose response the app never evicts from its offline cache.
+    `x-replaces-token` marks a write whose response has the `token` that the session uses from then on.
     A create accepts a client-made `id`; repeating it returns the same resource with 200.
     An edit that carries an outdated `version` is refused with 409.
     The pattern `[^\p{Z}\p{C}]` requires a visible character: no Unicode space, control or format character.
@@ -6018,13 +6046,18 @@ paths:
               $ref: '#/components/schemas/PasswordChange'
         required: true
       responses:
-        "204":
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplacementToken'
           description: Changed.
         default:
           $ref: '#/components/responses/Problem'
       summary: Change the caller's password and end their other sessions
       tags:
         - staff
+      x-replaces-token: true
       x-roles:
         - admin
         - faculty
@@ -6165,13 +6198,18 @@ paths:
               $ref: '#/components/schemas/PasswordConfirmation'
         required: true
       responses:
-        "204":
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplacementToken'
           description: Signed out.
         default:
           $ref: '#/components/responses/Problem'
       summary: End each of the caller's sessions except this one
       tags:
         - staff
+      x-replaces-token: true
       x-roles:
         - admin
         - faculty
@@ -6257,12 +6295,13 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/RecoveryCodes'
+                $ref: '#/components/schemas/ConfirmedSetup'
           description: Turned on.
         default:
           $ref: '#/components/responses/Problem'
       summary: Turn two-step sign-in on with a code of the new key, and end the caller's other sessions
       x-before-two-step-setup: true
+      x-replaces-token: true
       x-roles:
         - admin
         - faculty
@@ -6332,13 +6371,18 @@ paths:
               $ref: '#/components/schemas/Reauthentication'
         required: true
       responses:
-        "204":
+        "200":
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReplacementToken'
           description: Turned off.
         default:
           $ref: '#/components/responses/Problem'
       summary: Turn two-step sign-in off, and end the caller's other sessions
       tags:
         - staff
+      x-replaces-token: true
       x-roles:
         - admin
         - faculty

@@ -1,7 +1,6 @@
 import { removeValues, writeValue } from '../accountStorage';
 import { isApiError, isTransientError } from '@/core/api/errors';
 import { sendMutation } from '@/core/api/requests';
-import type { Credentials } from '@/core/device/services';
 import type { AppThunk, RootState } from '@/core/store/store';
 
 import { type QueueItem, queueSlice, selectQueueItems } from './queueSlice';
@@ -22,31 +21,32 @@ function findNextItem(state: RootState, failedRecordKeys: Set<string>) {
 /** Attempts each pending item once. Only one pass runs at a time, and it picks up items added meanwhile. */
 export function sendQueue(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { credentials } = getState().session;
+    const { credentials, generation } = getState().session;
     if (!credentials || getState().queue.isSending) return;
     dispatch(sendingChanged(true));
     const failedRecordKeys = new Set<string>();
-    while (getState().session.credentials === credentials) {
+    while (getState().session.generation === generation) {
       const item = findNextItem(getState(), failedRecordKeys);
       if (!item) {
         dispatch(sendingChanged(false));
         return;
       }
-      await dispatch(sendItem(item, credentials)).catch(() => failedRecordKeys.add(item.recordKey));
+      await dispatch(sendItem(item, credentials.accountId)).catch(() => failedRecordKeys.add(item.recordKey));
     }
   };
 }
 
 /** Resolves when the item is accepted or refused, and rejects when it has to be retried. */
-function sendItem(pendingItem: QueueItem, credentials: Credentials): AppThunk<Promise<void>> {
+function sendItem(pendingItem: QueueItem, accountId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const isSameSession = () => getState().session.credentials === credentials;
+    const { generation } = getState().session;
+    const isSameSession = () => getState().session.generation === generation;
     const item = { ...pendingItem, attemptCount: pendingItem.attemptCount + 1 };
     // An item that was replaced or discarded during its request is not affected by the outcome.
     const isCurrent = () => getState().queue.items[item.id]?.args === item.args;
     const saveItem = (changed: QueueItem) => {
       dispatch(itemSaved(changed));
-      return writeValue('queue', credentials.accountId, item.id, changed);
+      return writeValue('queue', accountId, item.id, changed);
     };
 
     await saveItem(item);
@@ -56,7 +56,7 @@ function sendItem(pendingItem: QueueItem, credentials: Credentials): AppThunk<Pr
       const response = await dispatch(sendMutation(item.name, item.args));
       if (!isCurrent()) return;
       dispatch(itemRemoved({ id: item.id, response }));
-      await removeValues('queue', credentials.accountId, [item.id]);
+      await removeValues('queue', accountId, [item.id]);
     } catch (error) {
       // A 401 has ended the session, so the item waits for the next sign-in.
       if (!isSameSession() || !isApiError(error) || isTransientError(error)) throw error;

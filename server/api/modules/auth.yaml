@@ -25,9 +25,10 @@ paths:
       description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
       tags: [staff]
       x-roles: [admin, faculty, hr, management]
+      x-replaces-token: true
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordConfirmation' } } } }
       responses:
-        '204': { description: Signed out. }
+        '200': { description: Signed out., content: { application/json: { schema: { $ref: '#/components/schemas/ReplacementToken' } } } }
   /auth/sessions:
     get:
       operationId: listSignIns
@@ -110,9 +111,10 @@ paths:
       description: Refused with `wrong_password` (400) or `too_many_attempts` (429).
       tags: [staff]
       x-roles: [admin, faculty, hr, management]
+      x-replaces-token: true
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/PasswordChange' } } } }
       responses:
-        '204': { description: Changed. }
+        '200': { description: Changed., content: { application/json: { schema: { $ref: '#/components/schemas/ReplacementToken' } } } }
   /set-password:
     get:
       operationId: getSetPasswordPage
@@ -190,6 +192,12 @@ components:
         password: { $ref: '#/components/schemas/CurrentPassword' }
         code: { $ref: '#/components/schemas/TwoStepCode' }
         deviceName: { $ref: '#/components/schemas/DeviceName' }
+    ReplacementToken:
+      type: object
+      description: The session's new token. The token of this request no longer works, and its streams close.
+      required: [token]
+      properties:
+        token: { type: string, example: header.payload.signature }
     SignInResult:
       type: object
       description: '`staff` is absent until the account has set up its institution.'

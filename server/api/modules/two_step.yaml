@@ -26,9 +26,10 @@ paths:
         refetch of `/me` would close the app's required setup before the recovery codes are saved.
       x-roles: [admin, faculty, hr, management]
       x-before-two-step-setup: true
+      x-replaces-token: true
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/AuthenticatorConfirmation' } } } }
       responses:
-        '200': { description: Turned on., content: { application/json: { schema: { $ref: '#/components/schemas/RecoveryCodes' } } } }
+        '200': { description: Turned on., content: { application/json: { schema: { $ref: '#/components/schemas/ConfirmedSetup' } } } }
   /auth/two-step/recovery-codes:
     post:
       operationId: replaceRecoveryCodes
@@ -46,9 +47,10 @@ paths:
       description: Refused with `two_step_off` (409), or with `two_step_mandatory` (403) while the institution requires it.
       tags: [staff]
       x-roles: [admin, faculty, hr, management]
+      x-replaces-token: true
       requestBody: { required: true, content: { application/json: { schema: { $ref: '#/components/schemas/Reauthentication' } } } }
       responses:
-        '204': { description: Turned off. }
+        '200': { description: Turned off., content: { application/json: { schema: { $ref: '#/components/schemas/ReplacementToken' } } } }
   /staff/{id}/two-step-reset:
     parameters: [{ $ref: '#/components/parameters/PathId' }]
     post:
@@ -117,6 +119,16 @@ components:
       required: [code]
       properties:
         code: { type: string, maxLength: 6, pattern: '^[0-9]{6}$', example: '482913' }
+        acceptsNewToken:
+          type: boolean
+          description: Replaces the session's token. App 1.0.0 omits it, because a 401 would close its screen of recovery codes.
+          example: true
+    ConfirmedSetup:
+      type: object
+      required: [recoveryCodes]
+      properties:
+        recoveryCodes: { type: array, items: { type: string, example: 7QJ4M2-XKD5TB-W3ZRN6-HYCFLP } }
+        token: { type: string, description: 'The session''s new token, when `acceptsNewToken` was true.', example: header.payload.signature }
     RecoveryCodes:
       type: object
       description: Each code works once. The server keeps only their hashes.

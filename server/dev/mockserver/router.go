@@ -92,6 +92,10 @@ func setCallerRole(c *gin.Context, operation api.Operation, request, response re
 	case "getMe":
 		role = strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
 	default:
+		// A replacement token would lose the role, so the caller's token is returned instead.
+		if _, replacesToken := operation.Operation.Extensions["x-replaces-token"]; replacesToken {
+			response["token"] = strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
+		}
 		return
 	}
 	if !api.Role(role).Valid() {

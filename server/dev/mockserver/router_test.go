@@ -105,3 +105,10 @@ func TestATestLoginGetsItsRole(t *testing.T) {
 
 	assert.Equal(t, "hr", client.sendJSON(http.MethodGet, "/me", "")["staff"].(record)["role"])
 }
+
+func TestAReplacementTokenKeepsTheRole(t *testing.T) {
+	client := newMockClient(t)
+	client.token = "hr"
+
+	assert.Equal(t, "hr", client.sendJSON(http.MethodPost, "/auth/change-password", "{}")["token"])
+}

@@ -33,6 +33,10 @@ func DeleteAccount(ctx context.Context, tx pgx.Tx, accountID uuid.UUID) error {
 
 // EndSessions deletes the account's sessions other than keptSessionID and ends their streams.
 func EndSessions(ctx context.Context, tx pgx.Tx, institutionID, accountID, keptSessionID uuid.UUID) error {
+	// Without this lock, two sessions that delete each other and then replace their own tokens can deadlock.
+	if _, err := tx.Exec(ctx, `SELECT FROM accounts WHERE id = $1 FOR NO KEY UPDATE`, accountID); err != nil {
+		return err
+	}
 	if _, err := tx.Exec(ctx, `DELETE FROM sessions WHERE account_id = $1 AND id <> $2`, accountID, keptSessionID); err != nil {
 		return err
 	}

@@ -81,3 +81,12 @@ func signIn(env *apitest.Environment, email, password string) apitest.Response {
 func openSession(college *apitest.College, member *apitest.Client) *apitest.Client {
 	return college.NewClient(apitest.Decode[api.SignInResult](signIn(college.Environment, member.Email, apitest.Password)).Token)
 }
+
+func signOutOtherDevices(member *apitest.Client) apitest.Response {
+	return member.Post("/auth/sign-out-others", apitest.Object{"password": apitest.Password})
+}
+
+// adoptToken returns a client that sends the replacement token in response.
+func adoptToken(college *apitest.College, response apitest.Response) *apitest.Client {
+	return college.NewClient(apitest.Decode[api.ReplacementToken](response).Token)
+}

@@ -78,10 +78,10 @@ func TestPasswordChangeEndsOnlyOtherSessions(t *testing.T) {
 	college := apitest.NewCollege(t)
 	otherDevice := openSession(college, college.HR)
 
-	changePassword(college.HR, apitest.Password).ExpectStatus(http.StatusNoContent)
+	thisDevice := adoptToken(college, changePassword(college.HR, apitest.Password))
 
 	otherDevice.Get("/me").ExpectStatus(http.StatusUnauthorized)
-	college.HR.Get("/me").ExpectStatus(http.StatusOK)
+	thisDevice.Get("/me").ExpectStatus(http.StatusOK)
 }
 
 func TestPasswordChangeInvalidatesAResetLink(t *testing.T) {
@@ -89,7 +89,7 @@ func TestPasswordChangeInvalidatesAResetLink(t *testing.T) {
 	college := apitest.NewCollege(t)
 	token := requestResetToken(t, college.Environment, college.HR.Email)
 
-	changePassword(college.HR, apitest.Password).ExpectStatus(http.StatusNoContent)
+	changePassword(college.HR, apitest.Password).ExpectStatus(http.StatusOK)
 
 	setPassword(college.Environment, token).ExpectProblem(http.StatusBadRequest, "link_expired")
 }
@@ -98,7 +98,7 @@ func TestPasswordChangeIsReportedByMail(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
 
-	changePassword(college.HR, apitest.Password).ExpectStatus(http.StatusNoContent)
+	changePassword(college.HR, apitest.Password).ExpectStatus(http.StatusOK)
 
 	assert.Equal(t, "Your Rostra password was changed", college.ListMail(college.HR.Email)[0].Subject)
 }

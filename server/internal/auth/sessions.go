@@ -23,16 +23,20 @@ func (h Handler) ListSignIns(ctx context.Context, _ api.ListSignInsRequestObject
 	return api.ListSignIns200JSONResponse{Items: items}, err
 }
 
-// SignOutOtherDevices deletes each session of the caller except the current one. It asks for the
-// password, so that a stolen token cannot sign the owner out.
+// SignOutOtherDevices deletes each session of the caller except the current one, whose token it replaces.
+// It asks for the password, so that a stolen token cannot sign the owner out.
 func (h Handler) SignOutOtherDevices(ctx context.Context, request api.SignOutOtherDevicesRequestObject) (api.SignOutOtherDevicesResponseObject, error) {
 	actor := session.GetActor(ctx)
 	if err := VerifyPassword(ctx, h.DB, actor, "password", request.Body.Password); err != nil {
 		return nil, err
 	}
-	return api.SignOutOtherDevices204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
-		return EndSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID)
+	token, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (string, error) {
+		if err := EndSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID); err != nil {
+			return "", err
+		}
+		return h.Sessions.ReplaceToken(ctx, tx, actor)
 	})
+	return api.SignOutOtherDevices200JSONResponse{Token: token}, err
 }
 
 // SignOutDevice deletes one session of the caller. Like SignOutOtherDevices, it asks for the password.
@@ -73,7 +77,7 @@ func (h Handler) SignOutAllMembers(ctx context.Context, request api.SignOutAllMe
 		return nil, err
 	}
 	return api.SignOutAllMembers204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
-		// A member's own changes also lock the account before its sessions, so the two cannot deadlock.
+		// Like EndSessions, this locks each account before its sessions, so the two cannot deadlock.
 		accountIDs, err := database.QueryValues[uuid.UUID](ctx, tx, `
 			SELECT id FROM accounts JOIN staff USING (id) WHERE institution_id = $1 AND id <> $2 AND active
 			ORDER BY id FOR NO KEY UPDATE OF accounts`, actor.InstitutionID, actor.ID)

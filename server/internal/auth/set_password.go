@@ -70,7 +70,7 @@ func (h Handler) SetPassword(ctx context.Context, request api.SetPasswordRequest
 	return api.SetPassword204Response{}, h.trustClientNetwork(ctx, link.Email)
 }
 
-// ChangePassword replaces the caller's password and ends their other sessions.
+// ChangePassword replaces the caller's password and token, and ends their other sessions.
 func (h Handler) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
 	actor := session.GetActor(ctx)
 	if err := checkNewPassword("newPassword", request.Body.NewPassword); err != nil {
@@ -83,9 +83,13 @@ func (h Handler) ChangePassword(ctx context.Context, request api.ChangePasswordR
 	if err != nil {
 		return nil, err
 	}
-	return api.ChangePassword204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
-		return replacePassword(ctx, tx, actor.ID, passwordHash, actor.SessionID)
+	token, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (string, error) {
+		if err := replacePassword(ctx, tx, actor.ID, passwordHash, actor.SessionID); err != nil {
+			return "", err
+		}
+		return h.Sessions.ReplaceToken(ctx, tx, actor)
 	})
+	return api.ChangePassword200JSONResponse{Token: token}, err
 }
 
 func replacePassword(ctx context.Context, tx pgx.Tx, accountID uuid.UUID, passwordHash string, keptSessionID uuid.UUID) error {

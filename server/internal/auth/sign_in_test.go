@@ -106,10 +106,10 @@ func TestSigningOutOtherDevicesKeepsThisOne(t *testing.T) {
 	college := apitest.NewCollege(t)
 	otherDevice := openSession(college, college.Faculty)
 
-	college.Faculty.Post("/auth/sign-out-others", apitest.Object{"password": apitest.Password}).ExpectStatus(http.StatusNoContent)
+	thisDevice := adoptToken(college, signOutOtherDevices(college.Faculty))
 
 	otherDevice.Get("/me").ExpectStatus(http.StatusUnauthorized)
-	college.Faculty.Get("/me").ExpectStatus(http.StatusOK)
+	thisDevice.Get("/me").ExpectStatus(http.StatusOK)
 }
 
 func TestIdleSessionExpiresAfterFourteenDays(t *testing.T) {

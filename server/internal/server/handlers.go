@@ -122,7 +122,7 @@ func newHandlers(options Options, sessions *session.Manager, authenticators auth
 		studentsHandler:      students.Handler{DB: db},
 		tasksHandler:         tasks.Handler{DB: db},
 		timetableHandler:     timetable.Handler{DB: db},
-		twoStepHandler:       twostep.Handler{DB: db, Authenticators: authenticators},
+		twoStepHandler:       twostep.Handler{DB: db, Sessions: sessions, Authenticators: authenticators},
 		worksheetsHandler:    worksheets.Handler{DB: db},
 	}
 }

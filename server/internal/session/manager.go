@@ -45,7 +45,25 @@ func (m *Manager) CreateForDevice(ctx context.Context, db database.Querier, acco
 	if err != nil {
 		return "", fmt.Errorf("insert session: %w", err)
 	}
-	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: accountID.String(), ExpiresAt: jwt.NewNumericDate(now.Add(Lifetime))}
+	return m.signToken(sessionID, accountID, now)
+}
+
+// ReplaceToken gives actor's session a new id, which invalidates its token, and returns the new token.
+// The session keeps its device name and its expiry. It returns a 401 when the session has ended.
+func (m *Manager) ReplaceToken(ctx context.Context, tx pgx.Tx, actor Actor) (string, error) {
+	sessionID := uuid.New()
+	createdAt, err := database.QueryValue[time.Time](ctx, tx, `UPDATE sessions SET id = $2 WHERE id = $1 RETURNING created_at`, actor.SessionID, sessionID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return "", newInvalidTokenError()
+	}
+	if err != nil {
+		return "", fmt.Errorf("replace session id: %w", err)
+	}
+	return m.signToken(sessionID, actor.ID, createdAt)
+}
+
+func (m *Manager) signToken(sessionID, accountID uuid.UUID, createdAt time.Time) (string, error) {
+	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: accountID.String(), ExpiresAt: jwt.NewNumericDate(createdAt.Add(Lifetime))}
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(m.Secret)
 }
 

@@ -9,6 +9,7 @@ import (
 	"rostra/internal/auth"
 	"rostra/internal/authenticator"
 	"rostra/internal/database"
+	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 	"rostra/internal/staff"
@@ -46,27 +47,39 @@ func (h Handler) StartTwoStepSetup(ctx context.Context, request api.StartTwoStep
 // sessions, so that each remaining session has proved the key.
 func (h Handler) ConfirmTwoStepSetup(ctx context.Context, request api.ConfirmTwoStepSetupRequestObject) (api.ConfirmTwoStepSetupResponseObject, error) {
 	actor := session.GetActor(ctx)
-	codes, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) ([]string, error) {
-		before, err := staff.Lock(ctx, tx, actor, actor.ID)
-		if err != nil {
-			return nil, err
+	var confirmed api.ConfirmTwoStepSetup200JSONResponse
+	err := pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) (err error) {
+		confirmed.RecoveryCodes, err = h.activateKey(ctx, tx, actor, request.Body.Code)
+		if err != nil || !optional.GetOr(request.Body.AcceptsNewToken, false) {
+			return err
 		}
-		if err := h.Authenticators.ConfirmSetup(ctx, tx, actor, request.Body.Code); err != nil {
-			return nil, err
-		}
-		if err := auth.EndSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID); err != nil {
-			return nil, err
-		}
-		made := turnedOn
-		if *before.TwoStepEnabled {
-			made = authenticatorReplaced
-		}
-		if err := reportChange(ctx, tx, actor, before, made); err != nil {
-			return nil, err
-		}
-		return authenticator.ReplaceRecoveryCodes(ctx, tx, actor.ID)
+		token, err := h.Sessions.ReplaceToken(ctx, tx, actor)
+		confirmed.Token = &token
+		return err
 	})
-	return api.ConfirmTwoStepSetup200JSONResponse{RecoveryCodes: codes}, err
+	return confirmed, err
+}
+
+func (h Handler) activateKey(ctx context.Context, tx pgx.Tx, actor session.Actor, code string) (recoveryCodes []string, err error) {
+	before, err := staff.Lock(ctx, tx, actor, actor.ID)
+	if err != nil {
+		return nil, err
+	}
+	// EndSessions locks the account, which precedes its setup row in the lock order. A wrong code rolls it back.
+	if err := auth.EndSessions(ctx, tx, actor.InstitutionID, actor.ID, actor.SessionID); err != nil {
+		return nil, err
+	}
+	if err := h.Authenticators.ConfirmSetup(ctx, tx, actor, code); err != nil {
+		return nil, err
+	}
+	made := turnedOn
+	if *before.TwoStepEnabled {
+		made = authenticatorReplaced
+	}
+	if err := reportChange(ctx, tx, actor, before, made); err != nil {
+		return nil, err
+	}
+	return authenticator.ReplaceRecoveryCodes(ctx, tx, actor.ID)
 }
 
 // ReplaceRecoveryCodes returns new recovery codes and invalidates the earlier ones.
@@ -88,7 +101,7 @@ func (h Handler) ReplaceRecoveryCodes(ctx context.Context, request api.ReplaceRe
 	return api.ReplaceRecoveryCodes200JSONResponse{RecoveryCodes: codes}, err
 }
 
-// TurnOffTwoStep removes the caller's second factor and ends their other sessions.
+// TurnOffTwoStep removes the caller's second factor, ends their other sessions and replaces their token.
 func (h Handler) TurnOffTwoStep(ctx context.Context, request api.TurnOffTwoStepRequestObject) (api.TurnOffTwoStepResponseObject, error) {
 	actor := session.GetActor(ctx)
 	// The policy is checked first, so that a refusal uses up no recovery code.
@@ -102,13 +115,17 @@ func (h Handler) TurnOffTwoStep(ctx context.Context, request api.TurnOffTwoStepR
 	if err := h.reauthenticate(ctx, actor, *request.Body); err != nil {
 		return nil, err
 	}
-	return api.TurnOffTwoStep204Response{}, pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) error {
+	token, err := database.InTransaction(ctx, h.DB, func(tx pgx.Tx) (string, error) {
 		member, err := lockEnrolledCaller(ctx, tx, actor)
 		if err != nil {
-			return err
+			return "", err
 		}
-		return removeSecondFactor(ctx, tx, actor, member, turnedOff)
+		if err := removeSecondFactor(ctx, tx, actor, member, turnedOff); err != nil {
+			return "", err
+		}
+		return h.Sessions.ReplaceToken(ctx, tx, actor)
 	})
+	return api.TurnOffTwoStep200JSONResponse{Token: token}, err
 }
 
 // removeSecondFactor also ends each of member's sessions other than actor's own.

@@ -120,7 +120,28 @@ func TestThePasswordIsEnoughAfterTurningOff(t *testing.T) {
 	t.Parallel()
 	_, member := newEnrolledFaculty(t)
 
-	member.Post("/auth/two-step/turn-off", buildProof(member.getCode())).ExpectStatus(http.StatusNoContent)
+	member.Post("/auth/two-step/turn-off", buildProof(member.getCode())).ExpectStatus(http.StatusOK)
 
 	member.signIn("").ExpectStatus(http.StatusOK)
+}
+
+func TestTurningOnReplacesTheTokenOfAnAppThatAcceptsIt(t *testing.T) {
+	t.Parallel()
+	college := apitest.NewCollege(t)
+	code := generateCode(t, startSetup(college.HR, "").Key, college.Now())
+
+	confirmed := apitest.Decode[api.ConfirmedSetup](college.HR.Post("/auth/two-step/confirm", apitest.Object{"code": code, "acceptsNewToken": true}))
+
+	college.HR.Get("/me").ExpectStatus(http.StatusUnauthorized)
+	college.NewClient(*confirmed.Token).Get("/me").ExpectStatus(http.StatusOK)
+}
+
+func TestTurningOffReplacesTheToken(t *testing.T) {
+	t.Parallel()
+	college, member := newEnrolledFaculty(t)
+
+	replacement := apitest.Decode[api.ReplacementToken](member.Post("/auth/two-step/turn-off", buildProof(member.getCode())))
+
+	member.Get("/me").ExpectStatus(http.StatusUnauthorized)
+	college.NewClient(replacement.Token).Get("/me").ExpectStatus(http.StatusOK)
 }

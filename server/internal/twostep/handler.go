@@ -5,10 +5,12 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"rostra/internal/authenticator"
+	"rostra/internal/session"
 )
 
 // Handler serves this package's operations.
 type Handler struct {
 	DB             *pgxpool.Pool
+	Sessions       *session.Manager
 	Authenticators authenticator.Store
 }
