@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
@@ -11,7 +10,6 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 
 import { IconTile } from '@/components/base/IconTile';
-import { Button } from '@/components/controls/Button';
 import { IconButton } from '@/components/controls/IconButton';
 import { OfflineNotice } from '@/components/feedback/OfflineNotice';
 import { NavigationHeader } from '@/components/layout/Header';
@@ -23,7 +21,7 @@ import { ListRow } from '@/components/lists/ListRow';
 import { useResource } from '@/core/api/useResource';
 import { joinDetails, roleLabels } from '@/core/format/text';
 import { useCan, useMe } from '@/core/session/MeContext';
-import { useSignOut } from '@/domains/auth/useSignOut';
+import { SignOutButton } from '@/domains/auth/SignOutButton';
 
 import { BiometricRow } from './BiometricRow';
 import { LocationRow } from './LocationRow';
@@ -33,28 +31,10 @@ export function ProfileScreen() {
   const { staff, institution } = useMe();
   const me = useResource('getMe', undefined);
   const canEditSettings = useCan('updateInstitution');
-  const signOut = useSignOut();
   const [isEditingPhone, setIsEditingPhone] = useState(false);
 
   return (
-    <ScrollScreen
-      refreshes={me}
-      header={
-        <NavigationHeader
-          title="Profile"
-          actions={
-            <Button
-              compact
-              variant="danger"
-              icon={LogOut}
-              label="Sign out"
-              isBusy={signOut.isBusy}
-              onPress={signOut.run}
-            />
-          }
-        />
-      }
-    >
+    <ScrollScreen refreshes={me} header={<NavigationHeader title="Profile" actions={<SignOutButton />} />}>
       <OfflineNotice resource={me} />
       <PersonHeader name={staff.name} subtitle={joinDetails(roleLabels[staff.role], staff.departmentName)} />
       <ListGroup>

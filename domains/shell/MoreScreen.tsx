@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/layout/SectionHeader';
 import { ListGroup } from '@/components/lists/ListGroup';
 import { ListRow } from '@/components/lists/ListRow';
 import { useMe } from '@/core/session/MeContext';
+import { SignOutButton } from '@/domains/auth/SignOutButton';
 
 import { type Destination, filterByRole } from './destinations';
 import { modules } from './modules';
@@ -56,7 +57,7 @@ function DestinationGroup({ title, destinations }: { title: string; destinations
 export function MoreScreen() {
   const { staff, institution } = useMe();
   return (
-    <ScrollScreen header={<NavigationHeader title="More" subtitle={institution.name} />}>
+    <ScrollScreen header={<NavigationHeader title="More" subtitle={institution.name} actions={<SignOutButton />} />}>
       {Object.entries(destinationsByGroup).map(([title, destinations]) => (
         <DestinationGroup key={title} title={title} destinations={filterByRole(destinations, staff.role)} />
       ))}

@@ -54,6 +54,15 @@ test('a signed-out user sees Sign-in', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
+test('More signs the member out', async () => {
+  const { server } = await renderApp('/more', { role: 'hr', routes: { 'POST /auth/sign-out': {} } });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  expect(server.requests.map(({ route }) => route)).toContain('POST /auth/sign-out');
+});
+
 test('a 401 returns to Sign-in', async () => {
   const { server, services } = await renderApp('/');
   await screen.findByRole('tab', { name: 'Dashboard' });
