@@ -15,6 +15,7 @@ type Operation = {
   tags?: string[];
   'x-roles'?: string[];
   'x-pinned'?: boolean;
+  'x-replaces-token'?: boolean;
   'x-response-version'?: number;
 };
 type Contract = { paths: Record<string, Record<string, Operation>> };
@@ -40,21 +41,26 @@ async function writeEndpoints() {
 
 async function writeOperations() {
   const contract: Contract = parse(await readFile(SCHEMA_FILE, 'utf8'));
-  const entries = Object.values(contract.paths)
+  const operations = Object.values(contract.paths)
     .flatMap((pathItem) => Object.values(pathItem))
-    .filter((operation) => operation.operationId)
-    .map((operation) => [
-      operation.operationId,
-      {
-        roles: operation['x-roles'],
-        topics: operation.tags ?? [],
-        isPinned: operation['x-pinned'] ?? false,
-        responseVersion: operation['x-response-version'],
-      },
-    ]);
+    .filter((operation) => operation.operationId);
+  const tokenReplacingNames = operations
+    .filter((operation) => operation['x-replaces-token'])
+    .map(({ operationId }) => operationId);
+  const entries = operations.map((operation) => [
+    operation.operationId,
+    {
+      roles: operation['x-roles'],
+      topics: operation.tags ?? [],
+      isPinned: operation['x-pinned'] ?? false,
+      responseVersion: operation['x-response-version'],
+    },
+  ]);
   await writeSource(
     OPERATIONS_FILE,
-    `export const operations = ${JSON.stringify(Object.fromEntries(entries))} as const;`,
+    `export const operations = ${JSON.stringify(Object.fromEntries(entries))} as const;
+
+    export const tokenReplacingOperations = ${JSON.stringify(tokenReplacingNames)};`,
   );
 }
 

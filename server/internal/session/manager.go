@@ -45,7 +45,25 @@ func (m *Manager) CreateForDevice(ctx context.Context, db database.Querier, acco
 	if err != nil {
 		return "", fmt.Errorf("insert session: %w", err)
 	}
-	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: accountID.String(), ExpiresAt: jwt.NewNumericDate(now.Add(Lifetime))}
+	return m.signToken(sessionID, accountID, now)
+}
+
+// ReplaceToken gives actor's session a new id, which invalidates its token, and returns the new token.
+// The session keeps its device name and its expiry. It returns a 401 when the session has ended.
+func (m *Manager) ReplaceToken(ctx context.Context, tx pgx.Tx, actor Actor) (string, error) {
+	sessionID := uuid.New()
+	createdAt, err := database.QueryValue[time.Time](ctx, tx, `UPDATE sessions SET id = $2 WHERE id = $1 RETURNING created_at`, actor.SessionID, sessionID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return "", newInvalidTokenError()
+	}
+	if err != nil {
+		return "", fmt.Errorf("replace session id: %w", err)
+	}
+	return m.signToken(sessionID, actor.ID, createdAt)
+}
+
+func (m *Manager) signToken(sessionID, accountID uuid.UUID, createdAt time.Time) (string, error) {
+	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: accountID.String(), ExpiresAt: jwt.NewNumericDate(createdAt.Add(Lifetime))}
 	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(m.Secret)
 }
 
@@ -88,7 +106,7 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 		return Actor{}, fmt.Errorf("load session: %w", err)
 	}
 	if !active {
-		return Actor{}, problem.Forbidden("account_disabled", "Account disabled")
+		return Actor{}, newAccountDisabledError()
 	}
 	if err := m.extendSession(ctx, sessionID, createdAt, expiresAt); err != nil {
 		return Actor{}, fmt.Errorf("extend session: %w", err)
@@ -104,6 +122,18 @@ func (m *Manager) LoadActor(ctx context.Context, sessionID uuid.UUID) (Actor, er
 	return actor, nil
 }
 
+// CheckEnabled returns the 403 that LoadActor would return for a session of accountID, if there is one.
+func CheckEnabled(ctx context.Context, db database.Querier, accountID uuid.UUID) error {
+	isDisabled, err := database.QueryValue[bool](ctx, db, `
+		SELECT EXISTS (
+			SELECT FROM staff JOIN institutions ON institutions.id = staff.institution_id
+			WHERE staff.id = $1 AND NOT (staff.active AND institutions.deleted_at IS NULL))`, accountID)
+	if isDisabled {
+		return newAccountDisabledError()
+	}
+	return err
+}
+
 // extendSession restarts the idle timeout, up to the session's Lifetime.
 func (m *Manager) extendSession(ctx context.Context, sessionID uuid.UUID, createdAt, expiresAt time.Time) error {
 	now := m.Now()
@@ -117,4 +147,8 @@ func (m *Manager) extendSession(ctx context.Context, sessionID uuid.UUID, create
 
 func newInvalidTokenError() error {
 	return problem.Unauthorized("invalid_token", "the bearer token is missing, invalid or expired")
+}
+
+func newAccountDisabledError() error {
+	return problem.Forbidden("account_disabled", "Account disabled")
 }
