@@ -47,7 +47,7 @@ function KeyStep({ authenticatorKey, onClose, onConfirmed }: Props & { onConfirm
     defaultValues: { code: '' },
     errorMessages: twoStepMessages,
     async onSubmit({ code }) {
-      const authenticatorConfirmation = { code, acceptsNewToken: true };
+      const authenticatorConfirmation = { code };
       const { recoveryCodes } = await dispatch(sendMutation('confirmTwoStepSetup', { authenticatorConfirmation }));
       onConfirmed(recoveryCodes);
     },

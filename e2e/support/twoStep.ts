@@ -1,7 +1,9 @@
 import { createHmac } from 'node:crypto';
 
-import type { AuthenticatorKey, Me, RecoveryCodes } from '@/core/api/generated/endpoints';
+import type { AuthenticatorKey, ConfirmedSetup, Me } from '@/core/api/generated/endpoints';
 
+import { API_URL } from './environment';
+import { HttpClient } from './http';
 import type { Member } from './members';
 
 const BASE32_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
@@ -22,11 +24,13 @@ export async function generateCode(key: string, clockReader: Member): Promise<st
   return String(truncated % 1_000_000).padStart(6, '0');
 }
 
-/** Turns two-step sign-in on, and returns the recovery codes. */
+/** Turns two-step sign-in on, gives `member` the new token, and returns the recovery codes. */
 export async function enableTwoStep(member: Member): Promise<string[]> {
   const { key } = await member.api.post<AuthenticatorKey>('/auth/two-step/setup', { password: member.password });
   const code = await generateCode(key, member);
-  return (await member.api.post<RecoveryCodes>('/auth/two-step/confirm', { code })).recoveryCodes;
+  const { recoveryCodes, token } = await member.api.post<ConfirmedSetup>('/auth/two-step/confirm', { code });
+  member.api = new HttpClient(API_URL, token);
+  return recoveryCodes;
 }
 
 /** Turns two-step sign-in on for `management`, who then requires it of everyone. */

@@ -1002,10 +1002,6 @@ components:
     AuthenticatorConfirmation:
       additionalProperties: false
       properties:
-        acceptsNewToken:
-          description: Replaces the session's token. App 1.0.0 omits it, because a 401 would close its screen of recovery codes.
-          example: true
-          type: boolean
         code:
           example: "482913"
           maxLength: 6
@@ -1265,11 +1261,12 @@ components:
             type: string
           type: array
         token:
-          description: The session's new token, when `acceptsNewToken` was true.
+          description: The session's new token.
           example: header.payload.signature
           type: string
       required:
         - recoveryCodes
+        - token
       type: object
     Course:
       properties:

@@ -119,16 +119,12 @@ components:
       required: [code]
       properties:
         code: { type: string, maxLength: 6, pattern: '^[0-9]{6}$', example: '482913' }
-        acceptsNewToken:
-          type: boolean
-          description: Replaces the session's token. App 1.0.0 omits it, because a 401 would close its screen of recovery codes.
-          example: true
     ConfirmedSetup:
       type: object
-      required: [recoveryCodes]
+      required: [recoveryCodes, token]
       properties:
         recoveryCodes: { type: array, items: { type: string, example: 7QJ4M2-XKD5TB-W3ZRN6-HYCFLP } }
-        token: { type: string, description: 'The session''s new token, when `acceptsNewToken` was true.', example: header.payload.signature }
+        token: { type: string, description: The session's new token., example: header.payload.signature }
     RecoveryCodes:
       type: object
       description: Each code works once. The server keeps only their hashes.

@@ -29,8 +29,12 @@ func (b *Builder) startTwoStepSetup(accountID uuid.UUID) (code string) {
 
 // enableTwoStep returns one of the account's recovery codes.
 func (b *Builder) enableTwoStep(accountID uuid.UUID) (recoveryCode string) {
-	var result api.RecoveryCodes
-	b.sendJSON(accountID, http.MethodPost, "/auth/two-step/confirm", Object{"code": b.startTwoStepSetup(accountID)}, &result)
+	code := b.startTwoStepSetup(accountID)
+	sessionID := b.queryJSON(`SELECT to_json(session_id) FROM authenticator_setups JOIN sessions ON id = session_id WHERE sessions.account_id = $1`, accountID)
+	var result api.ConfirmedSetup
+	b.sendJSON(accountID, http.MethodPost, "/auth/two-step/confirm", Object{"code": code}, &result)
+	// Confirming replaced the session's id, and GetToken keeps returning the token of the earlier one.
+	b.execute(`UPDATE sessions SET id = $2 WHERE account_id = $1`, accountID, sessionID)
 	if b.err != nil {
 		return ""
 	}

@@ -9,7 +9,6 @@ import (
 	"rostra/internal/auth"
 	"rostra/internal/authenticator"
 	"rostra/internal/database"
-	"rostra/internal/optional"
 	"rostra/internal/problem"
 	"rostra/internal/session"
 	"rostra/internal/staff"
@@ -50,11 +49,10 @@ func (h Handler) ConfirmTwoStepSetup(ctx context.Context, request api.ConfirmTwo
 	var confirmed api.ConfirmTwoStepSetup200JSONResponse
 	err := pgx.BeginFunc(ctx, h.DB, func(tx pgx.Tx) (err error) {
 		confirmed.RecoveryCodes, err = h.activateKey(ctx, tx, actor, request.Body.Code)
-		if err != nil || !optional.GetOr(request.Body.AcceptsNewToken, false) {
+		if err != nil {
 			return err
 		}
-		token, err := h.Sessions.ReplaceToken(ctx, tx, actor)
-		confirmed.Token = &token
+		confirmed.Token, err = h.Sessions.ReplaceToken(ctx, tx, actor)
 		return err
 	})
 	return confirmed, err

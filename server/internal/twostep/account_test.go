@@ -125,15 +125,15 @@ func TestThePasswordIsEnoughAfterTurningOff(t *testing.T) {
 	member.signIn("").ExpectStatus(http.StatusOK)
 }
 
-func TestTurningOnReplacesTheTokenOfAnAppThatAcceptsIt(t *testing.T) {
+func TestTurningOnReplacesTheToken(t *testing.T) {
 	t.Parallel()
 	college := apitest.NewCollege(t)
-	code := generateCode(t, startSetup(college.HR, "").Key, college.Now())
+	key := startSetup(college.HR, "").Key
 
-	confirmed := apitest.Decode[api.ConfirmedSetup](college.HR.Post("/auth/two-step/confirm", apitest.Object{"code": code, "acceptsNewToken": true}))
+	confirmed := apitest.Decode[api.ConfirmedSetup](confirmSetup(t, college, college.HR, key))
 
 	college.HR.Get("/me").ExpectStatus(http.StatusUnauthorized)
-	college.NewClient(*confirmed.Token).Get("/me").ExpectStatus(http.StatusOK)
+	college.NewClient(confirmed.Token).Get("/me").ExpectStatus(http.StatusOK)
 }
 
 func TestTurningOffReplacesTheToken(t *testing.T) {

@@ -34,12 +34,13 @@ func confirmSetup(t *testing.T, college *apitest.College, client *apitest.Client
 	return client.Post("/auth/two-step/confirm", apitest.Object{"code": generateCode(t, key, college.Now())})
 }
 
-// enrolMember turns two-step sign-in on, and advances the clock to the first unused code.
+// enrolMember turns two-step sign-in on, gives client its new token, and advances the clock to the first unused code.
 func enrolMember(t *testing.T, college *apitest.College, client *apitest.Client) enrolledMember {
 	key := startSetup(client, "").Key
-	recoveryCodes := apitest.Decode[api.RecoveryCodes](confirmSetup(t, college, client, key)).RecoveryCodes
+	confirmed := apitest.Decode[api.ConfirmedSetup](confirmSetup(t, college, client, key))
+	client.Token = confirmed.Token
 	college.Advance(stepDuration)
-	return enrolledMember{client, t, college, key, recoveryCodes}
+	return enrolledMember{client, t, college, key, confirmed.RecoveryCodes}
 }
 
 func newEnrolledFaculty(t *testing.T) (*apitest.College, enrolledMember) {
