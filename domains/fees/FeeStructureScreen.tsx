@@ -29,8 +29,7 @@ export function FeeStructureScreen({ requestedYear }: { requestedYear?: string }
   const fees = usePagedResource('listSectionFees', { academicYear });
   // A read of its own keeps the chips in place while another year loads.
   const academicYears = useResource('listSectionFees', { academicYear: currentYear }).data?.academicYears ?? [];
-  // A response that version 1.0.0 cached has every section and no unsetCount.
-  const unsetCount = fees.data?.unsetCount ?? fees.items.filter((fee) => fee.amount === null).length;
+  const unsetCount = fees.data?.unsetCount ?? 0;
 
   return (
     <Screen

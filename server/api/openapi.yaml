@@ -8159,7 +8159,7 @@ paths:
             $ref: '#/components/schemas/MarkExam'
         - $ref: '#/components/parameters/DepartmentFilter'
         - $ref: '#/components/parameters/SectionFilter'
-        - $ref: '#/components/parameters/PageLimit'
+        - $ref: '#/components/parameters/SectionPageLimit'
         - $ref: '#/components/parameters/PageCursor'
       responses:
         "200":
@@ -8310,6 +8310,7 @@ paths:
         - fees
         - sections
         - institution
+      x-response-version: 2
       x-roles:
         - admin
         - faculty
@@ -8349,6 +8350,7 @@ paths:
         - sections
         - institution
         - students
+      x-response-version: 2
       x-roles:
         - admin
         - faculty

@@ -6,6 +6,7 @@ paths:
       description: A page has 100 sections by default.
       tags: [fees, sections, institution]
       x-roles: [admin, faculty, management]
+      x-response-version: 2
       parameters:
         - { name: academicYear, in: query, description: The default is the current year., schema: { type: string, maxLength: 120 } }
         - $ref: '#/components/parameters/SectionPageLimit'

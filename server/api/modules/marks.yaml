@@ -83,7 +83,7 @@ paths:
         - { name: exam, in: query, schema: { $ref: '#/components/schemas/MarkExam' } }
         - { $ref: '#/components/parameters/DepartmentFilter' }
         - { $ref: '#/components/parameters/SectionFilter' }
-        - { $ref: '#/components/parameters/PageLimit' }
+        - { $ref: '#/components/parameters/SectionPageLimit' }
         - { $ref: '#/components/parameters/PageCursor' }
       responses:
         '200': { description: The results., content: { application/json: { schema: { $ref: '#/components/schemas/ResultsReport' } } } }

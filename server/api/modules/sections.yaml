@@ -8,6 +8,7 @@ paths:
         ignoring case, accents and apostrophes.
       tags: [sections, institution, students]
       x-roles: [admin, faculty, hr, management]
+      x-response-version: 2
       parameters:
         - $ref: '#/components/parameters/SearchQuery'
         - $ref: '#/components/parameters/DepartmentFilter'

@@ -13,6 +13,7 @@ import (
 	"rostra/api"
 	"rostra/internal/database"
 	"rostra/internal/paging"
+	"rostra/internal/sections"
 	"rostra/internal/session"
 )
 
@@ -28,7 +29,7 @@ const selectExamResults = `
 // GetResultsReport summarizes an academic year's marks by section and subject.
 func (h Handler) GetResultsReport(ctx context.Context, request api.GetResultsReportRequestObject) (api.GetResultsReportResponseObject, error) {
 	actor, filter := session.GetActor(ctx), request.Params
-	page, err := paging.Parse[sectionKey](filter.Limit, filter.Cursor)
+	page, err := paging.Parse[sectionKey](cmp.Or(filter.Limit, new(sections.DefaultLimit)), filter.Cursor)
 	if err != nil {
 		return nil, err
 	}
@@ -43,29 +44,29 @@ func (h Handler) GetResultsReport(ctx context.Context, request api.GetResultsRep
 	if filter.DepartmentID != nil || filter.SectionID != nil {
 		sectionFilter = ` AND section_id = ANY (ARRAY(SELECT id` + fromSections + `))`
 	}
-	var sections []api.SectionResult
+	var results []api.SectionResult
 	subjects := subjectsBySection{}
 	batch := &pgx.Batch{}
 	batch.Queue(selectExamResults+sectionFilter, args).Query(subjects.scanRows)
-	batch.Queue(`SELECT id AS section_id, label AS section_label`+fromSections, args).Query(database.ScanAllInto(&sections))
+	batch.Queue(`SELECT id AS section_id, label AS section_label`+fromSections, args).Query(database.ScanAllInto(&results))
 	if err := h.DB.SendBatch(ctx, batch).Close(); err != nil {
 		return nil, err
 	}
-	sections, summary := summarizeSections(sections, subjects)
-	report := api.ResultsReport{AcademicYear: academicYear, Summary: summary, SectionCount: len(sections), WeakestSubjects: listWeakestSubjects(sections)}
+	results, summary := summarizeSections(results, subjects)
+	report := api.ResultsReport{AcademicYear: academicYear, Summary: summary, SectionCount: len(results), WeakestSubjects: listWeakestSubjects(results)}
 	if page.After != nil {
-		sections = slices.DeleteFunc(sections, func(section api.SectionResult) bool { return getSortKey(section).compare(*page.After) <= 0 })
+		results = slices.DeleteFunc(results, func(section api.SectionResult) bool { return getSortKey(section).compare(*page.After) <= 0 })
 	}
-	report.Items, report.NextCursor = paging.Trim(page, sections, getSortKey)
+	report.Items, report.NextCursor = paging.Trim(page, results, getSortKey)
 	return api.GetResultsReport200JSONResponse(report), nil
 }
 
 // summarizeSections leaves out the sections that have no marks, and lists the lowest percentage first.
-func summarizeSections(sections []api.SectionResult, subjects subjectsBySection) ([]api.SectionResult, api.ResultSummary) {
-	sections = slices.DeleteFunc(sections, func(section api.SectionResult) bool { return subjects[section.SectionID] == nil })
+func summarizeSections(results []api.SectionResult, subjects subjectsBySection) ([]api.SectionResult, api.ResultSummary) {
+	results = slices.DeleteFunc(results, func(section api.SectionResult) bool { return subjects[section.SectionID] == nil })
 	var collegeTotals markTotals
-	for index := range sections {
-		section := &sections[index]
+	for index := range results {
+		section := &results[index]
 		var sectionTotals markTotals
 		for _, subject := range subjects[section.SectionID] {
 			section.Subjects = append(section.Subjects, api.SubjectResult{Subject: subject.name, Summary: subject.buildSummary()})
@@ -77,8 +78,8 @@ func summarizeSections(sections []api.SectionResult, subjects subjectsBySection)
 		section.Summary = sectionTotals.buildSummary()
 		collegeTotals.add(sectionTotals)
 	}
-	slices.SortFunc(sections, func(first, second api.SectionResult) int { return getSortKey(first).compare(getSortKey(second)) })
-	return sections, collegeTotals.buildSummary()
+	slices.SortFunc(results, func(first, second api.SectionResult) int { return getSortKey(first).compare(getSortKey(second)) })
+	return results, collegeTotals.buildSummary()
 }
 
 // sectionKey holds the values that the sections are sorted by.
@@ -96,10 +97,10 @@ func (k sectionKey) compare(other sectionKey) int {
 	return cmp.Or(cmp.Compare(k.Percentage, other.Percentage), cmp.Compare(k.Label, other.Label), bytes.Compare(k.ID[:], other.ID[:]))
 }
 
-// listWeakestSubjects keeps the order of sections among equal percentages.
-func listWeakestSubjects(sections []api.SectionResult) []api.WeakSubject {
+// listWeakestSubjects keeps the order of results among equal percentages.
+func listWeakestSubjects(results []api.SectionResult) []api.WeakSubject {
 	weakest := []api.WeakSubject{}
-	for _, section := range sections {
+	for _, section := range results {
 		for _, result := range section.Subjects {
 			index := sort.Search(len(weakest), func(index int) bool {
 				return *weakest[index].Result.Summary.Percentage > *result.Summary.Percentage

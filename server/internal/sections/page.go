@@ -1,6 +1,7 @@
 package sections
 
 import (
+	"cmp"
 	"fmt"
 	"math"
 	"slices"
@@ -9,8 +10,8 @@ import (
 	"rostra/internal/paging"
 )
 
-// defaultLimit fits most institutions into one page, which the app caches and filters offline.
-const defaultLimit = 100
+// DefaultLimit fits most institutions into one page, which the app caches and filters offline.
+const DefaultLimit = 100
 
 // SortKey holds the ORDER BY columns of a list of sections. The index section_name_taken makes it unique.
 type SortKey struct {
@@ -21,7 +22,7 @@ type SortKey struct {
 
 // ParsePage decodes the limit and cursor parameters of a list of sections.
 func ParsePage(limit *int, cursor *string) (paging.Page[SortKey], error) {
-	page, err := paging.Parse[SortKey](new(optional.GetOr(limit, defaultLimit)), cursor)
+	page, err := paging.Parse[SortKey](cmp.Or(limit, new(DefaultLimit)), cursor)
 	if page.After != nil && (page.After.Year < 0 || page.After.Year > math.MaxInt32) {
 		return page, paging.ErrInvalidCursor
 	}
