@@ -96,18 +96,21 @@ func newSheetKey(sectionID uuid.UUID, academicYear, term, exam, subject string) 
 // those who sat the exam here before a transfer. A withdrawn student is listed only with a mark.
 func loadRows(ctx context.Context, db database.Querier, actor session.Actor, key sheetKey) ([]sheetRow, error) {
 	return database.QueryAll[sheetRow](ctx, db, `
-		WITH members AS (
-			SELECT student_id FROM student_balances WHERE `+inSection+`
-			UNION
-			SELECT student_id FROM mark_records WHERE `+inSheet+`
+		WITH entered AS (
+			SELECT student_id, id, section_id, marks, max_marks, version FROM mark_records WHERE `+inSheet+`
+		), members AS (
+			TABLE entered
+			UNION ALL
+			-- Only a student with no mark in this section can have one in an earlier section.
+			SELECT remaining.student_id, id, earlier.section_id, marks, max_marks, version
+			FROM (SELECT student_id FROM student_balances WHERE `+inSection+` EXCEPT SELECT student_id FROM entered) AS remaining
+			LEFT JOIN mark_records AS earlier ON (institution_id, earlier.student_id, academic_year) = ($1, remaining.student_id, $2)
+				AND (lower(term), lower(exam), lower(subject)) = (lower($4), lower($5), lower($6))
 		)
-		SELECT members.student_id, name, admission_no, marks, max_marks, coalesce(records.version, 0) AS version,
-			records.id AS mark_id, records.section_id AS mark_section_id
-		FROM members
-		JOIN students ON (students.institution_id, students.id) = ($1, members.student_id)
-		LEFT JOIN mark_records AS records ON (records.institution_id, records.student_id, academic_year) = ($1, members.student_id, $2)
-			AND (lower(term), lower(exam), lower(subject)) = (lower($4), lower($5), lower($6))
-		WHERE status <> 'withdrawn' OR records.id IS NOT NULL
+		SELECT student_id, name, admission_no, marks, max_marks, coalesce(members.version, 0) AS version,
+			members.id AS mark_id, members.section_id AS mark_section_id
+		FROM members JOIN students ON (students.institution_id, students.id) = ($1, student_id)
+		WHERE status <> 'withdrawn' OR members.id IS NOT NULL
 		ORDER BY sort_name, students.id`, key.listArguments(actor.InstitutionID)...)
 }
 
