@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Rostra API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     `x-roles` lists who may call an operation: a staff role, `account` (signed in, no institution
     yet) or `public`. An operation's tags are the topics that it reads or changes.

@@ -5743,7 +5743,7 @@ info:
     The pattern `[^\p{Z}\p{C}]` requires a visible character: no Unicode space, control or format character.
     An id of another institution is treated as unknown: 404 on a read, 403 on a write.
   title: Rostra API
-  version: 1.0.0
+  version: 1.1.0
 openapi: 3.0.3
 paths:
   /attendance-corrections:
