@@ -7,6 +7,7 @@ import (
 	"os"
 	"path/filepath"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -142,4 +143,29 @@ func TestAReleasedDatabaseServesEveryReadAfterAllMigrations(t *testing.T) {
 			}
 		}
 	})
+}
+
+// An earlier release's replica keeps serving during an upgrade, and its department list locks the tables in this order.
+func TestAnUpgradeDoesNotDeadlockWithAReadOfDepartmentsAndThenSections(t *testing.T) {
+	t.Parallel()
+	pool, err := database.Open(t.Context(), restoreDump(t, "testdata/releases/1.0.0.sql.gz"))
+	require.NoError(t, err)
+	defer pool.Close()
+	migrationResult := make(chan error, 1)
+
+	readErr := pgx.BeginFunc(t.Context(), pool, func(tx pgx.Tx) error {
+		_, err := tx.Exec(t.Context(), `SELECT FROM departments`)
+		require.NoError(t, err)
+		go func() { migrationResult <- database.Migrate(t.Context(), pool) }()
+		require.Eventually(t, func() bool {
+			isBlocked, _ := database.QueryValue[bool](t.Context(), pool, `
+				SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'relation')`)
+			return isBlocked
+		}, time.Minute, 10*time.Millisecond)
+		_, err = tx.Exec(t.Context(), `SELECT FROM sections`)
+		return err
+	})
+
+	assert.NoError(t, readErr)
+	assert.NoError(t, <-migrationResult)
 }
