@@ -5,6 +5,7 @@ import { AppText } from '../base/AppText';
 import { Row } from '../base/Stack';
 import { Touchable } from '../base/Touchable';
 import { Button } from '../controls/Button';
+import { Notice } from '../feedback/Notice';
 import { useHasLargeText } from '../layout/useHasLargeText';
 import { ProgressBar } from '../meters/ProgressBar';
 import type { ColorName } from '@/tokens/colors';
@@ -66,10 +67,24 @@ export function HorizontalBarRow({ bar, maximum, target, labelVariant }: RowProp
   );
 }
 
+type Paging = { totalCount: number; isLoading: boolean; hasFailed: boolean; loadMore: () => void };
+
+/** Shows the state of the bars that have not loaded, so that a partial list never looks complete. */
+function UnloadedBars({ count, paging: { isLoading, hasFailed, loadMore } }: { count: number; paging: Paging }) {
+  if (!hasFailed || isLoading)
+    return <Button variant="link" label={`Show more (${count} left)`} isBusy={isLoading} onPress={loadMore} />;
+  const action = { label: 'Try again', onPress: loadMore };
+  return (
+    <View style={styles.notice}>
+      <Notice tone="warning" message={`Couldn’t load ${count} more.`} action={action} />
+    </View>
+  );
+}
+
 type Props = Partial<Scale> & {
   bars: HorizontalBar[];
   /** For `bars` that are the loaded pages of a longer list. */
-  paging?: { totalCount: number; hasMore: boolean; isLoadingMore: boolean; loadMore: () => void };
+  paging?: Paging;
 };
 
 /** Labelled bars, scaled to the longest unless `maximum` is given. A long list starts collapsed. */
@@ -80,21 +95,20 @@ export function HorizontalBars({ bars, maximum, target, paging }: Props) {
   const fullValue = maximum ?? (Math.max(...bars.map((bar) => bar.value)) || 1);
   const visibleBars = isCollapsed ? bars.slice(0, COLLAPSED_COUNT) : bars;
   const totalCount = paging?.totalCount ?? bars.length;
-  const hasButton = isCollapsed || !!paging?.hasMore;
+  const hiddenCount = totalCount - visibleBars.length;
   return (
-    <View style={[styles.list, hasButton && styles.listWithButton]}>
+    <View style={[styles.list, hiddenCount > 0 && styles.listWithButton]}>
       {visibleBars.map((bar) => (
         <HorizontalBarRow key={bar.key} bar={bar} maximum={fullValue} target={target} />
       ))}
-      {hasButton && (
+      {isCollapsed ? (
         <Button
           variant="link"
-          label={
-            totalCount > bars.length ? `Show more (${totalCount - visibleBars.length} left)` : `Show all ${totalCount}`
-          }
-          isBusy={paging?.isLoadingMore}
-          onPress={() => (isCollapsed ? setIsExpanded(true) : paging?.loadMore())}
+          label={totalCount > bars.length ? `Show more (${hiddenCount} left)` : `Show all ${totalCount}`}
+          onPress={() => setIsExpanded(true)}
         />
+      ) : (
+        paging && hiddenCount > 0 && <UnloadedBars count={hiddenCount} paging={paging} />
       )}
     </View>
   );
@@ -103,6 +117,7 @@ export function HorizontalBars({ bars, maximum, target, paging }: Props) {
 const styles = StyleSheet.create({
   list: { marginTop: -spacing.xs, marginBottom: -2 },
   listWithButton: { marginBottom: -spacing.gap },
+  notice: { paddingVertical: spacing.gap },
   row: { minHeight: sizes.touchTarget, gap: 5, paddingVertical: 6 },
   text: { rowGap: 0 },
   value: { flexShrink: 0 },

@@ -85,7 +85,13 @@ export function ResultsView({ report: { summary, sectionCount, weakestSubjects }
           <ResultCard title="By section, lowest first">
             <HorizontalBars
               maximum={100}
-              paging={{ ...sections, totalCount: sectionCount }}
+              paging={{
+                totalCount: sectionCount,
+                isLoading: sections.isFetching,
+                hasFailed: sections.error !== undefined,
+                // A cached first page has no query to continue, so it is refetched first.
+                loadMore: sections.hasMore ? sections.loadMore : sections.refresh,
+              }}
               bars={sections.items.map((section) => ({
                 ...createBar(section.sectionLabel, section.summary),
                 onPress: () => setOpenSection(section),
