@@ -101,7 +101,8 @@ export function SectionPicker({
       search={isPaged ? search : undefined}
       placeholder={sections.data && (isPaged ? <NoResults criteria="search" /> : <NoSections sections={sections} />)}
       listFooter={<UnloadedSections sections={sections} />}
-      onEndReached={sections.loadMore}
+      // A failure resizes the footer, which fires onEndReached again and would retry without end.
+      onEndReached={sections.error ? undefined : sections.loadMore}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
 import { renderApp } from '@/testing/renderApp';
@@ -66,6 +66,18 @@ test('a picker retries a page that failed', async () => {
   await pressButton('Try again');
 
   await waitFor(() => expect(listOptionLabels()).toContain('Zoology 1 A'));
+});
+
+test('the end of a picker’s list does not request a failed page again', async () => {
+  const { server } = await openPicker(twoPageRoutes);
+  server.isOffline = true;
+  scrollToEnd();
+  await screen.findByText('Couldn’t load more sections.');
+  server.isOffline = false;
+
+  await act(async () => scrollToEnd());
+
+  expect(server.requests.filter(({ params }) => params.cursor)).toEqual([]);
 });
 
 test('a failed search is not shown as no results', async () => {
