@@ -131,3 +131,12 @@ func (b *Builder) findInMail(recipient, pattern string) string {
 	}
 	return match[1]
 }
+
+// TargetNewInstitution makes the caller the founder of a new institution, and sectionId its only section, which has a fee.
+func (b *Builder) TargetNewInstitution(r *Request) {
+	callAsFounder(b, r)
+	departmentID := b.post(r.AccountID, "/departments", Object{"name": "Physics"})
+	sectionID := b.post(r.AccountID, "/sections", Object{"departmentId": departmentID, "course": "B.Sc Physics", "year": 1, "name": "A"})
+	b.sendJSON(r.AccountID, http.MethodPut, "/sections/"+sectionID+"/fee", Object{"amount": 50_000}, &Object{})
+	r.Parameters["sectionId"] = sectionID
+}
